@@ -1,0 +1,48 @@
+const ESM_ONLY_PACKAGES = ['uint8array-extras', '@noble', 'pkijs', 'asn1js'];
+const REACT_NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@bugsnag',
+  '@gorhom',
+  '@shopify',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/output'],
+};
+
+const nodeOptions = {
+  ...sharedOptions,
+  testEnvironment: 'node',
+  transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/interop/'],
+    },
+    { ...nodeOptions, displayName: 'interop', testMatch: ['<rootDir>/dev/interop/**/*.test.ts'] },
+    {
+      ...sharedOptions,
+      displayName: 'native',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_ONLY_PACKAGES].join('|')})`,
+      ],
+    },
+  ],
+};
