@@ -1,0 +1,6 @@
+export interface ErrorText {
+  /** What happened. */
+  title: string;
+  /** What to do next. */
+  description: string;
+}

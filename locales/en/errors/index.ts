@@ -1,0 +1,10 @@
+import { storageErrors } from './storage';
+
+/** Maps every error code to the user's words. */
+export const errors = {
+  ...storageErrors,
+  unexpected: {
+    title: 'Something went wrong',
+    description: 'Your documents are unchanged. Please try again.',
+  },
+};
