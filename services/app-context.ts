@@ -1,0 +1,13 @@
+import { createDeviceStores, type DeviceStores, loadDeviceStores } from '@/store/create-device-stores';
+import type { Adapters } from '@/types/adapters.type';
+
+/** The dependencies of use cases that run before sign-in. */
+export interface AppContext extends Adapters {
+  deviceStores: DeviceStores;
+}
+
+export async function createAppContext(adapters: Adapters): Promise<AppContext> {
+  const deviceStores = createDeviceStores(adapters.keyValueStore);
+  await loadDeviceStores(deviceStores, (error) => adapters.crashReporter.reportError(error));
+  return { ...adapters, deviceStores };
+}

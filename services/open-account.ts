@@ -1,0 +1,20 @@
+import { createStores, loadStores } from '@/store/create-stores';
+import { createKeyedMutex } from '@/store/keyed-mutex';
+import type { User } from '@/types/user.type';
+
+import type { AccountContext } from './account-context';
+import type { AppContext } from './app-context';
+
+/** Loads the local data of `user`. It needs no network. */
+export async function openAccount(appContext: AppContext, user: User): Promise<AccountContext> {
+  const stores = createStores(appContext.keyValueStore, user.id);
+  await loadStores(stores, (error) => appContext.crashReporter.reportError(error));
+
+  // A task that outlives a sign-out keeps writing to its own account.
+  function getUser(): User {
+    const sessionUser = appContext.deviceStores.session.getValue().user;
+    return sessionUser?.id === user.id ? sessionUser : user;
+  }
+
+  return { ...appContext, stores, packageMutex: createKeyedMutex(), getUser };
+}

@@ -1,0 +1,20 @@
+import { sessionRecordSchema } from '@/types/session.type';
+import type { KeyValueStore } from '@/types/storage.type';
+
+import { createSingletonRecord } from './singleton-record';
+
+/** Creates the stores that belong to the device rather than to an account. */
+export function createDeviceStores(keyValueStore: KeyValueStore) {
+  return {
+    session: createSingletonRecord(keyValueStore, 'device/session', sessionRecordSchema, { user: null }),
+  };
+}
+
+export type DeviceStores = ReturnType<typeof createDeviceStores>;
+
+export async function loadDeviceStores(
+  stores: DeviceStores,
+  onUnreadable: (error: unknown) => void,
+): Promise<void> {
+  await Promise.all([stores.session.loadValue(onUnreadable)]);
+}

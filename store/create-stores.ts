@@ -1,0 +1,50 @@
+import { identityRecordSchema } from '@/types/identity.type';
+import { packageContentSchema } from '@/types/package-content.type';
+import { packageRecordSchema } from '@/types/package.type';
+import type { KeyValueStore } from '@/types/storage.type';
+import { trustedCertificateRecordSchema } from '@/types/trusted-certificate.type';
+import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@/types/user-settings.type';
+
+import { createRecordCollection } from './record-collection';
+import { createSingletonRecord } from './singleton-record';
+
+export function getUserKeyPrefix(userId: string): string {
+  return `users/${userId}/`;
+}
+
+/** Creates the stores of one account. */
+export function createStores(keyValueStore: KeyValueStore, userId: string) {
+  const prefix = getUserKeyPrefix(userId);
+  return {
+    identities: createRecordCollection(keyValueStore, `${prefix}identities/`, identityRecordSchema),
+    packageContents: createRecordCollection(
+      keyValueStore,
+      `${prefix}package-contents/`,
+      packageContentSchema,
+    ),
+    packages: createRecordCollection(keyValueStore, `${prefix}packages/`, packageRecordSchema),
+    settings: createSingletonRecord(
+      keyValueStore,
+      `${prefix}settings`,
+      userSettingsSchema,
+      DEFAULT_USER_SETTINGS,
+    ),
+    trustedCertificates: createRecordCollection(
+      keyValueStore,
+      `${prefix}trusted-certificates/`,
+      trustedCertificateRecordSchema,
+    ),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Loads what the first screen needs. The other collections load one record at a time. */
+export async function loadStores(stores: Stores, onUnreadable: (error: unknown) => void): Promise<void> {
+  await Promise.all([
+    stores.identities.loadAllRecords(),
+    stores.packages.loadAllRecords(),
+    stores.settings.loadValue(onUnreadable),
+    stores.trustedCertificates.loadAllRecords(),
+  ]);
+}
