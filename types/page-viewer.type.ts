@@ -4,6 +4,8 @@ export interface PageViewerProps {
   pageIndex: number;
   width: number;
   height: number;
+  /** The upright width of the document's first page divided by this page's. */
+  firstPageWidthRatio: number;
   onLoad?: () => void;
   onError?: (error: unknown) => void;
 }
