@@ -1,3 +1,4 @@
+import type { DeviceStorage } from './device-storage';
 import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakeDeviceAuthenticator } from './fake-device-authenticator';
@@ -7,10 +8,13 @@ import { createFakeMailComposer } from './fake-mail-composer';
 import { createFakeNetwork } from './fake-network';
 import { createFakeScreenCaptureGuard } from './fake-screen-capture-guard';
 import { createFakeShareSheet } from './fake-share-sheet';
-import type { MemoryFileSystem } from './memory-file-system';
+import { createMemoryFileSystem } from './memory-file-system';
+import { createMemoryKeyValueStore } from './memory-key-value-store';
+import { createMemorySecureStore } from './memory-secure-store';
 
 /** Creates the stand-ins that Node tests and the preview have in common. */
-export function createFakeDevice(fileSystem: MemoryFileSystem) {
+export function createFakeDevice(storage: DeviceStorage) {
+  const fileSystem = createMemoryFileSystem(storage.files);
   return {
     appLifecycle: createFakeAppLifecycle(),
     crashReporter: createFakeCrashReporter(),
@@ -18,9 +22,11 @@ export function createFakeDevice(fileSystem: MemoryFileSystem) {
     fileSystem,
     haptics: createFakeHaptics(),
     incomingFileSource: createFakeIncomingFileSource(),
+    keyValueStore: createMemoryKeyValueStore(storage.records),
     mailComposer: createFakeMailComposer(fileSystem),
     network: createFakeNetwork(),
     screenCaptureGuard: createFakeScreenCaptureGuard(),
+    secureStore: createMemorySecureStore(storage.secrets),
     shareSheet: createFakeShareSheet(fileSystem),
   };
 }

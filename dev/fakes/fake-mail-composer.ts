@@ -1,10 +1,11 @@
 import type { MailComposer, MailDraft } from '@/types/adapters.type';
 
-import { type OutgoingFile, readOutgoingFile } from './fake-share-sheet';
+import { readOutgoingFile } from './fake-share-sheet';
 import type { MemoryFileSystem } from './memory-file-system';
+import type { NamedFile } from './named-file.type';
 
 export interface ComposedMail extends Omit<MailDraft, 'attachmentUri'> {
-  attachment: OutgoingFile;
+  attachment: NamedFile;
 }
 
 export interface FakeMailComposer extends MailComposer {

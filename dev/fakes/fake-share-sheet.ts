@@ -1,18 +1,13 @@
 import type { ShareSheet } from '@/types/adapters.type';
 
 import type { MemoryFileSystem } from './memory-file-system';
-
-/** A file as another app received it. */
-export interface OutgoingFile {
-  name: string;
-  bytes: Uint8Array;
-}
+import type { NamedFile } from './named-file.type';
 
 export interface FakeShareSheet extends ShareSheet {
-  readonly sharedFiles: (OutgoingFile & { mimeType: string })[];
+  readonly sharedFiles: (NamedFile & { mimeType: string })[];
 }
 
-export function readOutgoingFile(fileSystem: MemoryFileSystem, uri: string): OutgoingFile {
+export function readOutgoingFile(fileSystem: MemoryFileSystem, uri: string): NamedFile {
   return { name: decodeURI(uri.slice(uri.lastIndexOf('/') + 1)), bytes: fileSystem.readUri(uri) };
 }
 

@@ -32,7 +32,7 @@ export function createMemoryFileSystem(
 
   function findBytes(path: string): Uint8Array | undefined {
     assertRelativePath(path);
-    return storage.getValue(path);
+    return storage.entries.get(path);
   }
 
   function readBytes(path: string): Uint8Array {
@@ -43,7 +43,7 @@ export function createMemoryFileSystem(
 
   function listDescendants(directoryPath: string): string[] {
     assertRelativePath(directoryPath);
-    return storage.listKeys().filter((path) => path.startsWith(`${directoryPath}/`));
+    return [...storage.entries.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
   }
 
   function assertAbsent(path: string): void {
@@ -51,7 +51,7 @@ export function createMemoryFileSystem(
   }
 
   async function storeBytes(path: string, bytes: Uint8Array): Promise<void> {
-    const usedBytes = storage.listKeys().reduce((sum, key) => sum + readBytes(key).length, 0);
+    const usedBytes = [...storage.entries.values()].reduce((sum, { length }) => sum + length, 0);
     if (usedBytes - (findBytes(path)?.length ?? 0) + bytes.length > capacityBytes) {
       throw new StorageError(
         'storageFull',

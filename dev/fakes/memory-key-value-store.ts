@@ -10,9 +10,9 @@ const MAX_VALUE_SIZE_BYTES = 2 * 1024 * 1024;
 export function createMemoryKeyValueStore(
   storage: EntryStorage<string> = createMemoryStorage(),
 ): KeyValueStore {
-  const findValue = (key: string) => storage.getValue(key) ?? null;
+  const findValue = (key: string) => storage.entries.get(key) ?? null;
   return {
-    getAllKeys: () => Promise.resolve(storage.listKeys()),
+    getAllKeys: () => Promise.resolve([...storage.entries.keys()]),
     getItem: (key) => Promise.resolve(findValue(key)),
     multiGet: (keys) => Promise.resolve(keys.map((key) => [key, findValue(key)] as const)),
     async setItem(key, value) {

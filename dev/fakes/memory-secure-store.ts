@@ -15,7 +15,7 @@ export function createMemorySecureStore(storage: EntryStorage<string> = createMe
   return {
     async getItem(key) {
       assertValidKey(key);
-      return Promise.resolve(storage.getValue(key) ?? null);
+      return Promise.resolve(storage.entries.get(key) ?? null);
     },
     async setItem(key, value) {
       assertValidKey(key);
