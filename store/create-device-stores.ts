@@ -1,4 +1,4 @@
-import { sessionRecordSchema } from '@/types/session.type';
+import { sessionRecordSchema, SIGNED_OUT_SESSION } from '@/types/session.type';
 import type { KeyValueStore } from '@/types/storage.type';
 
 import { createSingletonRecord } from './singleton-record';
@@ -6,7 +6,7 @@ import { createSingletonRecord } from './singleton-record';
 /** Creates the stores that belong to the device rather than to an account. */
 export function createDeviceStores(keyValueStore: KeyValueStore) {
   return {
-    session: createSingletonRecord(keyValueStore, 'device/session', sessionRecordSchema, { user: null }),
+    session: createSingletonRecord(keyValueStore, 'device/session', sessionRecordSchema, SIGNED_OUT_SESSION),
   };
 }
 

@@ -1,7 +1,9 @@
+import { apiErrors } from './api';
 import { storageErrors } from './storage';
 
 /** Maps every error code to the user's words. */
 export const errors = {
+  ...apiErrors,
   ...storageErrors,
   unexpected: {
     title: 'Something went wrong',
