@@ -1,4 +1,4 @@
-import type { EllipticCurve } from '@/core/crypto-provider.type';
+import type { DigestAlgorithm, EllipticCurve, SignatureScheme } from '@/core/crypto-provider.type';
 
 export type PublicKeyAlgorithm =
   { name: 'rsa'; modulusBitLength: number } | { name: 'ec'; curve: EllipticCurve } | { name: 'other' };
@@ -12,6 +12,16 @@ export type KeyUsage =
   | 'keyAgreement'
   | 'keyCertSign'
   | 'cRLSign';
+
+export interface SignatureAlgorithm {
+  scheme: SignatureScheme;
+  digestAlgorithm: DigestAlgorithm;
+}
+
+export interface CertificateExtension {
+  isCritical: boolean;
+  valueDer: Uint8Array;
+}
 
 export interface Certificate {
   der: Uint8Array;
@@ -38,6 +48,18 @@ export interface Certificate {
   isCertificateAuthority: boolean;
   /** The subject and issuer names are equal. */
   isSelfIssued: boolean;
+  /** See `DistinguishedName.canonicalName`. */
+  canonicalSubject: string;
+  canonicalIssuer: string;
+  issuerDer: Uint8Array;
+  serialNumberDer: Uint8Array;
+  /** Keyed by object identifier. */
+  extensions: ReadonlyMap<string, CertificateExtension>;
+  /** The TBSCertificate, which `signature` covers. */
+  signedDer: Uint8Array;
+  /** Null when the algorithm is not supported. */
+  signatureAlgorithm: SignatureAlgorithm | null;
+  signature: Uint8Array;
 }
 
 export interface TrustStore {

@@ -1,9 +1,11 @@
 import { apiErrors } from './api';
+import { pkiErrors } from './pki';
 import { storageErrors } from './storage';
 
 /** Maps every error code to the user's words. */
 export const errors = {
   ...apiErrors,
+  ...pkiErrors,
   ...storageErrors,
   unexpected: {
     title: 'Something went wrong',
