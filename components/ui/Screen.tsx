@@ -1,0 +1,86 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES } from '@/constants/sizes';
+import { SPACING } from '@/constants/spacing';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends Omit<ScreenHeaderProps, 'title'> {
+  /** Without a title the screen has no header. */
+  title?: string;
+  /** Pinned at full width below the header. */
+  banner?: ReactNode;
+  /** When false, `children` fill the body without padding or a width limit: for lists and the page viewer. */
+  isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
+  /** Pinned above the keyboard and the bottom safe area. */
+  footer?: ReactNode;
+  footerVariant?: 'bar' | 'plain';
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  banner,
+  isScrollable = true,
+  scrollViewRef,
+  footer,
+  footerVariant = 'bar',
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasHeader = title !== undefined;
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    // Edge-to-edge Android does not resize the window, so both platforms need the padding behavior.
+    // The keyboard covers the bottom inset, which the negative offset removes.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+      {isFocused && <StatusBar style={hasHeader ? 'light' : 'auto'} />}
+      {hasHeader ? <ScreenHeader title={title} {...headerProps} /> : <View style={{ height: insets.top }} />}
+      {banner}
+      <View style={[styles.body, sideInsets]}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollViewRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              !footer && { paddingBottom: insets.bottom + SPACING.xxxl },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer ? (
+        <View
+          style={[footerVariant === 'bar' && styles.footerBar, sideInsets, { paddingBottom: insets.bottom }]}
+        >
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+}));

@@ -1,0 +1,125 @@
+import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TRANSITION_DURATION_MS } from '@/constants/motion';
+import { RADII, SIZES } from '@/constants/sizes';
+import { SPACING } from '@/constants/spacing';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+
+const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Pinned below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  /** For content with drag gestures of its own. Only the handle then drags the sheet. */
+  hasContentGestures?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it does not fit. */
+export function Sheet({ isOpen, onClose, title, footer, hasContentGestures = false, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const isOpenRef = useRef(isOpen);
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
+
+  useEffect(() => {
+    isOpenRef.current = isOpen;
+    if (isOpen) sheetRef.current?.expand();
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  // BottomSheet also reports the end of a close that the owner requested, when another sheet may be open.
+  function handleSheetClosed() {
+    if (isOpenRef.current) onClose();
+  }
+
+  return (
+    <Overlay isOpen={isOpen} onClose={onClose}>
+      <View role="dialog" aria-label={title} style={styles.column}>
+        <View style={styles.sheetArea}>
+          <BottomSheet
+            ref={sheetRef}
+            enablePanDownToClose
+            enableContentPanningGesture={!hasContentGestures}
+            animationConfigs={ANIMATION_CONFIG}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            // By default the sheet is a single accessibility element, which hides its controls.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            onClose={handleSheetClosed}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+              <View>
+                <View style={styles.header}>
+                  <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </AppText>
+                  <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+                </View>
+              </View>
+              <View style={[styles.content, !footer && bottomPadding]}>{children}</View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+        {footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: { flex: 1, width: '100%', maxWidth: SIZES.maxSheetWidth, pointerEvents: 'box-none' },
+  sheetArea: { flex: 1, marginTop: SPACING.xxl, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: RADII.xl,
+    borderTopRightRadius: RADII.xl,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.track,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    backgroundColor: colors.surface,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.surface,
+  },
+}));

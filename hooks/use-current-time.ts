@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+import { useAppContext } from './use-app-context';
+
+const MINUTE_MS = 60_000;
+
+export function useCurrentTime(refreshIntervalMs = MINUTE_MS): Date {
+  const { appLifecycle, clock } = useAppContext();
+  const [currentTime, setCurrentTime] = useState(() => clock.getCurrentTime());
+
+  useEffect(() => {
+    const refreshTime = () => setCurrentTime(clock.getCurrentTime());
+    const intervalId = setInterval(refreshTime, refreshIntervalMs);
+    // Timers are suspended in the background.
+    const unsubscribe = appLifecycle.subscribe(refreshTime);
+    return () => {
+      clearInterval(intervalId);
+      unsubscribe();
+    };
+  }, [appLifecycle, clock, refreshIntervalMs]);
+
+  return currentTime;
+}
