@@ -16,3 +16,8 @@ export function createFakeCrashReporter(): FakeCrashReporter {
   };
   return reporter;
 }
+
+export const consoleCrashReporter: CrashReporter = {
+  setUserId: () => undefined,
+  reportError: (error) => console.error(error),
+};

@@ -1,9 +1,10 @@
+import { createIncomingFileQueue } from '@/native/incoming-file-queue';
+
 import type { DeviceStorage } from './device-storage';
 import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakeDeviceAuthenticator } from './fake-device-authenticator';
 import { createFakeHaptics } from './fake-haptics';
-import { createFakeIncomingFileSource } from './fake-incoming-file-source';
 import { createFakeMailComposer } from './fake-mail-composer';
 import { createFakeNetwork } from './fake-network';
 import { createFakeScreenCaptureGuard } from './fake-screen-capture-guard';
@@ -21,7 +22,7 @@ export function createFakeDevice(storage: DeviceStorage) {
     deviceAuthenticator: createFakeDeviceAuthenticator(),
     fileSystem,
     haptics: createFakeHaptics(),
-    incomingFileSource: createFakeIncomingFileSource(),
+    incomingFileSource: createIncomingFileQueue(),
     keyValueStore: createMemoryKeyValueStore(storage.records),
     mailComposer: createFakeMailComposer(fileSystem),
     network: createFakeNetwork(),
