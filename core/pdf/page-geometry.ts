@@ -20,6 +20,12 @@ export function scaleRect({ x, y, width, height }: DisplayRect, factor: number):
   return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
 }
 
+export function getPageGeometry(pages: readonly PageGeometry[], pageIndex: number): PageGeometry {
+  const page = pages[pageIndex];
+  if (!page) throw new RangeError(`pageIndex ${pageIndex} is outside 0..${pages.length - 1}`);
+  return page;
+}
+
 export function getDisplaySize(page: PageGeometry): Size {
   const { width, height } = toDisplayRect(page, page.cropBox);
   return { width, height };
