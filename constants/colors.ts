@@ -1,6 +1,7 @@
 /** Colors that are the same in light and dark mode. */
 export const FIXED_COLORS = {
   accent: '#F59E0B',
+  accentHighlight: '#FCD34D',
   onAccent: '#0F172A',
   onHeader: '#FFFFFF',
   onHeaderSecondary: '#DBE5F4',

@@ -1,3 +1,4 @@
+import { introductionRecordSchema } from '@/types/introduction.type';
 import { sessionRecordSchema, SIGNED_OUT_SESSION } from '@/types/session.type';
 import type { KeyValueStore } from '@/types/storage.type';
 
@@ -6,6 +7,9 @@ import { createSingletonRecord } from './singleton-record';
 /** Creates the stores that belong to the device rather than to an account. */
 export function createDeviceStores(keyValueStore: KeyValueStore) {
   return {
+    introduction: createSingletonRecord(keyValueStore, 'device/introduction', introductionRecordSchema, {
+      isCompleted: false,
+    }),
     session: createSingletonRecord(keyValueStore, 'device/session', sessionRecordSchema, SIGNED_OUT_SESSION),
   };
 }
@@ -16,5 +20,5 @@ export async function loadDeviceStores(
   stores: DeviceStores,
   onUnreadable: (error: unknown) => void,
 ): Promise<void> {
-  await Promise.all([stores.session.loadValue(onUnreadable)]);
+  await Promise.all([stores.introduction.loadValue(onUnreadable), stores.session.loadValue(onUnreadable)]);
 }

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '@/hooks/use-async-action';
+import { useSubmittableForm } from '@/hooks/use-submittable-form';
 import { promptFormSchema } from '@/validation/prompt.schema';
 
 import { DialogPanel } from './DialogPanel';
@@ -43,17 +41,13 @@ function PromptForm({
   onClose,
 }: PromptFormProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(promptFormSchema),
-    defaultValues: { text: initialValue },
-  });
-  const submission = useAsyncAction(
-    () =>
-      handleSubmit(async ({ text }) => {
-        await onSubmit(text);
-        onClose();
-      })(),
-    { errorDisplay: 'inline' },
+  const { control, submission } = useSubmittableForm(
+    promptFormSchema,
+    { text: initialValue },
+    async ({ text }) => {
+      await onSubmit(text);
+      onClose();
+    },
   );
 
   return (

@@ -1,3 +1,4 @@
+import { auth } from './auth';
 import { common } from './common';
 import { dates } from './dates';
 import { errors } from './errors';
@@ -7,6 +8,7 @@ import { validation } from './validation';
 import { viewer } from './viewer';
 
 export const en = {
+  auth,
   common,
   dates,
   errors,

@@ -7,5 +7,5 @@ export const navigation = {
   tabWithBadge: '{{label}}, {{count}} unsent',
   notFoundTitle: 'This link leads nowhere',
   notFoundDescription: 'It may be incomplete, or meant for a newer version of Cachet Sign.',
-  notFoundAction: 'Go to Library',
+  notFoundAction: 'Back to the app',
 } as const;

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+
+import { CrashScreen } from '@/components/shell/CrashScreen';
+import { LoadingScreen } from '@/components/shell/LoadingScreen';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { AccountReactContext } from '@/hooks/use-account-context';
+import { useOpenedAccount } from '@/hooks/use-opened-account';
+import { useSession } from '@/hooks/use-session';
+
+/** Keeps the tabs below a screen that a link opened. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout() {
+  const { account, error, retry } = useOpenedAccount(useSession().user?.id);
+
+  if (error) return <CrashScreen error={error} onRetry={retry} />;
+  if (!account) return <LoadingScreen />;
+  return (
+    <AccountReactContext value={account}>
+      <OverlayProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </OverlayProvider>
+    </AccountReactContext>
+  );
+}

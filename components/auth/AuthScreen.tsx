@@ -1,0 +1,95 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Screen } from '@/components/ui/Screen';
+import { Seal } from '@/components/ui/Seal';
+import { SPACING } from '@/constants/spacing';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+const SEAL_SIZE = 88;
+const MAX_FORM_WIDTH = 480;
+const CARD_OVERLAP = SPACING.huge;
+
+interface AuthScreenProps {
+  title: string;
+  description: string;
+  error?: unknown;
+  onBack?: () => void;
+  /** Pinned above the keyboard on a phone, and placed below the form on a tablet. */
+  actions: ReactNode;
+  children?: ReactNode;
+}
+
+export function AuthScreen({ title, description, error, onBack, actions, children }: AuthScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const isTablet = useIsTablet();
+
+  // On a small phone the keyboard would cover the error.
+  useEffect(() => {
+    if (error) Keyboard.dismiss();
+  }, [error]);
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      leading={onBack ? 'back' : 'none'}
+      onLeadingPress={onBack}
+      isScrollable={false}
+      footerVariant="plain"
+      footer={!isTablet && actions}
+    >
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+        <View style={[styles.hero, isTablet && styles.tabletHero]}>
+          <Seal size={SEAL_SIZE} />
+        </View>
+        <View style={styles.column}>
+          <Card style={styles.card}>
+            <View style={styles.heading}>
+              <AppText role="heading" variant="title" align="center">
+                {title}
+              </AppText>
+              <AppText color="textSecondary" align="center">
+                {description}
+              </AppText>
+            </View>
+            <ErrorBanner error={error} />
+            {!isOnline && !error && <Banner icon={CloudOff} title={t('auth.signIn.offline')} />}
+            {children}
+            {isTablet && <View style={styles.actions}>{actions}</View>}
+          </Card>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: {
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingBottom: CARD_OVERLAP + SPACING.xl,
+    backgroundColor: colors.headerBottom,
+  },
+  tabletHero: { paddingTop: SPACING.huge, paddingBottom: CARD_OVERLAP + SPACING.huge },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    marginTop: -CARD_OVERLAP,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xxl,
+  },
+  card: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xl },
+  heading: { gap: SPACING.xs },
+  actions: { gap: SPACING.sm },
+}));

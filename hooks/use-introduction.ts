@@ -1,0 +1,11 @@
+import { useStore } from 'zustand';
+
+import { useAppContext } from './use-app-context';
+
+export function useIntroduction() {
+  const { introduction } = useAppContext().deviceStores;
+  return {
+    isCompleted: useStore(introduction.store, (record) => record.isCompleted),
+    completeIntroduction: () => introduction.updateValue({ isCompleted: true }),
+  };
+}

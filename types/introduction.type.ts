@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const introductionRecordSchema = z.object({ isCompleted: z.boolean() });
