@@ -12,6 +12,8 @@ export type CardTransportStatus =
   | 'ready';
 
 export interface CardConnection {
+  /** Set when the reader cannot carry the 255 data bytes of a full short APDU. */
+  readonly maxCommandDataLength?: number;
   /** Sends one command APDU. Returns the response data followed by the status word. */
   transmitApdu(command: Uint8Array): Promise<Uint8Array>;
   disconnect(): Promise<void>;
@@ -26,8 +28,10 @@ export interface CardConnectOptions {
 export interface CardTransport {
   readonly kind: CardTransportKind;
   getStatus(): Promise<CardTransportStatus>;
-  /** Returns the function that removes `listener`. */
+  /** `listener` may receive the same status repeatedly. Returns the function that removes it. */
   subscribeToStatus(listener: (status: CardTransportStatus) => void): () => void;
+  /** Resolves `permissionDenied` by asking for USB permission, and `disabled` by opening the NFC settings. */
+  requestAccess(): Promise<void>;
   /** Opens an exclusive connection. Over NFC it waits for the tap. */
   connect(options: CardConnectOptions): Promise<CardConnection>;
 }

@@ -1,9 +1,11 @@
+import { cardErrors } from './card';
 import { apiErrors } from './api';
 import { pkiErrors } from './pki';
 import { storageErrors } from './storage';
 
 /** Maps every error code to the user's words. */
 export const errors = {
+  ...cardErrors,
   ...apiErrors,
   ...pkiErrors,
   ...storageErrors,

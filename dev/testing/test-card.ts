@@ -1,0 +1,73 @@
+import { createStore } from 'zustand/vanilla';
+
+import { readCardContents } from '@/core/card/card-contents';
+import { type CardCredential, createCardSigningKey, type PinSource } from '@/core/card/card-signing-key';
+import type { CardTransportKind } from '@/core/card/card-transport.type';
+import type { CardAccess } from '@/core/card/piv-session';
+import { type CardProfile, TEST_PAIRING_CODE, TEST_PIN } from '@/dev/fakes/card/card-profiles';
+import { type CardSettings, DEFAULT_CARD_SETTINGS } from '@/dev/fakes/card/card-settings';
+import { createCardSimulator } from '@/dev/fakes/card/card-simulator';
+import { nodeCrypto } from '@/dev/fakes/node-crypto';
+
+export interface TestCardOptions extends Partial<CardSettings> {
+  transportKind?: CardTransportKind;
+  profileChanges?: Partial<CardProfile>;
+}
+
+/** Every way in which the app reaches a card. */
+export const CARD_CONNECTIONS: { connectionName: string; options: TestCardOptions }[] = [
+  { connectionName: 'a T=0 TPDU reader', options: { cardProfileName: 'cac' } },
+  { connectionName: 'a T=1 TPDU reader', options: { cardProfileName: 'piv' } },
+  { connectionName: 'a T=0 reader with 263-byte messages', options: { readerModelName: 'scr3310v2' } },
+  {
+    connectionName: 'a T=1 reader with 263-byte messages',
+    options: { cardProfileName: 'pivEc', readerModelName: 'scr3310v2' },
+  },
+  { connectionName: 'an APDU reader', options: { cardProfileName: 'piv', readerModelName: 'cardMan3121' } },
+  { connectionName: 'NFC with suite CS2', options: { cardProfileName: 'piv', transportKind: 'nfc' } },
+  { connectionName: 'NFC with suite CS7', options: { cardProfileName: 'pivEc', transportKind: 'nfc' } },
+  { connectionName: 'plain NFC', options: { cardProfileName: 'securityKey', transportKind: 'nfc' } },
+];
+
+/** Returns a simulator whose card is both in the reader and in the NFC field. */
+export function createTestCard({
+  transportKind = 'wired',
+  profileChanges,
+  ...settings
+}: TestCardOptions = {}) {
+  const settingsStore = createStore<CardSettings>(() => ({
+    ...DEFAULT_CARD_SETTINGS,
+    isCardInNfcField: true,
+    ...settings,
+  }));
+  const simulator = createCardSimulator(nodeCrypto, settingsStore);
+  simulator.resetCard(profileChanges);
+  const access: CardAccess = {
+    transport: simulator.transports[transportKind],
+    promptMessage: 'Hold your card to the phone',
+    pairingCode: TEST_PAIRING_CODE,
+  };
+  return { simulator, card: simulator.getCard(), access };
+}
+
+/** Enrols the signature key of a test card in the wired reader. */
+export async function enrolTestCard(options: TestCardOptions = {}) {
+  const { simulator, card, access } = createTestCard(options);
+  const { cvcHash } = await readCardContents(nodeCrypto, {
+    ...access,
+    transport: simulator.transports.wired,
+  });
+  const { certificate, issuerCertificates } = (await card.loadPersonalization()).credentials['9C'];
+  const credential: CardCredential = { slot: '9C', certificate, issuerCertificates, cvcHash };
+  simulator.commandLog.length = 0;
+
+  const createKey = (pinSource: Partial<PinSource> = {}) =>
+    createCardSigningKey(nodeCrypto, credential, access, {
+      isLastAttemptConfirmed: false,
+      getPin: () => TEST_PIN,
+      onPinAccepted: () => undefined,
+      onPinFailed: () => undefined,
+      ...pinSource,
+    });
+  return { simulator, card, access, credential, createKey };
+}
