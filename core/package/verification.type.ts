@@ -43,8 +43,11 @@ export interface Modification {
 export interface FieldChange {
   fieldName: string;
   fieldLabel: string;
-  /** `signed` covers signatures and initials, whose values are empty. */
-  kind: 'filled' | 'signed';
+  /**
+   * `signed` covers signatures and initials, whose values are empty. `appearanceChanged` means that the
+   * field is drawn differently although its value is the same.
+   */
+  kind: 'filled' | 'signed' | 'appearanceChanged';
   oldValue: string;
   newValue: string;
 }

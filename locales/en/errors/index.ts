@@ -1,6 +1,7 @@
 import { cardErrors } from './card';
 import { apiErrors } from './api';
 import { pkiErrors } from './pki';
+import { pdfErrors } from './pdf';
 import { storageErrors } from './storage';
 
 /** Maps every error code to the user's words. */
@@ -8,6 +9,7 @@ export const errors = {
   ...cardErrors,
   ...apiErrors,
   ...pkiErrors,
+  ...pdfErrors,
   ...storageErrors,
   unexpected: {
     title: 'Something went wrong',

@@ -1,0 +1,63 @@
+import type { FormField, FormWidget } from '@/core/pdf/document.type';
+import { findAttributeOwner, hasArea, readRect } from '@/core/pdf/pages/page-tree';
+import type { ObjectReader } from '@/core/pdf/reader/object-reader';
+
+import { readFieldLabel } from './field-label';
+import { isCoveredByLock, PERMISSION_LEVELS, readFieldLock, readRestrictions } from './field-locks';
+import { type FieldNode, hasFieldFlag } from './field-tree';
+import { isToggleField, readFieldOptions, readFieldValue, readOnValue } from './field-value';
+
+/** Hidden and NoView: ISO 32000-2 table 167. */
+const INVISIBLE_ANNOTATION_FLAGS = (1 << 1) | (1 << 5);
+
+function readVisibleWidgets(reader: ObjectReader, field: FieldNode): FormWidget[] {
+  return field.widgets.flatMap(({ dictionary, pageIndex }) => {
+    const rect = readRect(reader, dictionary, 'Rect');
+    const isHidden = ((reader.getNumber(dictionary, 'F') ?? 0) & INVISIBLE_ANNOTATION_FLAGS) !== 0;
+    if (pageIndex === null || isHidden || !hasArea(rect)) return [];
+    return [{ pageIndex, rect, onValue: isToggleField(field) ? readOnValue(reader, dictionary) : null }];
+  });
+}
+
+function readMaxLength(reader: ObjectReader, field: FieldNode): number | null {
+  const maxLength = reader.getNumber(findAttributeOwner(field, 'MaxLen'), 'MaxLen') ?? 0;
+  return Number.isSafeInteger(maxLength) && maxLength > 0 ? maxLength : null;
+}
+
+function readLockedFieldNames(
+  reader: ObjectReader,
+  signatureField: FieldNode,
+  fields: readonly FieldNode[],
+): string[] {
+  const lockDictionary = reader.getDictionary(signatureField.dictionary, 'Lock');
+  const lock = readFieldLock(reader, lockDictionary);
+  if (!lock) return [];
+  const locksDocument = reader.getNumber(lockDictionary, 'P') === PERMISSION_LEVELS.noChanges;
+  return fields
+    .filter(
+      (field) => field !== signatureField && (locksDocument || isCoveredByLock(lock, field.qualifiedName)),
+    )
+    .map(({ name }) => name);
+}
+
+/** Describes the fields that a user can see: those of a known kind that have a visible widget. */
+export function readFormFields(reader: ObjectReader, fields: readonly FieldNode[]): FormField[] {
+  const { isFieldLocked } = readRestrictions(reader, fields);
+  return fields.flatMap((field) => {
+    const widgets = readVisibleWidgets(reader, field);
+    if (!field.kind || widgets.length === 0) return [];
+    return {
+      name: field.name,
+      kind: field.kind,
+      label: readFieldLabel(reader, field),
+      widgets,
+      value: readFieldValue(reader, field),
+      options: readFieldOptions(reader, field),
+      isRequired: hasFieldFlag(field, 'required'),
+      isLocked: hasFieldFlag(field, 'readOnly') || isFieldLocked(field),
+      isMultiline: field.kind === 'text' && hasFieldFlag(field, 'multiline'),
+      maxLength: readMaxLength(reader, field),
+      lockedFieldNames: field.kind === 'signature' ? readLockedFieldNames(reader, field, fields) : [],
+    };
+  });
+}

@@ -1,0 +1,90 @@
+import type { PDFDict } from 'pdf-lib';
+
+import type { PageGeometry, PageRotation, PdfRect } from '@/core/pdf/document.type';
+import { PdfError } from '@/core/pdf/pdf-error';
+import { getReference, type IndirectDictionary, type ObjectReader } from '@/core/pdf/reader/object-reader';
+import { toName } from '@/core/pdf/reader/pdf-name';
+import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
+import { assertNestingDepth } from '@/core/pdf/reader/read-limits';
+
+/** US Letter, which viewers assume when `/MediaBox` is missing or empty. */
+const DEFAULT_MEDIA_BOX: PdfRect = { x: 0, y: 0, width: 612, height: 792 };
+const ROTATIONS: readonly PageRotation[] = [0, 90, 180, 270];
+
+/** A page or a field, which inherits attributes. */
+export interface TreeNode extends IndirectDictionary {
+  /** Nearest first. */
+  ancestors: IndirectDictionary[];
+}
+
+export interface PageNode extends TreeNode {
+  geometry: PageGeometry;
+}
+
+/** Returns the nearest dictionary, from `node` upward, that has the inheritable entry `key`. */
+export function findAttributeOwner(node: TreeNode, key: string): PDFDict | undefined {
+  const name = toName(key);
+  if (node.dictionary.has(name)) return node.dictionary;
+  return node.ancestors.find(({ dictionary }) => dictionary.has(name))?.dictionary;
+}
+
+/** Reads a rectangle, whose corners may be in any order. */
+export function readRect(reader: ObjectReader, dictionary: PDFDict | undefined, key: string): PdfRect | null {
+  const coordinates = reader.getNumbers(dictionary, key);
+  if (coordinates.length < 4) return null;
+  const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = coordinates;
+  return { x: Math.min(x1, x2), y: Math.min(y1, y2), width: Math.abs(x2 - x1), height: Math.abs(y2 - y1) };
+}
+
+export function hasArea(rect: PdfRect | null): rect is PdfRect {
+  return rect !== null && rect.width > 0 && rect.height > 0;
+}
+
+function intersectRects(first: PdfRect, second: PdfRect): PdfRect {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const top = Math.min(first.y + first.height, second.y + second.height);
+  return { x, y, width: right - x, height: top - y };
+}
+
+function readGeometry(reader: ObjectReader, page: TreeNode): PageGeometry {
+  const readBox = (key: string) => readRect(reader, findAttributeOwner(page, key), key);
+  const declaredMediaBox = readBox('MediaBox');
+  const mediaBox = hasArea(declaredMediaBox) ? declaredMediaBox : DEFAULT_MEDIA_BOX;
+  const cropBox = intersectRects(readBox('CropBox') ?? mediaBox, mediaBox);
+  const degrees = reader.getNumber(findAttributeOwner(page, 'Rotate'), 'Rotate') ?? 0;
+  const userUnit = reader.getNumber(page.dictionary, 'UserUnit') ?? 1;
+  return {
+    cropBox: hasArea(cropBox) ? cropBox : mediaBox,
+    rotation: ROTATIONS.find((rotation) => (degrees - rotation) % 360 === 0) ?? 0,
+    userUnit: userUnit > 0 ? userUnit : 1,
+  };
+}
+
+export function readPages(revision: PdfRevision): PageNode[] {
+  const pages: PageNode[] = [];
+  const visitedBranches = new Set<PDFDict>();
+
+  const visitNode = ({ reference, dictionary }: IndirectDictionary, ancestors: IndirectDictionary[]) => {
+    if (!dictionary.has(toName('Kids'))) {
+      const page = { reference, dictionary, ancestors };
+      pages.push({ ...page, geometry: readGeometry(revision, page) });
+      return;
+    }
+    assertNestingDepth(ancestors.length);
+    if (visitedBranches.has(dictionary)) {
+      throw new PdfError('malformedPdf', `the page tree contains ${reference.tag} twice`);
+    }
+    visitedBranches.add(dictionary);
+    const childAncestors = [{ reference, dictionary }, ...ancestors];
+    for (const child of revision.getIndirectDictionaries(dictionary, 'Kids'))
+      visitNode(child, childAncestors);
+  };
+
+  const reference = getReference(revision.catalog, 'Pages');
+  const dictionary = revision.resolveDictionary(reference);
+  if (reference && dictionary) visitNode({ reference, dictionary }, []);
+  if (pages.length === 0) throw new PdfError('malformedPdf', 'the document has no pages');
+  return pages;
+}

@@ -1,0 +1,140 @@
+import {
+  PDFArray,
+  PDFBool,
+  type PDFContext,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNull,
+  PDFNumber,
+  type PDFObject,
+  PDFRef,
+  PDFString,
+} from 'pdf-lib';
+
+import { PdfError } from '@/core/pdf/pdf-error';
+
+import { decodeNameToken, toName } from './pdf-name';
+import { assertNestingDepth } from './read-limits';
+
+/** ISO 32000-2 section 7.2.3. */
+const WHITESPACE = '[\\0\\t\\n\\f\\r ]';
+const REGULAR_CHARACTER = '[^\\0\\t\\n\\f\\r ()<>\\[\\]{}/%]';
+const SEPARATOR = `${WHITESPACE}*(?:%[^\\r\\n]*${WHITESPACE}*)*`;
+const REFERENCE = `\\d{1,10}${WHITESPACE}+\\d{1,5}${WHITESPACE}+R`;
+/** Matches at every position, so it never backtracks into a comment. The token is empty at the end. */
+const TOKEN_PATTERN = new RegExp(
+  `${SEPARATOR}(/${REGULAR_CHARACTER}*|${REFERENCE}|${REGULAR_CHARACTER}+|<<|>>|[^]|$)`,
+  'y',
+);
+const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
+
+/**
+ * Parses Latin-1 text into pdf-lib objects, and tolerates the syntax errors that viewers tolerate.
+ * pdf-lib's own parser has no depth limit, misreads some names, and reads every stream's data.
+ */
+export class ObjectParser {
+  constructor(
+    private readonly text: string,
+    private readonly context: PDFContext,
+    public position = 0,
+  ) {}
+
+  get isAtEnd(): boolean {
+    return this.position >= this.text.length;
+  }
+
+  readToken(): string {
+    TOKEN_PATTERN.lastIndex = this.position;
+    const match = TOKEN_PATTERN.exec(this.text);
+    if (match) this.position = TOKEN_PATTERN.lastIndex;
+    return match?.[1] ?? '';
+  }
+
+  parseObject(): PDFObject {
+    return this.parseElement('', 0) ?? PDFNull;
+  }
+
+  /** Returns null at `closingToken`, at `endobj` and at the end of the text. */
+  private parseElement(closingToken: string, depth: number): PDFObject | null {
+    const token = this.readToken();
+    if (token.startsWith('/')) return toName(decodeNameToken(token));
+    switch (token) {
+      case closingToken:
+      case '':
+        return null;
+      case 'endobj':
+        this.position -= token.length;
+        return null;
+      case '<<':
+        return this.parseDictionary(depth + 1);
+      case '[':
+        return this.parseArray(depth + 1);
+      case '(':
+        return this.parseLiteralString();
+      case '<':
+        return this.parseHexString();
+      default:
+        return parseScalar(token);
+    }
+  }
+
+  private parseDictionary(depth: number): PDFDict {
+    assertNestingDepth(depth);
+    const dictionary = PDFDict.withContext(this.context);
+    for (let key = this.parseElement('>>', depth); key; key = this.parseElement('>>', depth)) {
+      if (!(key instanceof PDFName)) continue;
+      const value = this.parseElement('>>', depth);
+      if (!value) break;
+      dictionary.set(key, value);
+    }
+    return dictionary;
+  }
+
+  private parseArray(depth: number): PDFArray {
+    assertNestingDepth(depth);
+    const array = PDFArray.withContext(this.context);
+    for (let element = this.parseElement(']', depth); element; element = this.parseElement(']', depth)) {
+      array.push(element);
+    }
+    return array;
+  }
+
+  private parseLiteralString(): PDFString {
+    let openCount = 1;
+    STRING_DELIMITER_PATTERN.lastIndex = this.position;
+    while (openCount > 0) {
+      const match = STRING_DELIMITER_PATTERN.exec(this.text);
+      if (!match) return PDFString.of(this.readUntil(this.text.length));
+      if (match[0] === '(') openCount++;
+      if (match[0] === ')') openCount--;
+    }
+    return PDFString.of(this.readUntil(STRING_DELIMITER_PATTERN.lastIndex - 1));
+  }
+
+  private parseHexString(): PDFHexString {
+    const delimiterIndex = this.text.indexOf('>', this.position);
+    return PDFHexString.of(this.readUntil(delimiterIndex < 0 ? this.text.length : delimiterIndex));
+  }
+
+  private readUntil(delimiterIndex: number): string {
+    const content = this.text.slice(this.position, delimiterIndex);
+    this.position = delimiterIndex + 1;
+    return content;
+  }
+}
+
+function parseScalar(token: string): PDFObject {
+  if (token.endsWith('R')) return parseReference(token);
+  const number = parseFloat(token);
+  if (Number.isFinite(number)) return PDFNumber.of(number);
+  if (token === 'true') return PDFBool.True;
+  return token === 'false' ? PDFBool.False : PDFNull;
+}
+
+/** A reference that a viewer follows but this parser skipped would hide an object from verification. */
+function parseReference(token: string): PDFRef {
+  const match = /^(\d+)[\s\0]+(\d+)/.exec(token);
+  if (!match) throw new PdfError('malformedPdf', 'an indirect reference is malformed');
+  return PDFRef.of(Number(match[1]), Number(match[2]));
+}
