@@ -44,7 +44,7 @@ paths:
                 email: { $ref: '#/components/schemas/EmailAddress' }
       responses:
         '204':
-          description: The mail is queued. The response does not reveal whether an account exists.
+          description: The mail is sent. The response does not reveal whether an account exists.
         default: { $ref: '#/components/responses/Error' }
 
   /auth/verify:
@@ -104,7 +104,7 @@ paths:
               properties:
                 displayName:
                   type: string
-                  maxLength: 200
+                  maxLength: 100
                   description: Not blank. Runs of whitespace and control characters become one space.
       responses:
         '200': { $ref: '#/components/responses/User' }
