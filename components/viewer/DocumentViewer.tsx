@@ -1,5 +1,5 @@
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
-import { type ReactNode, type Ref, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -22,7 +22,6 @@ interface DocumentViewerProps extends ViewerGestureOptions {
   pageOverlay?: ReactNode;
   /** Drawn above the page in the viewer's own coordinates. Touches on it do not reach the page. */
   children?: ReactNode;
-  ref?: Ref<View>;
 }
 
 /** Shows one page at a time, with pan, pinch, double tap and page swipe, and a button for each. */
@@ -31,7 +30,6 @@ export function DocumentViewer({
   viewport,
   pageOverlay,
   children,
-  ref,
   ...gestureOptions
 }: DocumentViewerProps) {
   const { t } = useTranslation();
@@ -54,7 +52,7 @@ export function DocumentViewer({
   }
 
   return (
-    <View ref={ref} style={styles.viewer} onLayout={handleLayout}>
+    <View style={styles.viewer} onLayout={handleLayout}>
       {failedPageKey === pageKey ? (
         <EmptyState
           icon={FileWarning}
