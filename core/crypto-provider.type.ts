@@ -47,6 +47,7 @@ export interface Pbkdf2Request {
 
 export interface CryptoProvider {
   createDigest(algorithm: DigestAlgorithm): StreamingDigest;
+  computeHmac(algorithm: DigestAlgorithm, key: Uint8Array, message: Uint8Array): Uint8Array;
   getRandomBytes(length: number): Uint8Array;
   generateRsaKeyPair(modulusBitLength: number): Promise<KeyPair>;
   /** Signs with RSA PKCS#1 v1.5 or with ECDSA (DER output), according to the key. */

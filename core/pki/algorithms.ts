@@ -131,7 +131,7 @@ export function encodeDigestAlgorithm(algorithm: DigestAlgorithm): Uint8Array {
 
 export function encodeSignatureAlgorithm(
   keyAlgorithmName: PublicKeyAlgorithm['name'],
-  digestAlgorithm: SigningDigestAlgorithm | 'sha1',
+  digestAlgorithm: SigningDigestAlgorithm,
 ): Uint8Array {
   const oids = ALGORITHM_OIDS[digestAlgorithm];
   return keyAlgorithmName === 'ec'

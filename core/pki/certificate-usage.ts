@@ -68,5 +68,5 @@ function createValidityError(
   time: Date,
 ): PkiError {
   const message = `time ${time.toISOString()} is beyond the validity boundary ${boundary.toISOString()}`;
-  return new PkiError(code, message, { details: { date: format(boundary, 'PP') } });
+  return new PkiError(code, message, { details: { date: format(boundary, 'd MMM yyyy') } });
 }

@@ -30,6 +30,7 @@ interface RsaKeyPairOptions {
 export interface CryptoModule {
   constants: { RSA_PKCS1_PSS_PADDING: number };
   createHash(algorithm: string): HashObject;
+  createHmac(algorithm: string, key: Uint8Array): Omit<HashObject, 'copy'>;
   randomBytes(length: number): Uint8Array;
   generateKeyPair(
     type: 'rsa',

@@ -20,6 +20,11 @@ const GCM_TAG_LENGTH = 16;
 export function createCryptoProvider(cryptoModule: CryptoModule): CryptoProvider {
   return {
     createDigest: (algorithm) => wrapHash(cryptoModule.createHash(algorithm)),
+    computeHmac(algorithm, key, message) {
+      const hmac = cryptoModule.createHmac(algorithm, key);
+      hmac.update(message);
+      return new Uint8Array(hmac.digest());
+    },
     getRandomBytes: (length) => new Uint8Array(cryptoModule.randomBytes(length)),
     generateRsaKeyPair: (modulusBitLength) => generateRsaKeyPair(cryptoModule, modulusBitLength),
     signMessage: (privateKeyDer, digestAlgorithm, message) =>

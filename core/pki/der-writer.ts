@@ -2,6 +2,8 @@ import { compareUint8Arrays, concatUint8Arrays, stringToUint8Array } from 'uint8
 
 import { Tag } from './asn1-tag';
 
+export const DER_TRUE = Uint8Array.of(Tag.boolean, 1, 0xff);
+
 /** Returns the digits of `value`, most significant first. */
 function getDigits(value: number, base: number): number[] {
   return value < base ? [value] : [...getDigits(Math.floor(value / base), base), value % base];

@@ -6,6 +6,15 @@ export type PkiErrorCode =
   | 'unsupportedKey'
   | 'certificateExpired'
   | 'certificateNotYetValid'
-  | 'certificateCannotSign';
+  | 'certificateCannotSign'
+  | 'passwordIncorrect'
+  | 'notPkcs12'
+  | 'pkcs12KeyMissing'
+  | 'pkcs12CertificateMissing'
+  | 'pkcs12MultiplePasswords'
+  | 'noCertificatesFound'
+  | 'certificateFileTooLarge'
+  | 'identityExists'
+  | 'identityKeyMissing';
 
 export class PkiError extends CodedError<PkiErrorCode> {}

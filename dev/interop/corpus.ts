@@ -25,8 +25,8 @@ export function readCorpusFile(...pathSegments: string[]): Uint8Array {
   return new Uint8Array(readFileSync(getCorpusPath(...pathSegments)));
 }
 
-export function listCorpusEntries(directoryName: string): CorpusEntry[] {
-  const [columnNames = [], ...rows] = readFileSync(getCorpusPath(directoryName, 'manifest.tsv'), 'utf8')
+export function listCorpusEntries(directoryName: string, manifestName = 'manifest.tsv'): CorpusEntry[] {
+  const [columnNames = [], ...rows] = readFileSync(getCorpusPath(directoryName, manifestName), 'utf8')
     .trimEnd()
     .split('\n')
     .map((line) => line.split('\t'));

@@ -1,5 +1,6 @@
 import { cbc, gcm } from '@noble/ciphers/aes.js';
 import { p256, p384, p521 } from '@noble/curves/nist.js';
+import { hmac } from '@noble/hashes/hmac.js';
 import { md5, sha1 } from '@noble/hashes/legacy.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 
@@ -113,6 +114,7 @@ async function derivePbkdf2Key(request: Pbkdf2Request): Promise<Uint8Array> {
 /** WebCrypto has neither synchronous nor streaming operations, so @noble supplies those. */
 export const browserCrypto: CryptoProvider = {
   createDigest: (algorithm) => wrapHash(HASHES[algorithm].create()),
+  computeHmac: (algorithm, key, message) => hmac(HASHES[algorithm], key, message),
   getRandomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
   generateRsaKeyPair,
   signMessage,

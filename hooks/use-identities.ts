@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { sortIdentities } from '@/services/identities/identity-status';
+import type { IdentityRecord } from '@/types/identity.type';
+
+import { useAccountContext } from './use-account-context';
+import { useRecords } from './use-records';
+
+/** The first identity is the default. */
+export function useIdentities(): IdentityRecord[] {
+  const { stores } = useAccountContext();
+  const identities = useRecords(stores.identities);
+  const defaultIdentityId = useStore(stores.settings.store, (settings) => settings.defaultIdentityId);
+  return useMemo(() => sortIdentities(identities, defaultIdentityId), [identities, defaultIdentityId]);
+}
