@@ -51,7 +51,6 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.column,
