@@ -39,8 +39,9 @@ export async function startHttpListener(
   };
 }
 
-export async function findFreePort(): Promise<number> {
-  const listener = await startHttpListener((_request, response) => response.end());
+/** Binds and releases `address`, by default any free loopback port, and returns the port. */
+export async function probePort(address?: ListenAddress): Promise<number> {
+  const listener = await startHttpListener((_request, response) => response.end(), address);
   await listener.stop();
   return listener.port;
 }

@@ -3,7 +3,7 @@ import { startMailInbox } from '@/dev/mail-inbox/start-mail-inbox';
 import { stopProcess } from './child-process';
 import { createCleanupStack } from './cleanup-stack';
 import { createTemporaryDatabase } from './database';
-import { findFreePort, LOOPBACK_HOST } from './http-listener';
+import { probePort, LOOPBACK_HOST } from './http-listener';
 import {
   assertServerPackagesInstalled,
   startServerProcess,
@@ -32,7 +32,7 @@ export async function startBackend(
     const inbox = await startMailInbox();
     cleanupStack.add(inbox.stop);
     const connections = { databaseUrl: database.url, smtpUrl: inbox.smtpUrl };
-    const address = { host: LOOPBACK_HOST, port: await findFreePort() };
+    const address = { host: LOOPBACK_HOST, port: await probePort() };
     const server = await startServerProcess({ ...options, ...connections, address });
     cleanupStack.add(() => stopProcess(server.process));
     return {

@@ -62,6 +62,6 @@ export function getSignInCode(mail: InboxMail): string {
 
 /** Returns the parameters of a package mail's download link. */
 export function findDownloadTarget(mail: InboxMail): { packageId: string; sha256: string } | undefined {
-  const [, packageId, sha256] = /\/links\/download\?packageId=([\w-]+)&sha256=(\w+)/.exec(mail.text) ?? [];
+  const [, packageId, sha256] = /\/download\?packageId=([\w-]+)&sha256=(\w+)/.exec(mail.text) ?? [];
   return packageId && sha256 ? { packageId, sha256 } : undefined;
 }

@@ -15,7 +15,7 @@ type StoredMail = ReceivedMail & Pick<InboxMail, 'id' | 'receivedAt'>;
 
 export type MailListener = (mail: InboxMail) => void;
 
-export interface MailStore {
+interface MailStore {
   addMail: (mail: ReceivedMail) => void;
   /** Serves the stored mails to inbox-client.ts, and each mail's body at /mails/{id}. */
   router: Router;

@@ -19,6 +19,8 @@ import { createMailStore, type MailListener, type ReceivedMail } from './mail-st
 interface MailInbox {
   url: string;
   smtpUrl: string;
+  /** Delivers a mail without SMTP. */
+  addMail: (mail: ReceivedMail) => void;
   stop: () => Promise<void>;
 }
 
@@ -66,6 +68,7 @@ export async function startMailInbox({
   return {
     url: httpListener.url,
     smtpUrl: `smtp://${LOOPBACK_HOST}:${getListeningPort(smtpServer.server)}`,
+    addMail: mailStore.addMail,
     async stop() {
       await new Promise<void>((resolve) => smtpServer.close(resolve));
       await httpListener.stop();

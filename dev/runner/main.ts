@@ -1,0 +1,51 @@
+import { waitForExit } from '@/dev/backend/child-process';
+import { createCleanupStack, type CleanupStack } from '@/dev/backend/cleanup-stack';
+import { ensureDevelopmentDatabase } from '@/dev/backend/database';
+import { assertServerPackagesInstalled } from '@/dev/backend/server-process';
+
+import { getAvailablePorts, type Ports } from './ports';
+import { getLocalUrl, startApiServices, startBundlers } from './start-services';
+
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve));
+}
+
+function printAddresses(ports: Ports): void {
+  console.log(`
+Cachet Sign is running. Press Ctrl-C to stop.
+
+  Browser preview   ${getLocalUrl(ports.PREVIEW_PORT)}  (the first load builds the bundle)
+  Metro for a phone ${getLocalUrl(ports.METRO_PORT)}
+  API               ${getLocalUrl(ports.API_PORT)}
+  Fake API          ${getLocalUrl(ports.FAKE_API_PORT)}
+  Mail inbox        ${getLocalUrl(ports.MAIL_INBOX_PORT)}/mails
+`);
+}
+
+/** Resolves on a stop signal, or when any child process exits. */
+async function runDevelopmentEnvironment(cleanupStack: CleanupStack): Promise<void> {
+  const stopSignal = waitForStopSignal();
+  assertServerPackagesInstalled();
+  const databaseUrl = await ensureDevelopmentDatabase();
+  const ports = await getAvailablePorts();
+
+  console.log('Migrating the database and starting the server…');
+  const childProcesses = [
+    await startApiServices(cleanupStack, ports, databaseUrl),
+    ...startBundlers(cleanupStack, ports),
+  ];
+  printAddresses(ports);
+
+  await Promise.race([stopSignal, ...childProcesses.map(waitForExit)]);
+  for (const { exitCode, spawnargs } of childProcesses) {
+    if (exitCode) throw new Error(`"${spawnargs.join(' ')}" exited with code ${exitCode}.`);
+  }
+}
+
+const cleanupStack = createCleanupStack();
+void runDevelopmentEnvironment(cleanupStack)
+  .catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  })
+  .then(cleanupStack.runAll);
