@@ -33,6 +33,7 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/interop/'],
     },
     { ...nodeOptions, displayName: 'interop', testMatch: ['<rootDir>/dev/interop/**/*.test.ts'] },
+    { ...nodeOptions, displayName: 'build', testMatch: ['<rootDir>/dev/checks/*.check.ts'] },
     {
       ...sharedOptions,
       displayName: 'native',

@@ -1,0 +1,57 @@
+import type { StateStorage } from 'zustand/middleware';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { NamedFile } from '@/dev/fakes/named-file.type';
+import { createIncomingFileQueue } from '@/native/incoming-file-queue';
+import type { Adapters, IncomingFileSource } from '@/types/adapters.type';
+import type { ExternalFile } from '@/types/file-system.type';
+
+import { applyDevSettings, blockApiRequestsWhileOffline } from './apply-dev-settings';
+import type { DevAddresses } from './dev-addresses';
+import { createDevSettingsStore, type DevSettings } from './dev-settings';
+
+export interface DevEnvironmentOptions {
+  addresses: DevAddresses;
+  /** The adapters of the phone or the browser. */
+  platformAdapters: Adapters;
+  settingsStorage: StateStorage;
+  /** Stores `bytes` outside the app's private directory, as another app would. */
+  createExternalFile: (name: string, bytes: Uint8Array) => ExternalFile;
+}
+
+/** What both dev entries add to the app. The dev panel and the end-to-end tests operate it. */
+export interface DevEnvironment {
+  /** The argument of `registerApp`. */
+  adapters: Adapters;
+  addresses: DevAddresses;
+  settings: StoreApi<DevSettings>;
+  /** Hands files to the app as "open in" does. */
+  openFiles: (files: readonly NamedFile[]) => void;
+}
+
+function mergeFileSources(sources: IncomingFileSource[]): IncomingFileSource {
+  return {
+    subscribe(listener) {
+      const unsubscribeFunctions = sources.map((source) => source.subscribe(listener));
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
+
+export function createDevEnvironment(options: DevEnvironmentOptions): DevEnvironment {
+  const { addresses, platformAdapters, createExternalFile } = options;
+  const settings = createDevSettingsStore(options.settingsStorage);
+  const simulatedFileSource = createIncomingFileQueue();
+  blockApiRequestsWhileOffline(addresses.apiUrl, settings);
+
+  return {
+    addresses,
+    settings,
+    adapters: {
+      ...applyDevSettings(platformAdapters, settings),
+      incomingFileSource: mergeFileSources([platformAdapters.incomingFileSource, simulatedFileSource]),
+    },
+    openFiles: (files) =>
+      simulatedFileSource.deliverFiles(files.map(({ name, bytes }) => createExternalFile(name, bytes))),
+  };
+}

@@ -1,0 +1,38 @@
+import { stringToUint8Array } from 'uint8array-extras';
+
+import { expect, test } from './support/fixtures';
+
+const BYTES = stringToUint8Array('%PDF-1.7');
+
+test('the preview keeps a written file across a restart', async ({ signedOutApp, page }) => {
+  await signedOutApp.launch();
+  await page.evaluate((bytes) => window.previewControls.device.fileSystem.writeFile('a/b.pdf', bytes), BYTES);
+
+  await signedOutApp.launch();
+
+  expect((await page.evaluate(() => window.previewControls.takeSnapshot())).files).toEqual([
+    ['a/b.pdf', BYTES],
+  ]);
+});
+
+test('a file written in Node reaches the share sheet of the preview', async ({ app, page }) => {
+  await app.withAccount(({ fileSystem }) => fileSystem.writeFile('a/Leave request.pdf', BYTES));
+  await app.launch();
+
+  await page.evaluate(() => {
+    const { fileSystem, shareSheet } = window.previewControls.environment.adapters;
+    return shareSheet.shareFile(fileSystem.getUri('a/Leave request.pdf'), 'application/pdf');
+  });
+
+  expect(await app.waitForSharedFile()).toMatchObject({ name: 'Leave request.pdf', bytes: BYTES });
+});
+
+test('API requests fail while the preview is offline', async ({ signedOutApp, page, backend }) => {
+  await signedOutApp.launch();
+
+  await signedOutApp.setOnline(false);
+
+  await expect(page.evaluate((url) => fetch(url), `${backend.apiUrl}/me`)).rejects.toThrow(
+    'Network request failed',
+  );
+});
