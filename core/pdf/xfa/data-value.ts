@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 
-import type { FormFieldKind } from '@/core/pdf/document.type';
+import type { FieldNode } from '@/core/pdf/form/field-tree';
+import { readFieldOptions } from '@/core/pdf/form/field-value';
+import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 
 import type { TemplateNode } from './template-tree';
 import { listChildElements, parseXml } from './xml';
@@ -36,10 +38,19 @@ function convertToStoredDate(node: TemplateNode, text: string): string {
     : text;
 }
 
-/** Returns the text that the data node of a field holds. `exportValue` is empty when blank or off. */
-export function convertToDataValue(node: TemplateNode, kind: FormFieldKind, exportValue: string): string {
-  if (kind === 'text') return convertToStoredDate(node, exportValue);
-  if (kind !== 'checkbox' || node.tagName === 'exclGroup') return exportValue;
-  const [onValue = exportValue, offValue = ''] = readItems(node);
-  return exportValue === '' ? offValue : onValue;
+/** Returns the text that the data node of `field` holds when the field has `value`. */
+export function convertToDataValue(
+  reader: ObjectReader,
+  field: FieldNode,
+  node: TemplateNode,
+  value: string,
+): string {
+  if (field.kind === 'text') return convertToStoredDate(node, value);
+  if (node.tagName === 'exclGroup') {
+    const options = readFieldOptions(reader, { ...field, kind: 'radio' });
+    return options.find((option) => option.value === value)?.label ?? value;
+  }
+  if (field.kind === 'dropdown') return value;
+  const [onValue = value, offValue = ''] = readItems(node);
+  return value === '' ? offValue : onValue;
 }

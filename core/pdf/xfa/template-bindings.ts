@@ -1,3 +1,4 @@
+import { PathScope } from './path-scope';
 import { parseTemplateTree, type TemplateNode } from './template-tree';
 
 export type XfaBinding =
@@ -7,31 +8,22 @@ export type XfaBinding =
 export interface XfaTemplate {
   /** The name to give the data root when the datasets packet has none. */
   rootName: string;
+  /** Some field has a calculation script. */
+  hasCalculations: boolean;
   /** `fieldName` is the fully qualified name of an AcroForm field. */
   getBinding(fieldName: string): XfaBinding;
 }
 
-/** Hands out `name[0]`, `name[1]`, … under one parent. */
-class PathScope {
-  private readonly countsByName = new Map<string, number>();
-
-  constructor(readonly path: string) {}
-
-  allocatePath(name: string): string {
-    const index = this.countsByName.get(name) ?? 0;
-    this.countsByName.set(name, index + 1);
-    return `${this.path}/${name}[${index}]`;
-  }
-}
-
 /** Unlike other unnamed containers, a page set numbers its children separately from its siblings. */
 const PAGE_SET_NAME = '#pageSet';
-const CHILD_REFERENCE = /^\$\.([^.[\]*]+)$/;
+const CHILD_REFERENCE = /^\$\.([A-Za-z_][\w-]*)$/;
+const XML_NAME = /^[A-Za-z_\u00c0-\ud7ff][\w.\u00c0-\ud7ff-]*$/;
 
 /** `dataScope` is null inside a subform whose own binding is unsupported. */
 function bindNode(node: TemplateNode, dataScope: PathScope | null): XfaBinding {
   const { name, bindMatch } = node;
   if (bindMatch === 'none' || (name === '' && bindMatch !== 'dataRef')) return { kind: 'unbound' };
+  if (bindMatch !== 'dataRef' && !XML_NAME.test(name)) return { kind: 'unsupported' };
   if (bindMatch === 'global') return { kind: 'bound', dataPath: `/${name}[0]`, node };
   if (!dataScope) return { kind: 'unsupported' };
   if (bindMatch === 'once') return { kind: 'bound', dataPath: dataScope.allocatePath(name), node };
@@ -73,6 +65,11 @@ function convertToFormPath(fieldName: string): string {
     .join('');
 }
 
+function hasCalculationScript(templateXml: string): boolean {
+  const [, ...calculations] = templateXml.split('<calculate');
+  return calculations.some((followingXml) => /^[^>/]*>\s*<script[^>]*[^/]>\s*(?!<\/)\S/.test(followingXml));
+}
+
 /** Binds fields to data nodes in document order (XFA 3.3, chapter 4, "Basic Data Binding"). */
 export function parseXfaTemplate(templateXml: string): XfaTemplate {
   const root = parseTemplateTree(templateXml);
@@ -80,6 +77,7 @@ export function parseXfaTemplate(templateXml: string): XfaTemplate {
   if (root) collectBindings(root, new PathScope(''), new PathScope(''), bindings);
   return {
     rootName: root?.name || 'form1',
+    hasCalculations: hasCalculationScript(templateXml),
     getBinding: (fieldName) => bindings.get(convertToFormPath(fieldName)) ?? { kind: 'unbound' },
   };
 }

@@ -2,6 +2,7 @@ import { cardErrors } from './card';
 import { apiErrors } from './api';
 import { pkiErrors } from './pki';
 import { pdfErrors } from './pdf';
+import { packageErrors } from './package';
 import { storageErrors } from './storage';
 
 /** Maps every error code to the user's words. */
@@ -10,6 +11,7 @@ export const errors = {
   ...apiErrors,
   ...pkiErrors,
   ...pdfErrors,
+  ...packageErrors,
   ...storageErrors,
   unexpected: {
     title: 'Something went wrong',
