@@ -1,19 +1,25 @@
 import { auth } from './auth';
+import { certificates } from './certificates';
 import { common } from './common';
 import { dates } from './dates';
 import { errors } from './errors';
 import { fields } from './fields';
+import { identities } from './identities';
 import { navigation } from './navigation';
+import { trust } from './trust';
 import { validation } from './validation';
 import { viewer } from './viewer';
 
 export const en = {
   auth,
+  certificates,
   common,
   dates,
   errors,
   fields,
+  identities,
   navigation,
+  trust,
   validation,
   viewer,
 };

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { RADII } from '@/constants/sizes';
+import { SPACING } from '@/constants/spacing';
+import { getCertificateFingerprint } from '@/core/pki/certificate';
+import type { Certificate } from '@/core/pki/certificate.type';
+import { useAppContext } from '@/hooks/use-app-context';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+/** Groups of four digits. A line breaks only after every fourth group, so that the columns align. */
+function formatFingerprint(fingerprint: string): string {
+  const quarters = fingerprint.toUpperCase().match(/.{16}/g) ?? [];
+  return quarters.map((quarter) => quarter.replace(/.{4}\B/g, '$&\u00a0')).join(' ');
+}
+
+export function CertificateFingerprint({ certificate }: { certificate: Certificate }) {
+  const { t } = useTranslation();
+  const { crypto } = useAppContext();
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.container}>
+      <AppText variant="caption" color="textSecondary">
+        {t('certificates.fingerprint')}
+      </AppText>
+      <AppText selectable variant="small" style={styles.digits}>
+        {formatFingerprint(getCertificateFingerprint(crypto, certificate))}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADII.md,
+    backgroundColor: colors.neutralTint,
+  },
+  digits: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), letterSpacing: -0.75 },
+}));

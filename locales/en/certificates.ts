@@ -1,0 +1,16 @@
+export const certificates = {
+  name: 'Name',
+  email: 'Email',
+  subject: 'Subject',
+  issuer: 'Issuer',
+  validity: 'Valid',
+  validityPeriod: '{{notBefore}} – {{notAfter}}',
+  serialNumber: 'Serial number',
+  key: 'Key',
+  rsaKey: 'RSA, {{bitLength}} bits',
+  ecKey: 'Elliptic curve {{curve}}',
+  otherKey: 'Another type',
+  fingerprint: 'SHA-256 fingerprint',
+  expires: 'Expires {{date}}',
+  expired: 'Expired {{date}}',
+} as const;
