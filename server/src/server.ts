@@ -13,6 +13,8 @@ import { MAX_UPLOAD_DURATION_SECONDS } from './packages/upload.service.js';
 import { startRetentionTask } from './retention.js';
 
 const SOCKET_INACTIVITY_TIMEOUT_MS = 60_000;
+/** Longer than the 60 s idle timeout of common proxies, so that they never reuse a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
 export interface RunningServer {
@@ -31,9 +33,9 @@ async function assertDatabaseReady(pool: Pool): Promise<void> {
   }
 }
 
-function getListeningPort(httpServer: Server): number {
-  const address = httpServer.address();
-  if (address === null || typeof address === 'string') throw new Error('httpServer has no TCP address');
+export function getListeningPort(server: Pick<Server, 'address'>): number {
+  const address = server.address();
+  if (address === null || typeof address === 'string') throw new Error('server has no TCP address');
   return address.port;
 }
 
@@ -49,7 +51,10 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   await assertDatabaseReady(pool);
   const context = { config, pool, logger, mailer: createMailer(config) };
 
-  const httpServer = createServer({ requestTimeout: MAX_UPLOAD_DURATION_SECONDS * 1000 }, createApp(context));
+  const httpServer = createServer(
+    { requestTimeout: MAX_UPLOAD_DURATION_SECONDS * 1000, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context),
+  );
   httpServer.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const backgroundTasks = [...startMailWorkers(context), startRetentionTask(context)];
