@@ -18,10 +18,12 @@ import { keyValueStore } from './key-value-store';
 import { mailComposer } from './mail-composer';
 import { NativePageViewer } from './NativePageViewer';
 import { createNetworkMonitor } from './network-monitor';
+import { createNfcCardTransport } from './nfc-card-transport';
 import { photoLibrary } from './photo-library';
 import { createScreenCaptureGuard } from './screen-capture-guard';
 import { secureStore } from './secure-store';
 import { deleteTemporaryCopies } from './temporary-copies';
+import { createWiredCardTransport } from './wired-card-transport';
 
 /** Call once, at start-up: it begins to listen for the network state and for incoming files. */
 export function createNativeAdapters(apiBaseUrl: string, crashReporter: CrashReporter): Adapters {
@@ -35,7 +37,7 @@ export function createNativeAdapters(apiBaseUrl: string, crashReporter: CrashRep
   return {
     apiBaseUrl,
     appLifecycle,
-    cardTransports: [],
+    cardTransports: [createWiredCardTransport(), createNfcCardTransport(reportError)],
     clock: { getCurrentTime: () => new Date() },
     crashReporter,
     crypto: {

@@ -6,6 +6,8 @@ export type CardErrorCode =
   | 'readerFailure'
   | 'readerUnsupported'
   | 'usbPermissionDenied'
+  | 'usbUnsupported'
+  | 'nfcBusy'
   | 'nfcDisabled'
   | 'nfcUnsupported'
   | 'cardMissing'

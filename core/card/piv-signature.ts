@@ -24,9 +24,12 @@ export interface AuthenticationRequest {
   elements: Uint8Array[];
 }
 
-export function findAlgorithmId(algorithm: PublicKeyAlgorithm): number | undefined {
-  if (algorithm.name === 'rsa') return RSA_ALGORITHM_ID[algorithm.modulusBitLength];
-  return algorithm.name === 'ec' ? EC_ALGORITHM_ID[algorithm.curve] : undefined;
+/** Throws `cardKeyUnsupported` for any other key than RSA-2048, RSA-3072, P-256 and P-384. */
+export function getAlgorithmId(algorithm: PublicKeyAlgorithm): number {
+  if (algorithm.name === 'ec') return EC_ALGORITHM_ID[algorithm.curve];
+  const algorithmId = algorithm.name === 'rsa' ? RSA_ALGORITHM_ID[algorithm.modulusBitLength] : undefined;
+  if (algorithmId !== undefined) return algorithmId;
+  throw new CardError('cardKeyUnsupported', `algorithm ${JSON.stringify(algorithm)} has no PIV identifier`);
 }
 
 /** EMSA-PKCS1-v1_5. The card applies only the raw RSA operation. */
@@ -44,14 +47,10 @@ export function createSignatureRequest(
   algorithm: PublicKeyAlgorithm,
   digest: Uint8Array,
 ): AuthenticationRequest {
-  const algorithmId = findAlgorithmId(algorithm);
-  if (algorithmId === undefined) {
-    throw new CardError('cardKeyUnsupported', `algorithm ${JSON.stringify(algorithm)} has no PIV identifier`);
-  }
   const challenge =
     algorithm.name === 'rsa' ? padSha256Digest(digest, algorithm.modulusBitLength / 8) : digest;
   return {
-    algorithmId,
+    algorithmId: getAlgorithmId(algorithm),
     keyReference: Number.parseInt(slot, 16),
     elements: [encodeTlv(AUTHENTICATION_TAG.response), encodeTlv(AUTHENTICATION_TAG.challenge, challenge)],
   };

@@ -1,6 +1,7 @@
 import type { StateStorage } from 'zustand/middleware';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { type CardSimulator, createCardSimulator } from '@/dev/fakes/card/card-simulator';
 import type { NamedFile } from '@/dev/fakes/named-file.type';
 import { createIncomingFileQueue } from '@/native/incoming-file-queue';
 import type { Adapters, IncomingFileSource } from '@/types/adapters.type';
@@ -25,6 +26,7 @@ export interface DevEnvironment {
   adapters: Adapters;
   addresses: DevAddresses;
   settings: StoreApi<DevSettings>;
+  cardSimulator: CardSimulator;
   /** Hands files to the app as "open in" does. */
   openFiles: (files: readonly NamedFile[]) => void;
 }
@@ -41,14 +43,17 @@ function mergeFileSources(sources: IncomingFileSource[]): IncomingFileSource {
 export function createDevEnvironment(options: DevEnvironmentOptions): DevEnvironment {
   const { addresses, platformAdapters, createExternalFile } = options;
   const settings = createDevSettingsStore(options.settingsStorage);
+  const cardSimulator = createCardSimulator(platformAdapters.crypto, settings);
   const simulatedFileSource = createIncomingFileQueue();
   blockApiRequestsWhileOffline(addresses.apiUrl, settings);
 
   return {
     addresses,
     settings,
+    cardSimulator,
     adapters: {
       ...applyDevSettings(platformAdapters, settings),
+      cardTransports: [...platformAdapters.cardTransports, ...Object.values(cardSimulator.transports)],
       incomingFileSource: mergeFileSources([platformAdapters.incomingFileSource, simulatedFileSource]),
     },
     openFiles: (files) =>

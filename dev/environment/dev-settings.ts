@@ -1,8 +1,10 @@
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type CardSettings, DEFAULT_CARD_SETTINGS } from '@/dev/fakes/card/card-settings';
+
 /** The simulated conditions that the dev panel and the end-to-end tests control. They survive a restart. */
-export interface DevSettings {
+export interface DevSettings extends CardSettings {
   isOnline: boolean;
   hasPhotoPermission: boolean;
   hasMailAccount: boolean;
@@ -10,6 +12,7 @@ export interface DevSettings {
 }
 
 export const DEFAULT_DEV_SETTINGS: DevSettings = {
+  ...DEFAULT_CARD_SETTINGS,
   isOnline: true,
   hasPhotoPermission: true,
   hasMailAccount: true,

@@ -4,6 +4,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { DevEnvironment } from '@/dev/environment/dev-environment';
 
+import { CardSection } from './CardSection';
 import { DeviceSection } from './DeviceSection';
 import { MailInboxSection } from './MailInboxSection';
 import { PANEL_COLORS, type PanelSectionProps } from './PanelControls';
@@ -22,6 +23,7 @@ function PanelContent(props: PanelSectionProps) {
       <ScrollView contentContainerStyle={styles.sections}>
         <TestLoginsSection {...props} />
         <SampleDocumentsSection {...props} />
+        <CardSection {...props} />
         <DeviceSection {...props} />
         <MailInboxSection {...props} />
       </ScrollView>

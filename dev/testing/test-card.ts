@@ -8,6 +8,10 @@ import { type CardProfile, TEST_PAIRING_CODE, TEST_PIN } from '@/dev/fakes/card/
 import { type CardSettings, DEFAULT_CARD_SETTINGS } from '@/dev/fakes/card/card-settings';
 import { createCardSimulator } from '@/dev/fakes/card/card-simulator';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
+import { cards } from '@/locales/en/cards';
+import type { AccountContext } from '@/services/account-context';
+import { getRecommendedIdentity, readCardCandidates } from '@/services/cards/card-identity';
+import { saveIdentity } from '@/services/identities/save-identity';
 
 export interface TestCardOptions extends Partial<CardSettings> {
   transportKind?: CardTransportKind;
@@ -70,4 +74,16 @@ export async function enrolTestCard(options: TestCardOptions = {}) {
       ...pinSource,
     });
   return { simulator, card, access, credential, createKey };
+}
+
+/** Saves the identity of a test card. The preview's simulated card of the same profile matches it. */
+export async function addTestCardIdentity(
+  account: Pick<AccountContext, 'clock' | 'crypto' | 'generateId' | 'stores'>,
+  options: TestCardOptions = {},
+) {
+  const testCard = createTestCard(options);
+  const candidates = await readCardCandidates(account, testCard.access, (cardKind) => cards.kind[cardKind]);
+  const identity = getRecommendedIdentity(candidates);
+  await saveIdentity(account, identity);
+  return { ...testCard, identity };
 }

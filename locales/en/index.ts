@@ -1,4 +1,6 @@
 import { auth } from './auth';
+import { authenticate } from './authenticate';
+import { cards } from './cards';
 import { certificates } from './certificates';
 import { common } from './common';
 import { dates } from './dates';
@@ -12,6 +14,8 @@ import { viewer } from './viewer';
 
 export const en = {
   auth,
+  authenticate,
+  cards,
   certificates,
   common,
   dates,

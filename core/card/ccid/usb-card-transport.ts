@@ -1,13 +1,11 @@
 import { CardError, isCardError } from '@/core/card/card-error';
 import type { CardConnection, CardTransport, CardTransportStatus } from '@/core/card/card-transport.type';
 import { createExclusiveLock } from '@/core/card/exclusive-lock';
+import { pollStatus } from '@/core/card/status-polling';
 
 import { parseCcidDescriptor } from './ccid-descriptor';
 import { type CcidReader, createCcidReader } from './ccid-reader';
 import type { UsbHost, UsbReaderDevice } from './usb-host.type';
-
-/** The interrupt endpoint is optional in CCID, so card movement is detected by polling. */
-const SLOT_POLL_INTERVAL_MS = 500;
 
 /** The wired transport over raw USB access, as Android offers it. It uses the first attached reader. */
 export function createUsbCardTransport(host: UsbHost): CardTransport {
@@ -67,20 +65,11 @@ export function createUsbCardTransport(host: UsbHost): CardTransport {
   }
 
   function subscribeToStatus(listener: (status: CardTransportStatus) => void): () => void {
-    let isSubscribed = true;
-    async function reportStatus(): Promise<void> {
-      const status = await getStatus();
-      if (isSubscribed) listener(status);
-    }
-
     subscriberCount++;
-    const subscription = host.addListener('onChange', () => void reportStatus());
-    const pollTimer = setInterval(() => void reportStatus(), SLOT_POLL_INTERVAL_MS);
+    const stopPolling = pollStatus(getStatus, listener);
     return () => {
-      isSubscribed = false;
       subscriberCount--;
-      subscription.remove();
-      clearInterval(pollTimer);
+      stopPolling();
       void lockReader().then((unlockReader) => unlockReader());
     };
   }

@@ -14,11 +14,9 @@ export interface UsbBulkPipe {
 export interface UsbHost extends UsbBulkPipe {
   isSupported(): boolean;
   listDevices(): Promise<UsbReaderDevice[]>;
-  /** Shows the system's permission dialog. Its result is reported as a change. */
+  /** Shows the system's permission dialog. It does not wait for the answer. */
   requestPermission(deviceId: number): Promise<void>;
   /** Claims the CCID interface, and returns the device's raw descriptors. */
   openDevice(deviceId: number): Promise<Uint8Array>;
   closeDevice(): Promise<void>;
-  /** Reports attached and detached devices, and permission results. */
-  addListener(eventName: 'onChange', listener: () => void): { remove(): void };
 }

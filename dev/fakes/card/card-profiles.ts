@@ -30,7 +30,7 @@ export interface CardProfile {
 
 const CAC_PROFILE: CardProfile = {
   description: 'CAC, RSA-2048',
-  holder: { commonName: 'KIM.ALEX.J.1234567890', email: 'alex.kim@example.gov' },
+  holder: { commonName: 'WHITFIELD.DANA.R.1234567890', email: 'dana.whitfield@agency.example' },
   keyType: 'rsa2048',
   protocol: 0,
   hasCacBehavior: true,
@@ -42,7 +42,7 @@ const CAC_PROFILE: CardProfile = {
 
 const PIV_PROFILE: CardProfile = {
   description: 'PIV, RSA-3072, NFC with pairing code',
-  holder: { commonName: 'Dana M. Reyes', email: 'dana.reyes@example.gov' },
+  holder: { commonName: 'Marcus Okafor', email: 'marcus.okafor@agency.example' },
   keyType: 'rsa3072',
   protocol: 1,
   hasCacBehavior: false,
@@ -61,7 +61,7 @@ export const CARD_PROFILES: Record<CardProfileName, CardProfile> = {
   pivEc: {
     ...PIV_PROFILE,
     description: 'PIV, P-384, NFC',
-    holder: { commonName: 'Sam Lee', email: 'sam.lee@example.gov' },
+    holder: { commonName: 'Linh Nguyễn', email: 'linh.nguyen@agency.example' },
     keyType: 'p384',
     pinKind: 'globalPin',
     vci: { suiteName: 'cs7', requiresPairingCode: false, hasIntermediateCvc: true },
@@ -69,7 +69,7 @@ export const CARD_PROFILES: Record<CardProfileName, CardProfile> = {
   securityKey: {
     ...PIV_PROFILE,
     description: 'Security key, P-256, NFC',
-    holder: { commonName: 'Alex Kim', email: 'alex.kim@example.gov' },
+    holder: { commonName: 'Dana Whitfield', email: 'dana.whitfield@agency.example' },
     keyType: 'p256',
     maxPinRetryCount: 3,
     vci: null,

@@ -5,7 +5,7 @@ import { isCardError } from '@/core/card/card-error';
 import type { CardTransportKind } from '@/core/card/card-transport.type';
 import { CERTIFICATE_TAG, ELEMENT_TAG, KEY_SLOTS, PIV_AID } from '@/core/card/piv-objects';
 import { encodePin, KEY_REFERENCE, MAX_PIN_LENGTH } from '@/core/card/piv-pin';
-import { AUTHENTICATION_TAG, findAlgorithmId } from '@/core/card/piv-signature';
+import { AUTHENTICATION_TAG, getAlgorithmId } from '@/core/card/piv-signature';
 import { SECURE_MESSAGING_KEY_REFERENCE } from '@/core/card/secure-messaging/key-establishment';
 import type { SessionCipher } from '@/core/card/secure-messaging/session-cipher';
 import { encodeTlv, getTlvValue } from '@/core/card/tlv';
@@ -130,7 +130,7 @@ function executeKeyEstablishment(applet: Applet, command: CommandApdu, challenge
 function executeSignature(applet: Applet, command: CommandApdu, challenge: Uint8Array): ResponseApdu {
   const slot = KEY_SLOTS.find((slotName) => Number.parseInt(slotName, 16) === command.p2);
   const credential = slot && applet.personalization.credentials[slot];
-  if (!credential || command.p1 !== findAlgorithmId(credential.certificate.publicKeyAlgorithm)) {
+  if (!credential || command.p1 !== getAlgorithmId(credential.certificate.publicKeyAlgorithm)) {
     return createStatusResponse('incorrectParameters');
   }
   const isPinSatisfied =

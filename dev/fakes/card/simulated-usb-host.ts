@@ -48,6 +48,5 @@ export function createSimulatedUsbHost(settings: CardSettingsStore, slot: CardSl
     },
     writeBulk: async (bytes, timeoutMs) => (await getOpenPipe()).writeBulk(bytes, timeoutMs),
     readBulk: async (timeoutMs) => (await getOpenPipe()).readBulk(timeoutMs),
-    addListener: (_eventName, listener) => ({ remove: settings.subscribe(listener) }),
   };
 }

@@ -20,6 +20,14 @@ export const cardErrors = {
     title: 'Allow access to your reader',
     description: 'Cachet Sign needs your permission to use the card reader that is plugged in.',
   },
+  usbUnsupported: {
+    title: 'This device can’t use a card reader',
+    description: 'Tap your card if it supports NFC, or sign on another device.',
+  },
+  nfcBusy: {
+    title: 'NFC is busy',
+    description: 'Wait a few seconds, then try again.',
+  },
   nfcDisabled: {
     title: 'NFC is turned off',
     description: 'Turn on NFC in your settings to tap your card, or use a card reader.',
@@ -125,7 +133,7 @@ export const cardErrors = {
   pinEntryLimitReached: {
     title: 'Stopped after 3 wrong PINs',
     description:
-      'Your card isn’t locked. Check your PIN before you start again. Attempts left on the card: {{retryCount}}.',
+      'Your card isn’t locked. Check your PIN, then reopen the document. Attempts left on the card: {{retryCount}}.',
   },
   pinContactlessLimitReached: {
     title: 'Use a reader to enter your PIN',

@@ -1,5 +1,6 @@
-import { cardErrors } from './card';
 import { apiErrors } from './api';
+import { authenticationErrors } from './authentication';
+import { cardErrors } from './card';
 import { pkiErrors } from './pki';
 import { pdfErrors } from './pdf';
 import { packageErrors } from './package';
@@ -7,8 +8,9 @@ import { storageErrors } from './storage';
 
 /** Maps every error code to the user's words. */
 export const errors = {
-  ...cardErrors,
   ...apiErrors,
+  ...authenticationErrors,
+  ...cardErrors,
   ...pkiErrors,
   ...pdfErrors,
   ...packageErrors,

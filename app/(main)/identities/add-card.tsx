@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardReadingFlow } from '@/components/cards/CardReadingFlow';
+import { CertificateChoiceStep } from '@/components/cards/CertificateChoiceStep';
+import { useAddCard } from '@/hooks/use-add-card';
+import { useGoBack } from '@/hooks/use-go-back';
+
+export default function AddCardScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { candidates, showCandidates, clearCandidates, saving } = useAddCard();
+  const frame = { title: t('cards.add.title'), onBack: goBack };
+
+  if (!candidates) return <CardReadingFlow frame={frame} onRead={showCandidates} />;
+  return (
+    <CertificateChoiceStep
+      frame={{ ...frame, secondaryAction: { label: t('cards.add.readAgain'), onPress: clearCandidates } }}
+      candidates={candidates}
+      isSaving={saving.isPending}
+      onConfirm={saving.run}
+    />
+  );
+}

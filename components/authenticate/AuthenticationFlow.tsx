@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SigningKey } from '@/core/pki/signing-key.type';
+import { useScreenCaptureGuard } from '@/hooks/use-screen-capture-guard';
+import type { AuthenticationSession } from '@/services/signing-keys/authentication-session';
+import type { IdentityChoice } from '@/types/identity.type';
+
+import { GuestCardAuthentication } from './GuestCardAuthentication';
+import { IdentityPickerSheet } from './IdentityPickerSheet';
+import { SavedIdentityAuthentication } from './SavedIdentityAuthentication';
+
+interface AuthenticationFlowProps {
+  /** While it holds the secret of `identity`, the flow signs without asking. */
+  session: AuthenticationSession;
+  documentTitle: string;
+  identity: IdentityChoice;
+  onChooseIdentity: (identity: IdentityChoice) => void;
+  /** `identityId` is null for a guest's card. The flow shows any rejection, and shows progress until it unmounts. */
+  onSign: (key: SigningKey, identityId: string | null) => Promise<unknown>;
+  onCancel: () => void;
+}
+
+/** A whole screen that obtains a signing key by card PIN or password. */
+export function AuthenticationFlow({
+  session,
+  documentTitle,
+  identity,
+  onChooseIdentity,
+  onSign,
+  onCancel,
+}: AuthenticationFlowProps) {
+  const { t } = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useScreenCaptureGuard();
+
+  const secondaryAction = {
+    label: t('authenticate.useAnotherIdentity'),
+    onPress: () => setIsPickerOpen(true),
+  };
+  const sharedProps = { frame: { onBack: onCancel, secondaryAction }, session, documentTitle };
+
+  return (
+    <>
+      {identity === 'guestCard' ? (
+        <GuestCardAuthentication {...sharedProps} onSign={(key) => onSign(key, null)} />
+      ) : (
+        <SavedIdentityAuthentication
+          key={identity.id}
+          {...sharedProps}
+          identity={identity}
+          onSign={(key) => onSign(key, identity.id)}
+        />
+      )}
+      <IdentityPickerSheet
+        isOpen={isPickerOpen}
+        selectedIdentity={identity}
+        onSelect={onChooseIdentity}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FinalProblemStep } from '@/components/cards/FinalProblemStep';
+import { StepScreen } from '@/components/cards/StepScreen';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncValue } from '@/hooks/use-async-value';
+import { useRecord } from '@/hooks/use-records';
+import type { IdentityRecord } from '@/types/identity.type';
+
+import type { AuthenticationProps } from './authentication-props.type';
+import { CardAuthentication } from './CardAuthentication';
+import { PasswordAuthentication } from './PasswordAuthentication';
+
+export function SavedIdentityAuthentication(props: AuthenticationProps & { identity: IdentityRecord }) {
+  const { frame, session, identity } = props;
+  const { t } = useTranslation();
+  const { stores } = useAccountContext();
+  // The caller's copy lacks a pairing code that was saved earlier in the same batch.
+  const storedIdentity = useRecord(stores.identities, identity.id) ?? identity;
+  const precheck = useAsyncValue(
+    useCallback(() => session.assertIdentityCanSign(identity), [session, identity]),
+  );
+  const title = t(`identities.types.${identity.type}`);
+
+  if (precheck.status === 'loading') return <StepScreen {...frame} title={title} />;
+  if (precheck.status === 'error')
+    return <FinalProblemStep frame={{ ...frame, title }} error={precheck.error} />;
+  return identity.type === 'card' ? (
+    <CardAuthentication {...props} identity={storedIdentity} />
+  ) : (
+    <PasswordAuthentication {...props} />
+  );
+}

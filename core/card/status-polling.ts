@@ -1,0 +1,31 @@
+import type { CardTransportStatus } from './card-transport.type';
+
+export const STATUS_POLL_INTERVAL_MS = 300;
+
+/**
+ * Reports the result of `getStatus` until the returned function is called. Wired readers are polled because
+ * their interrupt endpoint is optional, and because the native module then needs no events.
+ */
+export function pollStatus(
+  getStatus: () => Promise<CardTransportStatus>,
+  listener: (status: CardTransportStatus) => void,
+): () => void {
+  let isPolling = true;
+  let pollTimer = schedulePoll();
+
+  function schedulePoll(): ReturnType<typeof setTimeout> {
+    return setTimeout(() => void reportStatus(), STATUS_POLL_INTERVAL_MS);
+  }
+
+  async function reportStatus(): Promise<void> {
+    const status = await getStatus();
+    if (!isPolling) return;
+    pollTimer = schedulePoll();
+    listener(status);
+  }
+
+  return () => {
+    isPolling = false;
+    clearTimeout(pollTimer);
+  };
+}

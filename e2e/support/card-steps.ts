@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test';
+
+import { TEST_PIN } from '@/dev/fakes/card/card-profiles';
+
+import type { AppInstance } from './app-instance';
+
+export async function typeOnKeypad(page: Page, digits: string): Promise<void> {
+  for (const digit of digits) await page.getByRole('button', { name: digit, exact: true }).click();
+}
+
+export async function submitPin(page: Page, pin = TEST_PIN): Promise<void> {
+  await typeOnKeypad(page, pin);
+  await page.getByRole('button', { name: 'Sign document' }).click();
+}
+
+/** Adds the card in the simulated reader through the screens, and returns to the current screen. */
+export async function addInsertedCard(app: AppInstance): Promise<void> {
+  const addButton = app.page.getByRole('button', { name: 'Add this card' });
+  await app.openDeepLink('/identities/add-card');
+  await addButton.click();
+  await expect(addButton).toBeHidden();
+}
+
+export async function expectHeading(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+/** Returns the simulated card's own log of the PINs that it received since the app started. */
+export function getPinAttempts(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.previewControls.environment.cardSimulator.getCard().pinState.attempts);
+}

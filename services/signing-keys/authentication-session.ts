@@ -1,0 +1,110 @@
+import { isCardError } from '@/core/card/card-error';
+import { createCardSigningKey, type PinSource } from '@/core/card/card-signing-key';
+import type { CardAccess } from '@/core/card/piv-session';
+import { assertCertificateCanSign } from '@/core/pki/certificate-usage';
+import type { SigningKey } from '@/core/pki/signing-key.type';
+import type { AccountContext } from '@/services/account-context';
+import { loadCardCredential } from '@/services/cards/card-identity';
+import { requireEncryptedKey, unlockSoftwareKey } from '@/services/identities/software-identity';
+import { getStoredCertificate } from '@/services/trust/stored-certificate';
+import type { IdentityRecord } from '@/types/identity.type';
+
+import { createPinEntryLimit } from './pin-entry-limit';
+import { createSecretHolder, type SecretHolder } from './secret-holder';
+
+/** Whether an accepted secret serves one signing or many. */
+export type SessionScope = 'single' | 'batch';
+
+export type SigningOperation = (key: SigningKey) => Promise<unknown>;
+
+export interface CardSigningRequest {
+  identity: IdentityRecord;
+  access: CardAccess;
+  isLastAttemptConfirmed: boolean;
+}
+
+/** Turns an identity and its PIN or password into a `SigningKey`. */
+export interface AuthenticationSession extends Pick<
+  SecretHolder,
+  'ownerStore' | 'holdSecret' | 'dropSecret'
+> {
+  /** Throws whatever is known to prevent signing before the secret is asked for. */
+  assertIdentityCanSign: (identity: IdentityRecord) => Promise<void>;
+  signWithPassword: (identity: IdentityRecord, operation: SigningOperation) => Promise<void>;
+  signWithCard: (request: CardSigningRequest, operation: SigningOperation) => Promise<void>;
+  /** Drops the secret, unless it was accepted and the scope is a batch. A successful signing calls it too. */
+  endSigning: () => void;
+}
+
+export function createAuthenticationSession(
+  context: Pick<AccountContext, 'appLifecycle' | 'clock' | 'crypto' | 'secureStore' | 'stores'>,
+  scope: SessionScope,
+): AuthenticationSession {
+  const { ownerStore, holdSecret, getSecret, hasAcceptedSecret, watchReader, dropSecret } =
+    createSecretHolder(context.appLifecycle);
+  const pinEntryLimit = createPinEntryLimit();
+
+  async function assertIdentityCanSign(identity: IdentityRecord): Promise<void> {
+    assertCertificateCanSign(getStoredCertificate(identity), context.clock.getCurrentTime());
+    if (identity.type === 'card') pinEntryLimit.assertBelowLimit(identity.id);
+    else await requireEncryptedKey(context, identity);
+  }
+
+  function endSigning(): void {
+    if (scope === 'single' || !hasAcceptedSecret()) dropSecret();
+  }
+
+  async function signWithPassword(identity: IdentityRecord, operation: SigningOperation): Promise<void> {
+    const secret = getSecret(identity.id);
+    try {
+      secret.softwareKey ??= await unlockSoftwareKey(context, identity, secret.text);
+    } catch (error) {
+      dropSecret();
+      throw error;
+    }
+    secret.isAccepted = true;
+    await operation(secret.softwareKey);
+    endSigning();
+  }
+
+  const createPinSource = (identityId: string, isLastAttemptConfirmed: boolean): PinSource => ({
+    isLastAttemptConfirmed,
+    getPin: () => getSecret(identityId).text,
+    onPinAccepted() {
+      pinEntryLimit.recordAcceptance(identityId);
+      getSecret(identityId).isAccepted = true;
+    },
+    onPinFailed(error) {
+      dropSecret();
+      if (isCardError(error, 'pinIncorrect')) pinEntryLimit.recordRejection(identityId, error);
+    },
+  });
+
+  async function signWithCard(request: CardSigningRequest, operation: SigningOperation): Promise<void> {
+    const { identity, access, isLastAttemptConfirmed } = request;
+    const isWired = access.transport.kind === 'wired';
+    if (isWired) watchReader(access.transport);
+    await assertIdentityCanSign(identity);
+    const credential = await loadCardCredential(context, identity);
+    const pinSource = createPinSource(identity.id, isLastAttemptConfirmed);
+    try {
+      await operation(createCardSigningKey(context.crypto, credential, access, pinSource));
+    } catch (error) {
+      if (isWired && isCardError(error, 'cardRemoved', 'cardMissing', 'readerMissing', 'cardMismatch'))
+        dropSecret();
+      pinEntryLimit.assertBelowLimit(identity.id);
+      throw error;
+    }
+    endSigning();
+  }
+
+  return {
+    ownerStore,
+    holdSecret,
+    dropSecret,
+    assertIdentityCanSign,
+    signWithPassword,
+    signWithCard,
+    endSigning,
+  };
+}
