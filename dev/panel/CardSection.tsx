@@ -16,9 +16,9 @@ const SWITCHES = [
   { settingName: 'hasUsbPermission', label: 'USB permission' },
   { settingName: 'isCardInserted', label: 'Card inserted' },
   { settingName: 'isCardInNfcField', label: 'Card held to the phone' },
+  { settingName: 'isCardPaused', label: 'Pause the card’s responses' },
 ] as const;
 const NFC_STATES = ['on', 'off', 'absent'] as const;
-const COMMAND_DELAYS_MS = [0, 100, 1000];
 
 export function CardSection({ environment: { settings, cardSimulator }, closePanel }: PanelSectionProps) {
   const state = useStore(settings);
@@ -45,12 +45,6 @@ export function CardSection({ environment: { settings, cardSimulator }, closePan
         options={NFC_STATES}
         value={state.nfcState}
         onValueChange={(nfcState) => settings.setState({ nfcState })}
-      />
-      <ChoiceRow
-        label="Delay per command in ms"
-        options={COMMAND_DELAYS_MS}
-        value={state.cardCommandDelayMs}
-        onValueChange={(cardCommandDelayMs) => settings.setState({ cardCommandDelayMs })}
       />
       <ActionRow
         label="Reset the card"

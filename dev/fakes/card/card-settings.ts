@@ -12,7 +12,8 @@ export interface CardSettings {
   nfcState: 'on' | 'off' | 'absent';
   /** A scan waits until this is true. */
   isCardInNfcField: boolean;
-  cardCommandDelayMs: number;
+  /** The card answers no command while this is true, which holds a progress screen open. */
+  isCardPaused: boolean;
 }
 
 /** The part of a zustand store that the simulator uses, so that the store may hold other settings too. */
@@ -30,5 +31,5 @@ export const DEFAULT_CARD_SETTINGS: CardSettings = {
   isCardInserted: true,
   nfcState: 'on',
   isCardInNfcField: false,
-  cardCommandDelayMs: 0,
+  isCardPaused: false,
 };

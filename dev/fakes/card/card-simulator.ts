@@ -35,6 +35,15 @@ function isCardPresent(settings: CardSettings, transportKind: CardTransportKind)
     : settings.nfcState === 'on' && settings.isCardInNfcField;
 }
 
+function waitForChange(settings: CardSettingsStore): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = settings.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function createCardSimulator(crypto: CryptoProvider, settings: CardSettingsStore): CardSimulator {
   const cards: Partial<Record<CardProfileName, SimulatedCard>> = {};
   const commandLog: Uint8Array[] = [];
@@ -68,8 +77,7 @@ export function createCardSimulator(crypto: CryptoProvider, settings: CardSettin
       const processApdu = await card.powerOn(transportKind);
 
       async function exchangeApdu(command: Uint8Array): Promise<Uint8Array | null> {
-        const { cardCommandDelayMs } = settings.getState();
-        if (cardCommandDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, cardCommandDelayMs));
+        while (settings.getState().isCardPaused) await waitForChange(settings);
         const commandIndex = commandLog.length;
         applyScheduledRemoval(commandIndex, 'beforeExecution');
         if (!hasPower()) return null;
