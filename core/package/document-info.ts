@@ -6,6 +6,7 @@ import { readFormFields } from '@/core/pdf/form/form-fields';
 import { readSignedFields } from '@/core/pdf/form/signature-fields';
 import { readPages } from '@/core/pdf/pages/page-tree';
 import { openPdf, type PdfFile } from '@/core/pdf/reader/pdf-file';
+import { readXfaTemplate } from '@/core/pdf/xfa/xfa-packets';
 
 import type { DocumentInfo } from './package.type';
 
@@ -34,11 +35,17 @@ export function readDocumentInfo(crypto: CryptoProvider, source: ByteSource): Do
   const revision = file.latestRevision;
   const pages = readPages(revision);
   const fields = readFieldTree(revision, pages);
+  const xfaTemplate = readXfaTemplate(revision);
   return {
     pages: pages.map(({ geometry }) => geometry),
-    formFields: readFormFields(revision, fields),
+    formFields: readFormFields(revision, fields).map((field) =>
+      xfaTemplate?.getBinding(field.name).kind === 'unsupported' && field.kind !== 'signature'
+        ? { ...field, isLocked: true }
+        : field,
+    ),
     ...readPermission(file, fields),
     isEncrypted: file.security !== null,
-    hasCalculations: revision.getArray(getAcroForm(revision), 'CO').length > 0,
+    hasCalculations:
+      xfaTemplate?.hasCalculations ?? revision.getArray(getAcroForm(revision), 'CO').length > 0,
   };
 }

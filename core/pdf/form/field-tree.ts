@@ -64,7 +64,8 @@ function mapAnnotationsToPages(revision: PdfRevision, pages: readonly PageNode[]
   return pageIndexes;
 }
 
-function allocateUniqueName(useCounts: Map<string, number>, qualifiedName: string): string {
+/** Returns `qualifiedName`, followed by a number when `useCounts` already has it. */
+export function allocateUniqueName(useCounts: Map<string, number>, qualifiedName: string): string {
   let useCount = useCounts.get(qualifiedName) ?? 1;
   let name = qualifiedName;
   while (useCounts.has(name)) name = `${qualifiedName} (${++useCount})`;

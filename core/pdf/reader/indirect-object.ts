@@ -22,6 +22,10 @@ export interface ParserInput {
 export interface IndirectObject {
   reference: PDFRef;
   object: PDFObject;
+  /** The object has no syntax error. */
+  isConforming: boolean;
+  /** Where the object ends or, for a stream, where its data starts. */
+  endOffset: number;
 }
 
 /** Runs `parse` on a window of the file at `offset`, and enlarges the window until the result fits. */
@@ -59,13 +63,14 @@ export function parseIndirectObject(input: ParserInput, offset: number): Indirec
   const { reference, bodyOffset } = readObjectHeader(input.source, offset);
   return parseAtOffset(input, bodyOffset, (parser) => {
     const object = parser.parseObject();
-    if (parser.readToken() !== 'stream' || !(object instanceof PDFDict)) return { reference, object };
+    const { isConforming, position } = parser;
+    if (parser.readToken() !== 'stream' || !(object instanceof PDFDict)) {
+      return { reference, object, isConforming, endOffset: bodyOffset + position };
+    }
     const keywordEndOffset = bodyOffset + parser.position;
     const lineEnding = /^ *(?:\r\n|\r|\n)/.exec(readLatin1(input.source, keywordEndOffset, 8))?.[0] ?? '';
-    return {
-      reference,
-      object: new StoredStream(object, input.source, keywordEndOffset + lineEnding.length),
-    };
+    const endOffset = keywordEndOffset + lineEnding.length;
+    return { reference, object: new StoredStream(object, input.source, endOffset), isConforming, endOffset };
   });
 }
 

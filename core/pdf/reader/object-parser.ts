@@ -27,6 +27,12 @@ const TOKEN_PATTERN = new RegExp(
   `${SEPARATOR}(/${REGULAR_CHARACTER}*|${REFERENCE}|${REGULAR_CHARACTER}+|<<|>>|[^]|$)`,
   'y',
 );
+const KEYWORDS = new Map<string, PDFObject>([
+  ['true', PDFBool.True],
+  ['false', PDFBool.False],
+  ['null', PDFNull],
+]);
+const NUMBER_PATTERN = /^[+-]?(?:\d{1,32}(?:\.\d*)?|\.\d+)$/;
 const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
 
 /**
@@ -34,6 +40,9 @@ const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
  * pdf-lib's own parser has no depth limit, misreads some names, and reads every stream's data.
  */
 export class ObjectParser {
+  /** False after a syntax error, from which another reader may recover differently. */
+  isConforming = true;
+
   constructor(
     private readonly text: string,
     private readonly context: PDFContext,
@@ -61,9 +70,10 @@ export class ObjectParser {
     if (token.startsWith('/')) return toName(decodeNameToken(token));
     switch (token) {
       case closingToken:
-      case '':
         return null;
+      case '':
       case 'endobj':
+        this.isConforming = false;
         this.position -= token.length;
         return null;
       case '<<':
@@ -75,20 +85,38 @@ export class ObjectParser {
       case '<':
         return this.parseHexString();
       default:
-        return parseScalar(token);
+        return this.parseScalar(token);
     }
+  }
+
+  private parseScalar(token: string): PDFObject {
+    if (NUMBER_PATTERN.test(token)) return PDFNumber.of(Number(token));
+    const reference = /^(\d+)[\s\0]+(\d+)/.exec(token);
+    if (reference) return PDFRef.of(Number(reference[1]), Number(reference[2]));
+    const keyword = KEYWORDS.get(token);
+    if (keyword) return keyword;
+    // A reference that a viewer follows but this parser skips would hide an object from verification.
+    if (/^\d*R$/.test(token)) throw new PdfError('malformedPdf', 'an indirect reference is malformed');
+    this.isConforming = false;
+    const leadingNumber = parseFloat(token);
+    return Number.isFinite(leadingNumber) ? PDFNumber.of(leadingNumber) : PDFNull;
   }
 
   private parseDictionary(depth: number): PDFDict {
     assertNestingDepth(depth);
-    const dictionary = PDFDict.withContext(this.context);
+    const entries = new Map<PDFName, PDFObject>();
+    let keyCount = 0;
     for (let key = this.parseElement('>>', depth); key; key = this.parseElement('>>', depth)) {
+      keyCount++;
       if (!(key instanceof PDFName)) continue;
       const value = this.parseElement('>>', depth);
       if (!value) break;
-      dictionary.set(key, value);
+      if (entries.get(key) === value) keyCount--;
+      entries.set(key, value);
     }
-    return dictionary;
+    // The counts differ when a key is not a name, has no value, or has two different values.
+    this.isConforming &&= entries.size === keyCount;
+    return PDFDict.fromMapWithContext(entries, this.context);
   }
 
   private parseArray(depth: number): PDFArray {
@@ -122,19 +150,4 @@ export class ObjectParser {
     this.position = delimiterIndex + 1;
     return content;
   }
-}
-
-function parseScalar(token: string): PDFObject {
-  if (token.endsWith('R')) return parseReference(token);
-  const number = parseFloat(token);
-  if (Number.isFinite(number)) return PDFNumber.of(number);
-  if (token === 'true') return PDFBool.True;
-  return token === 'false' ? PDFBool.False : PDFNull;
-}
-
-/** A reference that a viewer follows but this parser skipped would hide an object from verification. */
-function parseReference(token: string): PDFRef {
-  const match = /^(\d+)[\s\0]+(\d+)/.exec(token);
-  if (!match) throw new PdfError('malformedPdf', 'an indirect reference is malformed');
-  return PDFRef.of(Number(match[1]), Number(match[2]));
 }

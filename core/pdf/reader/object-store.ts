@@ -13,6 +13,8 @@ import { StoredStream } from './stored-stream';
 
 /** Loads objects for all revisions of a file. An object that revisions share is one instance. */
 export class ObjectStore {
+  /** The loaded objects that have a syntax error. */
+  readonly nonconformingObjects = new Set<PDFObject>();
   private readonly objectsByLocation = new Map<string, PDFObject>();
   /** Null while the stream is being decoded, which detects a stream that contains its own `/Length`. */
   private readonly objectStreams = new Map<StoredStream, ObjectStream | null>();
@@ -26,7 +28,9 @@ export class ObjectStore {
     const { entry, definingLayout } = findEntry(layout, objectNumber);
     if (entry.type === 'free') return undefined;
     if (entry.type === 'uncompressed') return this.loadAtOffset(definingLayout, objectNumber, entry.offset);
-    return this.loadObjectStream(layout, entry.streamObjectNumber).getMember(objectNumber);
+    const member = this.loadObjectStream(layout, entry.streamObjectNumber).getMember(objectNumber);
+    if (!member.isConforming) this.nonconformingObjects.add(member.object);
+    return member.object;
   }
 
   /** Reads no byte after the revision that wrote the entry, so appended bytes cannot alter the object. */
@@ -36,7 +40,10 @@ export class ObjectStore {
     if (cachedObject && offset < definingLayout.endOffset) return cachedObject;
     const { source, context, budget } = this.input;
     const revisionSource = truncateSource(source, definingLayout.endOffset);
-    const { reference, object } = parseIndirectObject({ source: revisionSource, context, budget }, offset);
+    const { reference, object, isConforming } = parseIndirectObject(
+      { source: revisionSource, context, budget },
+      offset,
+    );
     if (reference.objectNumber !== objectNumber) {
       throw new PdfError(
         'malformedPdf',
@@ -45,6 +52,7 @@ export class ObjectStore {
     }
     const decryptedObject = this.security ? decryptObject(this.security, reference, object) : object;
     this.objectsByLocation.set(location, decryptedObject);
+    if (!isConforming) this.nonconformingObjects.add(decryptedObject);
     return decryptedObject;
   }
 

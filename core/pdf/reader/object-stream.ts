@@ -1,18 +1,19 @@
-import type { PDFObject } from 'pdf-lib';
-
 import { PdfError } from '@/core/pdf/pdf-error';
 
+import type { IndirectObject } from './indirect-object';
 import { decodeLatin1 } from './latin1';
 import { ObjectParser } from './object-parser';
 import type { ObjectReader } from './object-reader';
 import type { StoredStream } from './stored-stream';
 import { isNonNegativeInteger } from './xref-section';
 
+type Member = Pick<IndirectObject, 'object' | 'isConforming'>;
+
 /** The members of an object stream, each parsed on first use: ISO 32000-2 section 7.5.7. */
 export class ObjectStream {
   private readonly text: string;
   private readonly memberOffsets = new Map<number, number>();
-  private readonly members = new Map<number, PDFObject>();
+  private readonly members = new Map<number, Member>();
 
   constructor(
     private readonly reader: ObjectReader,
@@ -43,7 +44,7 @@ export class ObjectStream {
     return [...this.memberOffsets.keys()];
   }
 
-  getMember(objectNumber: number): PDFObject {
+  getMember(objectNumber: number): Member {
     const cachedMember = this.members.get(objectNumber);
     if (cachedMember) return cachedMember;
     const offset = this.memberOffsets.get(objectNumber);
@@ -51,7 +52,7 @@ export class ObjectStream {
       throw new PdfError('malformedPdf', `object ${objectNumber} is missing from its object stream`);
     }
     const parser = new ObjectParser(this.text, this.stream.dict.context, offset);
-    const member = parser.parseObject();
+    const member = { object: parser.parseObject(), isConforming: parser.isConforming };
     this.reader.budget.consume(parser.position - offset);
     this.members.set(objectNumber, member);
     return member;

@@ -1,9 +1,10 @@
-import { type PDFDict, PDFNull, type PDFObject, type PDFRef } from 'pdf-lib';
+import { type PDFDict, PDFNull, type PDFObject, PDFRef } from 'pdf-lib';
 
 import { PdfError } from '@/core/pdf/pdf-error';
 
 import { ObjectReader } from './object-reader';
 import type { ObjectStore } from './object-store';
+import { assertNestingDepth } from './read-limits';
 import type { RevisionLayout } from './revision-layout';
 import type { XrefSection } from './xref-section';
 
@@ -13,12 +14,16 @@ const LOOKUP_COST_BYTES = 32;
 function createObjectLoader(store: ObjectStore, layout: RevisionLayout): (reference: PDFRef) => PDFObject {
   const objects = new Map<PDFRef, PDFObject>();
   return (reference) => {
-    let object = objects.get(reference);
-    if (!object) {
+    const cachedObject = objects.get(reference);
+    if (cachedObject) return cachedObject;
+    let object: PDFObject = reference;
+    // Viewers follow an object whose whole value is another reference.
+    for (let depth = 0; object instanceof PDFRef; depth++) {
+      assertNestingDepth(depth);
       store.input.budget.consume(LOOKUP_COST_BYTES);
-      object = store.loadObject(layout, reference.objectNumber) ?? PDFNull;
-      objects.set(reference, object);
+      object = store.loadObject(layout, object.objectNumber) ?? PDFNull;
     }
+    objects.set(reference, object);
     return object;
   };
 }
@@ -33,7 +38,7 @@ export class PdfRevision extends ObjectReader {
   readonly endOffset: number;
 
   constructor(
-    store: ObjectStore,
+    readonly store: ObjectStore,
     readonly layout: RevisionLayout,
   ) {
     super(store.input.budget, createObjectLoader(store, layout));

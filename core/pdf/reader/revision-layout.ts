@@ -25,8 +25,9 @@ export interface RevisionLayout {
 
 export function findHeaderOffset(source: ByteSource): number {
   const headerOffset = readLatin1(source, 0, HEADER_WINDOW_SIZE_BYTES).indexOf('%PDF-');
-  if (headerOffset < 0) throw new PdfError('unsupportedFileType', 'the file has no %PDF- header');
-  return headerOffset;
+  if (headerOffset >= 0) return headerOffset;
+  const endsLikePdf = readLatin1(source, Math.max(0, source.size - 8), 8).includes('%%EOF');
+  throw new PdfError(endsLikePdf ? 'malformedPdf' : 'unsupportedFileType', 'the file has no %PDF- header');
 }
 
 function findLastXrefOffset(source: ByteSource): number {

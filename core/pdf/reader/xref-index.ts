@@ -78,3 +78,7 @@ export function createUncompressedEntry(
   if (relativeOffset === 0) return FREE_ENTRY;
   return { type: 'uncompressed', offset: headerOffset + relativeOffset, generationNumber };
 }
+
+export function getGenerationNumber(entry: XrefEntry): number {
+  return entry.type === 'uncompressed' ? entry.generationNumber : 0;
+}

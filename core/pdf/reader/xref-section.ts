@@ -75,19 +75,25 @@ function readTableSubsections({ source, headerOffset, budget }: XrefInput, start
   }
 }
 
+export function parseTrailer(input: ParserInput, offset: number): { trailer: PDFDict; endOffset: number } {
+  const { trailer, endOffset, isConforming } = parseAtOffset(input, offset, (parser) => ({
+    trailer: parser.readToken() === 'trailer' ? parser.parseObject() : null,
+    endOffset: offset + parser.position,
+    isConforming: parser.isConforming,
+  }));
+  if (!(trailer instanceof PDFDict) || !isConforming) {
+    throw new PdfError('malformedPdf', `no well-formed trailer starts at offset ${offset}`);
+  }
+  return { trailer, endOffset };
+}
+
 function readXrefTable(input: XrefInput, relativeOffset: number, keywordLength: number): XrefSection {
   const firstSubsectionOffset = input.headerOffset + relativeOffset + keywordLength;
   const { subsections, hasStandardEntries, trailerOffset } = readTableSubsections(
     input,
     firstSubsectionOffset,
   );
-  const { trailer, endOffset } = parseAtOffset(input, trailerOffset, (parser) => ({
-    trailer: parser.readToken() === 'trailer' ? parser.parseObject() : null,
-    endOffset: trailerOffset + parser.position,
-  }));
-  if (!(trailer instanceof PDFDict)) {
-    throw new PdfError('malformedPdf', `no trailer starts at offset ${trailerOffset}`);
-  }
+  const { trailer, endOffset } = parseTrailer(input, trailerOffset);
   const streamOffset = new ObjectReader(input.budget).getNumber(trailer, 'XRefStm');
   const streamIndexes = streamOffset === undefined ? [] : readXrefStream(input, streamOffset).indexes;
   const indexes = [new XrefIndex(subsections), ...streamIndexes];
@@ -148,13 +154,13 @@ function toFileOffset({ source, headerOffset }: XrefInput, relativeOffset: numbe
 
 function readXrefStream(input: XrefInput, relativeOffset: number): XrefSection {
   const reader = new ObjectReader(input.budget);
-  const { object: stream } = parseIndirectObject(input, toFileOffset(input, relativeOffset));
-  if (!(stream instanceof StoredStream) || reader.getName(stream.dict, 'Type') !== 'XRef') {
+  const { object: stream, isConforming } = parseIndirectObject(input, toFileOffset(input, relativeOffset));
+  if (!isConforming || !(stream instanceof StoredStream) || reader.getName(stream.dict, 'Type') !== 'XRef') {
     throw new PdfError('malformedPdf', `no cross-reference section starts at offset ${relativeOffset}`);
   }
   const endOffset = stream.dataOffset + stream.findDataLength(reader.getNumber(stream.dict, 'Length'));
   const indexes = [new XrefIndex(readStreamSubsections(stream, input))];
-  return { kind: 'stream', relativeOffset, endOffset, trailer: stream.dict, indexes, isConforming: true };
+  return { kind: 'stream', relativeOffset, endOffset, trailer: stream.dict, indexes, isConforming };
 }
 
 export function readXrefSection(input: XrefInput, relativeOffset: number): XrefSection {

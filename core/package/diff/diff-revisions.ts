@@ -1,0 +1,36 @@
+import type { DocumentSnapshot } from '@/core/package/document-snapshot';
+import type { Modification } from '@/core/package/verification.type';
+
+import { checkAddedFields } from './added-field-rules';
+import { checkCatalog } from './catalog-rules';
+import { checkExistingFields, type FieldEdit } from './field-rules';
+import { checkForm } from './form-rules';
+import { checkPages } from './page-rules';
+import { RevisionPair } from './revision-pair';
+import { checkStructure } from './structure-rules';
+import { checkXfa } from './xfa-rules';
+
+export interface RevisionDiff {
+  modifications: Modification[];
+  fieldEdits: FieldEdit[];
+}
+
+/**
+ * Compares everything that is reachable from the two revisions' trailers. A difference is a modification
+ * unless the rule for that part of the document names it.
+ */
+export function diffRevisions(earlier: DocumentSnapshot, later: DocumentSnapshot): RevisionDiff {
+  const pair = new RevisionPair(earlier, later);
+  const { modifications: fieldModifications, fieldEdits } = checkExistingFields(pair);
+  const editedFields = fieldEdits.filter((edit) => edit.isContentChanged).map((edit) => edit.laterField);
+  const modifications = [
+    checkPages(pair),
+    fieldModifications,
+    checkAddedFields(pair),
+    checkForm(pair),
+    checkXfa(pair, new Set(editedFields)),
+    checkCatalog(pair),
+    checkStructure(pair),
+  ].flat();
+  return { modifications, fieldEdits };
+}

@@ -1,0 +1,106 @@
+import { PDFArray, PDFDict, type PDFObject, PDFRef } from 'pdf-lib';
+
+import type { DocumentSnapshot } from '@/core/package/document-snapshot';
+import type { FieldNode } from '@/core/pdf/form/field-tree';
+import type { TreeNode } from '@/core/pdf/pages/page-tree';
+import { getReference } from '@/core/pdf/reader/object-reader';
+import { getNameText, toName } from '@/core/pdf/reader/pdf-name';
+import type { RevisionLayout } from '@/core/pdf/reader/revision-layout';
+
+import { GraphComparer } from './graph-comparer';
+
+/** Entries whose content is drawn. */
+const DRAWING_KEYS = new Set(
+  ['Contents', 'Resources', 'Group', 'AP', 'MK', 'DR', 'OC', 'OCProperties'].map(toName),
+);
+
+function listTreeReferences(nodes: readonly TreeNode[]): PDFRef[] {
+  return nodes.flatMap((node) => node.ancestors.concat(node)).map(({ reference }) => reference);
+}
+
+function listFieldReferences(fields: readonly FieldNode[]): PDFRef[] {
+  const widgetReferences = fields.flatMap(({ widgets }) => widgets).map(({ reference }) => reference);
+  return listTreeReferences(fields).concat(widgetReferences);
+}
+
+/** A signature's `/Data` refers to the catalog of its own revision, which a later revision may abandon. */
+function listCatalogReferences(layout: RevisionLayout | null): PDFRef[] {
+  if (!layout) return [];
+  return listCatalogReferences(layout.previous).concat(
+    getReference(layout.headSection.trailer, 'Root') ?? [],
+  );
+}
+
+function canHoldReferences(value: PDFObject | undefined): boolean {
+  return value instanceof PDFRef || value instanceof PDFDict || value instanceof PDFArray;
+}
+
+/** Two consecutive revisions, and the comparisons from which the rules are built. */
+export class RevisionPair {
+  /** The catalog, pages, fields and widgets of the earlier revision. A rule checks each of them directly. */
+  readonly ruledReferences: ReadonlySet<PDFObject>;
+  readonly addedFields: FieldNode[];
+  /** Compares what is drawn. It enters fields, so a field that doubles as a font or an image cannot change. */
+  readonly drawingComparer: GraphComparer;
+  /** Compares everything else, where a reference to a field only points at it. */
+  readonly linkComparer: GraphComparer;
+  private readonly addedReferences: ReadonlySet<PDFObject>;
+
+  constructor(
+    readonly earlier: DocumentSnapshot,
+    readonly later: DocumentSnapshot,
+  ) {
+    const pageReferences = listTreeReferences(earlier.pages).concat(
+      listCatalogReferences(earlier.revision.layout),
+    );
+    this.ruledReferences = new Set(pageReferences.concat(listFieldReferences(earlier.fields)));
+    this.drawingComparer = new GraphComparer(earlier.revision, later.revision, new Set(pageReferences));
+    this.linkComparer = new GraphComparer(earlier.revision, later.revision, this.ruledReferences);
+
+    const earlierFieldReferences = new Set(earlier.fields.map(({ reference }) => reference));
+    this.addedFields = later.fields.filter(({ reference }) => !earlierFieldReferences.has(reference));
+    this.addedReferences = new Set(
+      listFieldReferences(this.addedFields).filter((reference) => !this.ruledReferences.has(reference)),
+    );
+  }
+
+  /** Returns the keys whose values differ, directly or through any object that they refer to. */
+  findChangedKeys(
+    earlier: PDFDict | undefined,
+    later: PDFDict | undefined,
+    ignoredKeys: readonly string[],
+  ): string[] {
+    const earlierKeys = earlier?.keys() ?? [];
+    const keys = earlier === later ? earlierKeys : [...new Set(earlierKeys.concat(later?.keys() ?? []))];
+    const changedKeys = keys.filter((key) => {
+      const earlierValue = earlier?.get(key);
+      const laterValue = later?.get(key);
+      if (earlierValue === laterValue && !canHoldReferences(earlierValue)) return false;
+      const comparer = DRAWING_KEYS.has(key) ? this.drawingComparer : this.linkComparer;
+      return !ignoredKeys.includes(getNameText(key)) && !comparer.isEqual(earlierValue, laterValue);
+    });
+    return changedKeys.map(getNameText);
+  }
+
+  /** Compares `/Annots`, `/Fields` or `/Kids`, which may gain the added fields and their widgets. */
+  isListUnchanged(earlier: PDFDict | undefined, later: PDFDict | undefined, key: string): boolean {
+    const earlierElements = this.earlier.revision.resolveList(earlier?.get(toName(key)));
+    const laterElements = this.later.revision
+      .resolveList(later?.get(toName(key)))
+      .filter((element) => !this.addedReferences.has(element));
+    return (
+      earlierElements.length === laterElements.length &&
+      earlierElements.every((element, index) => this.isElementUnchanged(element, laterElements[index]))
+    );
+  }
+
+  private isElementUnchanged(earlier: PDFObject, later: PDFObject | undefined): boolean {
+    if (this.ruledReferences.has(earlier)) return earlier === later;
+    const earlierDictionary = this.earlier.revision.resolveDictionary(earlier);
+    const laterDictionary = this.later.revision.resolveDictionary(later);
+    return (
+      this.linkComparer.isEqual(earlier, later) &&
+      this.findChangedKeys(earlierDictionary, laterDictionary, []).length === 0
+    );
+  }
+}

@@ -1,0 +1,82 @@
+import { PDFRef } from 'pdf-lib';
+
+import { truncateSource } from '@/core/byte-source';
+import type { Modification } from '@/core/package/verification.type';
+import { readObjectHeader, scanObjectHeaders } from '@/core/pdf/reader/indirect-object';
+import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
+import { findEntry, listOwnObjectNumbers } from '@/core/pdf/reader/revision-layout';
+import { getGenerationNumber } from '@/core/pdf/reader/xref-index';
+
+import type { RevisionPair } from './revision-pair';
+
+/** Returns the objects whose entry `later` changes. Some writers repeat every entry in each revision. */
+export function listRewrittenObjectNumbers(earlier: PdfRevision, later: PdfRevision): number[] {
+  const describeEntry = ({ layout }: PdfRevision, objectNumber: number) =>
+    JSON.stringify(findEntry(layout, objectNumber).entry);
+  return listOwnObjectNumbers(later.layout).filter(
+    (objectNumber) => describeEntry(earlier, objectNumber) !== describeEntry(later, objectNumber),
+  );
+}
+
+function isObjectUnambiguous(earlier: PdfRevision, later: PdfRevision, objectNumber: number): boolean {
+  const { entry } = findEntry(later.layout, objectNumber);
+  if (entry.type === 'free') return true;
+  const reference = PDFRef.of(objectNumber, getGenerationNumber(entry));
+  const earlierEntry = findEntry(earlier.layout, objectNumber).entry;
+  if (earlierEntry.type !== 'free' && getGenerationNumber(earlierEntry) !== reference.generationNumber)
+    return false;
+  const { input, nonconformingObjects } = later.store;
+  if (entry.type === 'uncompressed' && readObjectHeader(input.source, entry.offset).reference !== reference) {
+    return false;
+  }
+  const object = later.resolve(reference);
+  return !object || !nonconformingObjects.has(object);
+}
+
+/** Viewers disagree about an object that a hybrid section's table frees while its stream keeps it. */
+function hasConflictingEntries({ layout }: PdfRevision): boolean {
+  return layout.ownSections.some(({ indexes: [table, stream] }) =>
+    stream
+      ?.listObjectNumbers()
+      .some(
+        (number) => table?.findEntry(number)?.type === 'free' && stream.findEntry(number)?.type !== 'free',
+      ),
+  );
+}
+
+function findObjectOffset({ layout }: PdfRevision, objectNumber: number): number | null {
+  const { entry } = findEntry(layout, objectNumber);
+  const storedEntry = entry.type === 'compressed' ? findEntry(layout, entry.streamObjectNumber).entry : entry;
+  return storedEntry.type === 'uncompressed' ? storedEntry.offset : null;
+}
+
+/** A viewer that rebuilds the cross-reference uses the last copy of each object, listed or not. */
+function hasUnlistedReplacement(earlier: PdfRevision, later: PdfRevision): boolean {
+  const source = truncateSource(later.store.input.source, later.endOffset);
+  for (const { objectNumber, offset } of scanObjectHeaders(source, earlier.endOffset - '%%EOF'.length)) {
+    const listedOffset = findObjectOffset(later, objectNumber);
+    if (listedOffset === null || listedOffset >= offset) continue;
+    if (readObjectHeader(source, listedOffset).bodyOffset <= offset) return true;
+  }
+  return false;
+}
+
+/** Acrobat ignores the objects from `/Size` on. */
+function hasSmallerSize(earlier: PdfRevision, later: PdfRevision): boolean {
+  return (later.getNumber(later.trailer, 'Size') ?? 0) < (earlier.getNumber(earlier.trailer, 'Size') ?? 0);
+}
+
+/** Rejects a revision that two viewers could read differently, because the other rules see only one reading. */
+export function checkStructure({
+  earlier: { revision: earlier },
+  later: { revision: later },
+}: RevisionPair): Modification[] {
+  const isAmbiguous =
+    hasSmallerSize(earlier, later) ||
+    hasConflictingEntries(later) ||
+    hasUnlistedReplacement(earlier, later) ||
+    !listRewrittenObjectNumbers(earlier, later).every((number) =>
+      isObjectUnambiguous(earlier, later, number),
+    );
+  return isAmbiguous ? [{ kind: 'structureDamaged' }] : [];
+}
