@@ -25,10 +25,10 @@ export function encodeSet(...members: Uint8Array[]): Uint8Array {
   return encodeElement(Tag.set, ...members.sort(compareUint8Arrays));
 }
 
-export function encodeInteger(value: number, tag: number = Tag.integer): Uint8Array {
+export function encodeInteger(value: number): Uint8Array {
   const digits = getDigits(value, 256);
   const signBytes = (digits[0] ?? 0) & 0x80 ? [0] : [];
-  return encodeElement(tag, Uint8Array.of(...signBytes, ...digits));
+  return encodeElement(Tag.integer, Uint8Array.of(...signBytes, ...digits));
 }
 
 export function encodeOctetString(bytes: Uint8Array): Uint8Array {
