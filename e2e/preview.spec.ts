@@ -1,6 +1,7 @@
 import { stringToUint8Array } from 'uint8array-extras';
 
-import { expect, test } from './support/fixtures';
+import { waitForMail } from '@/dev/mail-inbox/inbox-client';
+import { expect, test } from '@/e2e/support/fixtures';
 
 const BYTES = stringToUint8Array('%PDF-1.7');
 
@@ -35,4 +36,26 @@ test('API requests fail while the preview is offline', async ({ signedOutApp, pa
   await expect(page.evaluate((url) => fetch(url), `${backend.apiUrl}/me`)).rejects.toThrow(
     'Network request failed',
   );
+});
+
+test('a test login in the dev panel signs in', async ({ signedOutApp, page }) => {
+  await signedOutApp.launch('/', { showsDevPanel: true });
+  await page.getByRole('button', { name: 'Open the dev panel' }).click();
+
+  await page.getByRole('button', { name: /^Linh Nguyễn/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
+
+test('the inbox in the dev panel opens a sign-in link', async ({ signedOutApp, page, backend }) => {
+  const { email } = signedOutApp.login;
+  await signedOutApp.launch('/sign-in', { showsDevPanel: true });
+  await page.getByRole('textbox').fill(email);
+  await page.getByRole('textbox').press('Enter');
+  await waitForMail(backend.inboxUrl, email);
+
+  await page.getByRole('button', { name: 'Open the dev panel' }).click();
+  await page.getByRole('button', { name: email }).click();
+
+  await expect(page).toHaveURL(/\/name$/);
 });

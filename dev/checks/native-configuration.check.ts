@@ -67,7 +67,7 @@ beforeAll(() => {
     cpSync(path.join(REPOSITORY_ROOT, name), path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.join(REPOSITORY_ROOT, 'node_modules'), path.join(projectDirectory, 'node_modules'));
-  runExpo(['prebuild', projectDirectory, '--no-install']);
+  runExpo(['prebuild', '--no-install'], projectDirectory);
 });
 
 afterAll(() => rmSync(projectDirectory, { recursive: true, force: true }));

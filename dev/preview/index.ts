@@ -15,8 +15,10 @@ import { createPreviewAdapters } from './preview-adapters';
 import type { LaunchOptions } from './preview-controls.type';
 
 async function startPreview(): Promise<void> {
-  const testOptions = await window.takeLaunchOptions?.();
-  const options: LaunchOptions = testOptions ?? { addresses: readDevAddresses(location.hostname) };
+  const options: LaunchOptions = (await window.takeLaunchOptions?.()) ?? {
+    addresses: readDevAddresses(location.hostname),
+    showsDevPanel: true,
+  };
   const storage = await openBrowserStorage(options.snapshot);
   const device = createFakeDevice(storage);
   const environment = createDevEnvironment({
@@ -31,7 +33,7 @@ async function startPreview(): Promise<void> {
   document.addEventListener('visibilitychange', () =>
     document.hidden ? device.appLifecycle.enterBackground() : device.appLifecycle.enterForeground(),
   );
-  registerApp(environment.adapters, testOptions ? undefined : createDevPanelWrapper(environment));
+  registerApp(environment.adapters, options.showsDevPanel ? createDevPanelWrapper(environment) : undefined);
   window.previewControls = {
     device,
     environment,

@@ -12,6 +12,7 @@ export interface LaunchOptions {
   settings?: Partial<DevSettings>;
   /** Files whose "open in" starts the app. */
   incomingFiles?: NamedFile[];
+  showsDevPanel?: boolean;
 }
 
 export interface PreviewControls {
@@ -24,7 +25,7 @@ export interface PreviewControls {
 /** The interface between the preview and the end-to-end tests. */
 declare global {
   interface Window {
-    /** Defined only by a test, which thereby also hides the dev panel. */
+    /** Defined only by a test. */
     takeLaunchOptions?: () => Promise<LaunchOptions>;
     previewControls: PreviewControls;
   }

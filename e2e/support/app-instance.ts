@@ -20,7 +20,7 @@ export class AppInstance {
   readonly login: TestLogin;
   private readonly addresses: DevAddresses;
   private settings = DEFAULT_DEV_SETTINGS;
-  private nextLaunch: Pick<LaunchOptions, 'snapshot' | 'incomingFiles'> = {};
+  private nextLaunch: Partial<LaunchOptions> = {};
   private isRunning = false;
 
   private constructor(page: Page, addresses: DevAddresses, login: TestLogin) {
@@ -40,7 +40,10 @@ export class AppInstance {
   }
 
   /** A cold start at a route or a `cachetsign://` link. A running app is killed first. */
-  async launch(url = '/', options: Pick<LaunchOptions, 'incomingFiles'> = {}): Promise<void> {
+  async launch(
+    url = '/',
+    options: Pick<LaunchOptions, 'incomingFiles' | 'showsDevPanel'> = {},
+  ): Promise<void> {
     this.nextLaunch = { ...this.nextLaunch, ...options };
     await this.page.goto(getDeepLinkRoute(url));
     await this.page.waitForFunction(() => 'previewControls' in window);
