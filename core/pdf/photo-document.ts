@@ -1,4 +1,7 @@
-import { PageSizes, PDFDocument } from 'pdf-lib';
+import { JpegEmbedder, PageSizes, PDFContext, type PDFRef } from 'pdf-lib';
+
+import { formatNumbers } from './appearance/content-operators';
+import { serializeDocument } from './writer/document-writer';
 
 export type PaperSize = 'letter' | 'a4';
 
@@ -20,22 +23,41 @@ export function getMaxPhotoPixels(paperSize: PaperSize): {
   };
 }
 
+async function registerPhotoPage(
+  context: PDFContext,
+  pageTreeReference: PDFRef,
+  jpeg: Uint8Array,
+  paperSize: PaperSize,
+): Promise<PDFRef> {
+  // pdf-lib reads the header from the start of the underlying buffer, ignoring byteOffset.
+  const image = await JpegEmbedder.for(jpeg.byteOffset === 0 ? jpeg : new Uint8Array(jpeg));
+  const [shortSide, longSide] = PAPER_DIMENSIONS[paperSize];
+  const [pageWidth, pageHeight] = image.width > image.height ? [longSide, shortSide] : [shortSide, longSide];
+  const scale = Math.min(pageWidth / image.width, pageHeight / image.height);
+  const [width, height] = [image.width * scale, image.height * scale];
+  const matrix = formatNumbers(width, 0, 0, height, (pageWidth - width) / 2, (pageHeight - height) / 2);
+  const page = context.obj({
+    Type: 'Page',
+    Parent: pageTreeReference,
+    MediaBox: [0, 0, pageWidth, pageHeight],
+    Resources: { XObject: { Photo: await image.embedIntoContext(context) } },
+    Contents: context.register(context.stream(`q ${matrix} cm /Photo Do Q`)),
+  });
+  return context.register(page);
+}
+
 /** Returns a PDF with one page per upright JPEG, fitted and centered. A wide photo gets a landscape page. */
 export async function createPhotoDocument(jpegs: Uint8Array[], paperSize: PaperSize): Promise<Uint8Array> {
   if (jpegs.length === 0) throw new RangeError('jpegs must hold at least one photo');
-  const [shortSide, longSide] = PAPER_DIMENSIONS[paperSize];
-  const document = await PDFDocument.create({ updateMetadata: false });
-  for (const jpeg of jpegs) {
-    // pdf-lib reads the header from the start of the underlying buffer, ignoring byteOffset.
-    const image = await document.embedJpg(jpeg.byteOffset === 0 ? jpeg : new Uint8Array(jpeg));
-    const page = document.addPage(image.width > image.height ? [longSide, shortSide] : [shortSide, longSide]);
-    const { width, height } = image.scaleToFit(page.getWidth(), page.getHeight());
-    page.drawImage(image, {
-      x: (page.getWidth() - width) / 2,
-      y: (page.getHeight() - height) / 2,
-      width,
-      height,
-    });
-  }
-  return document.save({ useObjectStreams: false, objectsPerTick: Infinity });
+  const context = PDFContext.create();
+  const pageTreeReference = context.nextRef();
+  const pageReferences = await Promise.all(
+    jpegs.map((jpeg) => registerPhotoPage(context, pageTreeReference, jpeg, paperSize)),
+  );
+  context.assign(
+    pageTreeReference,
+    context.obj({ Type: 'Pages', Kids: pageReferences, Count: jpegs.length }),
+  );
+  const catalogReference = context.register(context.obj({ Type: 'Catalog', Pages: pageTreeReference }));
+  return serializeDocument(context.obj({ Root: catalogReference }), null);
 }

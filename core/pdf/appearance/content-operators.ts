@@ -11,7 +11,7 @@ export function formatNumbers(...values: readonly number[]): string {
 }
 
 export function isColor(components: readonly number[]): boolean {
-  return components.length in FILL_OPERATORS;
+  return components.length in FILL_OPERATORS && components.every(Number.isFinite);
 }
 
 export function formatFillColor(color: Color): string {

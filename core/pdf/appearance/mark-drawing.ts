@@ -1,8 +1,11 @@
+import type { PDFContext, PDFRawStream } from 'pdf-lib';
+
 import type { PdfRect, VectorMark } from '@/core/pdf/document.type';
 
 import { type Color, formatFillColor, formatNumbers, formatStrokeColor } from './content-operators';
 
-export const INK_COLOR: Color = [0.06, 0.16, 0.33];
+/** Gray scale, because Android's PDF renderer can swap red and blue inside widget appearances. */
+export const INK_COLOR: Color = [0.05];
 
 const PATH_OPERATORS: Record<string, string> = { M: 'm', L: 'l', C: 'c', Q: 'c', Z: 'h' };
 
@@ -37,16 +40,24 @@ export function getMarkAspectRatio({ width, height, strokeWidth }: VectorMark): 
   return (width + (strokeWidth ?? 0)) / (height + (strokeWidth ?? 0));
 }
 
-/** Returns operators that draw `mark` as large as fits, centered in `box`. */
-export function drawMark(mark: VectorMark, box: PdfRect): string {
+/** Returns the matrix that flips `mark` to PDF coordinates and fits it, centered, in `box`. */
+export function getMarkMatrix(mark: VectorMark, box: PdfRect): number[] {
   const strokeWidth = mark.strokeWidth ?? 0;
   const scale = Math.min(box.width / (mark.width + strokeWidth), box.height / (mark.height + strokeWidth));
   const left = box.x + (box.width - mark.width * scale) / 2;
   const top = box.y + (box.height + mark.height * scale) / 2;
-  const path = convertPathData(mark.pathData);
-  const painting =
-    mark.strokeWidth === null
+  return [scale, 0, 0, -scale, left, top];
+}
+
+/** Returns a form XObject that paints `mark` in its own coordinates. */
+export function createMarkStream(context: PDFContext, mark: VectorMark): PDFRawStream {
+  const { width, height, pathData, strokeWidth } = mark;
+  const path = convertPathData(pathData);
+  const operators =
+    strokeWidth === null
       ? `${formatFillColor(INK_COLOR)}\n${path}\nf`
       : `${formatStrokeColor(INK_COLOR)} ${formatNumbers(strokeWidth)} w 1 J 1 j\n${path}\nS`;
-  return `q ${formatNumbers(scale, 0, 0, -scale, left, top)} cm ${painting} Q`;
+  const margin = strokeWidth ?? 0;
+  const boundingBox = [-margin, -margin, width + margin, height + margin];
+  return context.stream(operators, { Type: 'XObject', Subtype: 'Form', BBox: boundingBox, Resources: {} });
 }

@@ -26,10 +26,6 @@ const BASELINE_OFFSET = 0.31;
 const SHRINK_FACTOR = 0.95;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
-function getAlignedX({ box, alignment }: TextLayoutRequest, lineWidth: number): number {
-  return box.x + (box.width - lineWidth) * ALIGNMENT_FRACTIONS[alignment];
-}
-
 function getCenteredBaseline(box: PdfRect, fontSize: number): number {
   return box.y + box.height / 2 - BASELINE_OFFSET * fontSize;
 }
@@ -40,15 +36,16 @@ function getFontSizeRange({ box, maxFontSize, minFontSize }: TextLayoutRequest, 
   return { largest, smallest: Math.min(minFontSize, largest) };
 }
 
-function positionLines(
-  request: TextLayoutRequest,
+/** Stacks `lines` downward from `top`. */
+export function positionLines(
+  { font, box, alignment }: Pick<TextLayoutRequest, 'font' | 'box' | 'alignment'>,
   lines: string[],
   fontSize: number,
   top: number,
 ): TextLayout {
   const runs = lines.map((text, index) => ({
     text,
-    x: getAlignedX(request, request.font.measureText(text) * fontSize),
+    x: box.x + (box.width - font.measureText(text) * fontSize) * ALIGNMENT_FRACTIONS[alignment],
     y: top - ((index + 0.5) * LINE_HEIGHT + BASELINE_OFFSET) * fontSize,
   }));
   return { fontSize, runs };
@@ -66,7 +63,7 @@ export function layOutUnwrappedText(request: TextLayoutRequest): TextLayout | nu
   return positionLines(request, lines, fontSize, top);
 }
 
-/** Puts each character in its own cell (ISO 32000-1 section 12.7.4.3). Returns null when there are too many. */
+/** Puts each character in its own cell (ISO 32000-2 section 12.7.5.3). Returns null when there are too many. */
 export function layOutCombText(request: TextLayoutRequest, cellCount: number): TextLayout | null {
   const { font, box, alignment } = request;
   const characters = Array.from(request.text);

@@ -19,7 +19,7 @@ export function findUnsupportedCharacters(font: TextFont, text: string): string 
 export class FontSet {
   private readonly standardFonts: Partial<Record<FontStyle, TextFont>> = {};
   private unicodeFont: Promise<TextFont> | undefined;
-  private readonly refsByFont = new Map<TextFont, PDFRef>();
+  private readonly referencesByFont = new Map<TextFont, PDFRef>();
 
   constructor(
     private readonly context: PDFContext,
@@ -34,13 +34,13 @@ export class FontSet {
     return (this.unicodeFont ??= this.loadUnicodeFont().then(createUnicodeFont));
   }
 
-  getFontRef(font: TextFont): PDFRef {
-    const ref = this.refsByFont.get(font) ?? this.context.nextRef();
-    this.refsByFont.set(font, ref);
-    return ref;
+  getFontReference(font: TextFont): PDFRef {
+    const reference = this.referencesByFont.get(font) ?? this.context.nextRef();
+    this.referencesByFont.set(font, reference);
+    return reference;
   }
 
   embedFonts(): void {
-    for (const [font, ref] of this.refsByFont) font.embedFont(this.context, ref);
+    for (const [font, reference] of this.referencesByFont) font.embedFont(this.context, reference);
   }
 }

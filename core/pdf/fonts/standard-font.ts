@@ -33,9 +33,9 @@ export function createStandardFont(style: FontStyle): TextFont {
       const codes = Array.from(text, (character) => encodeCharacter(character).code.toString(16));
       return `<${codes.join('')}>`;
     },
-    embedFont(context, ref) {
+    embedFont(context, reference) {
       context.assign(
-        ref,
+        reference,
         context.obj({
           Type: 'Font',
           Subtype: 'Type1',

@@ -7,6 +7,6 @@ export interface TextFont {
   measureText(text: string): number;
   /** Returns a string operand that shows `text`. */
   encodeText(text: string): string;
-  /** Assigns the font dictionary to `ref`. Called after all text is encoded. */
-  embedFont(context: PDFContext, ref: PDFRef): void;
+  /** Assigns the font dictionary to `reference`. Called after all text is encoded. */
+  embedFont(context: PDFContext, reference: PDFRef): void;
 }

@@ -8,7 +8,7 @@ import {
   type TrueTypeFont,
 } from './truetype-font';
 
-/** The tables that ISO 32000-1 section 9.9 requires when the font has them, sorted by tag. */
+/** The tables that ISO 32000-2 section 9.9 requires when the font has them, sorted by tag. */
 const EMBEDDED_TAGS = ['cvt ', 'fpgm', 'glyf', 'head', 'hhea', 'hmtx', 'loca', 'maxp', 'prep'];
 const TRUETYPE_VERSION = 0x00010000;
 const GLYPH_HEADER_SIZE = 10;

@@ -13,7 +13,7 @@ interface Glyph {
 }
 
 const FONT_NAME = 'SourceSans3-Regular';
-/** ISO 32000-1 table 122. Flag 4 is Symbolic. */
+/** ISO 32000-2 table 120. Flag 4 is Symbolic. */
 const FONT_METRICS = { Flags: 4, ItalicAngle: 0, Ascent: 1024, Descent: -400, CapHeight: 660, StemV: 80 };
 const MAX_CMAP_BLOCK_SIZE = 100;
 
@@ -21,13 +21,13 @@ function formatCode(code: number): string {
   return code.toString(16).padStart(4, '0');
 }
 
-/** Returns six letters that differ for each subset in a file (ISO 32000-1 section 9.6.4). */
+/** Returns six letters that differ for each subset in a file (ISO 32000-2 section 9.9.2). */
 function createSubsetTag(objectNumber: number): string {
   const digits = objectNumber.toString(26).padStart(6, '0').slice(-6);
   return Array.from(digits, (digit) => String.fromCharCode('A'.charCodeAt(0) + parseInt(digit, 26))).join('');
 }
 
-/** Lets viewers search and copy the text (ISO 32000-1 section 9.10.3). */
+/** Lets viewers search and copy the text (ISO 32000-2 section 9.10.3). */
 function createToUnicodeMap(glyphs: readonly Glyph[]): string {
   const lines = [
     '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
@@ -92,9 +92,9 @@ export function createUnicodeFont(fontBytes: Uint8Array): TextFont {
       for (const glyph of glyphs) encodedGlyphsById.set(glyph.id, glyph);
       return `<${glyphs.map(({ id }) => formatCode(id)).join('')}>`;
     },
-    embedFont(context, ref) {
+    embedFont(context, reference) {
       const glyphs = [...encodedGlyphsById.values()].sort((first, second) => first.id - second.id);
-      const fontName = `${createSubsetTag(ref.objectNumber)}+${FONT_NAME}`;
+      const fontName = `${createSubsetTag(reference.objectNumber)}+${FONT_NAME}`;
       const fontDictionary = context.obj({
         Type: 'Font',
         Subtype: 'Type0',
@@ -103,7 +103,7 @@ export function createUnicodeFont(fontBytes: Uint8Array): TextFont {
         DescendantFonts: [context.register(createCidFont(context, font, fontName, glyphs))],
         ToUnicode: context.register(context.stream(createToUnicodeMap(glyphs))),
       });
-      context.assign(ref, fontDictionary);
+      context.assign(reference, fontDictionary);
     },
   };
 }

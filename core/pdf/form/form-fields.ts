@@ -19,7 +19,7 @@ function readVisibleWidgets(reader: ObjectReader, field: FieldNode): FormWidget[
   });
 }
 
-function readMaxLength(reader: ObjectReader, field: FieldNode): number | null {
+export function readMaxLength(reader: ObjectReader, field: FieldNode): number | null {
   const maxLength = reader.getNumber(findAttributeOwner(field, 'MaxLen'), 'MaxLen') ?? 0;
   return Number.isSafeInteger(maxLength) && maxLength > 0 ? maxLength : null;
 }
