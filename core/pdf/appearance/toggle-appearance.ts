@@ -54,8 +54,7 @@ export function writeToggleAppearances(editor: DocumentEditor, field: FieldNode,
 
     const states = context.obj({});
     assignEntries(states, { [onState]: onReference, [OFF_STATE]: offReference });
-    // pyHanko's difference analysis accepts a new state dictionary only when it is indirect.
-    const appearances = context.obj({ N: context.register(states) });
+    const appearances = context.obj({ N: states });
     updateEntries(frame.widget, { AP: appearances, AS: onState === value ? onState : OFF_STATE });
   }
 }
