@@ -4,6 +4,7 @@ import type { User } from '@/types/user.type';
 
 import type { AccountContext } from './account-context';
 import type { AppContext } from './app-context';
+import { reconcileFiles } from './packages/reconcile-files';
 
 /** Loads the local data of `user`. It needs no network. */
 export async function openAccount(appContext: AppContext, user: User): Promise<AccountContext> {
@@ -16,5 +17,7 @@ export async function openAccount(appContext: AppContext, user: User): Promise<A
     return sessionUser?.id === user.id ? sessionUser : user;
   }
 
-  return { ...appContext, stores, packageMutex: createKeyedMutex(), getUser };
+  const context = { ...appContext, stores, packageMutex: createKeyedMutex(), getUser };
+  await reconcileFiles(context);
+  return context;
 }

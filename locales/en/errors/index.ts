@@ -3,6 +3,7 @@ import { authenticationErrors } from './authentication';
 import { cardErrors } from './card';
 import { pkiErrors } from './pki';
 import { pdfErrors } from './pdf';
+import { libraryErrors } from './library';
 import { packageErrors } from './package';
 import { storageErrors } from './storage';
 
@@ -13,6 +14,7 @@ export const errors = {
   ...cardErrors,
   ...pkiErrors,
   ...pdfErrors,
+  ...libraryErrors,
   ...packageErrors,
   ...storageErrors,
   unexpected: {

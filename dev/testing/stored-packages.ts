@@ -1,0 +1,104 @@
+import type { VectorMark } from '@/core/pdf/document.type';
+import type { SigningKey } from '@/core/pki/signing-key.type';
+import { createSoftwareSigningKey } from '@/core/pki/software-key';
+import { issueTestCredential } from '@/dev/fakes/test-pki';
+import { createSystemAccessRequest } from '@/dev/samples/system-access-request';
+import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
+import { importBytes } from '@/services/packages/import-document';
+import { loadPackageContent } from '@/services/packages/package-content';
+import { findNextSigner } from '@/services/packages/package-status';
+import { type SigningRequest, signPackage } from '@/services/packages/sign-package';
+import type { FieldRecord } from '@/types/package-content.type';
+import type { PackageRecord, SignerRecord } from '@/types/package.type';
+
+import { createTestUser, type TestAccount } from './test-account';
+
+const SIGNATURE_MARK: VectorMark = {
+  width: 100,
+  height: 30,
+  pathData: 'M5 25Q30 0 50 15L95 10',
+  strokeWidth: 2,
+};
+
+function createSignatureField(signer: SignerRecord): FieldRecord {
+  const rect = { x: 72, y: 380 - 90 * signer.order, width: 220, height: 40 };
+  return {
+    name: `cachet-${signer.id}`,
+    signerId: signer.id,
+    type: 'signature',
+    label: 'Signature',
+    required: true,
+    isNew: true,
+    widgets: [{ pageIndex: 0, rect, onValue: null }],
+    value: '',
+    options: [],
+    isLocked: false,
+    isMultiline: false,
+    maxLength: null,
+    lockedFieldNames: [],
+  };
+}
+
+/** Gives a draft one signer per name, each with one signature field. */
+export async function addSigners(
+  account: TestAccount,
+  packageId: string,
+  signerNames: string[],
+): Promise<void> {
+  const signers = signerNames.map((name, index) =>
+    createSignerRecord(account.generateId(), { name, email: createTestUser(name).email }, index + 1),
+  );
+  const { fields } = await loadPackageContent(account, packageId);
+  await saveDraftLayout(account, packageId, {
+    signers,
+    fields: [...fields, ...signers.map(createSignatureField)],
+  });
+}
+
+/** Imports the two-page sample form and makes it ready to sign. Returns the package id. */
+export async function storeDraft(account: TestAccount, signerNames = ['Alex Kim']): Promise<string> {
+  const bytes = await createSystemAccessRequest();
+  const { packageId } = await importBytes(account, { bytes, title: 'System access request' });
+  await addSigners(account, packageId, signerNames);
+  return packageId;
+}
+
+/** Returns the next signer's request. The default key has a CA-issued certificate in that signer's name. */
+export async function createSigningRequest(
+  account: TestAccount,
+  packageId: string,
+  key?: SigningKey,
+): Promise<SigningRequest> {
+  const signer = findNextSigner(account.stores.packages.getRecord(packageId));
+  if (!signer) throw new Error(`Package ${packageId} has no pending signer`);
+  const { fields } = await loadPackageContent(account, packageId);
+  const signatureFields = fields.filter(
+    ({ signerId, type }) => signerId === signer.id && type === 'signature',
+  );
+  const credential = await issueTestCredential(account.crypto, { commonName: signer.name });
+  return {
+    packageId,
+    signerId: signer.id,
+    values: {},
+    marks: Object.fromEntries(signatureFields.map(({ name }) => [name, SIGNATURE_MARK])),
+    method: 'drawn',
+    identityId: null,
+    key: key ?? createSoftwareSigningKey(account.crypto, credential),
+  };
+}
+
+export async function signAsNextSigner(
+  account: TestAccount,
+  packageId: string,
+  key?: SigningKey,
+): Promise<PackageRecord> {
+  return signPackage(account, await createSigningRequest(account, packageId, key));
+}
+
+export function readPackageBytes({ fileSystem, stores }: TestAccount, packageId: string): Uint8Array {
+  return fileSystem.readUri(fileSystem.getUri(stores.packages.getRecord(packageId).pdfPath));
+}
+
+export function receiveBytes(account: TestAccount, bytes: Uint8Array) {
+  return importBytes(account, { bytes, title: 'Attachment' });
+}

@@ -1,0 +1,26 @@
+import type { AccountContext } from '@/services/account-context';
+import type { PackageRecord } from '@/types/package.type';
+
+import { countSignedSigners } from './package-status';
+
+/** True when this device holds the only copy of a signature. */
+export function hasUnsentSignature(record: PackageRecord): boolean {
+  return (
+    countSignedSigners(record) > 0 &&
+    record.status !== 'declined' &&
+    record.sharedFileHash !== record.fileHash
+  );
+}
+
+/** Deleting the package record is the commit point. `reconcileFiles` removes what a crash leaves after it. */
+export function deletePackage(
+  { fileSystem, packageMutex, stores }: Pick<AccountContext, 'fileSystem' | 'packageMutex' | 'stores'>,
+  packageId: string,
+): Promise<void> {
+  return packageMutex.runExclusive(packageId, async () => {
+    const { pdfPath } = stores.packages.getRecord(packageId);
+    await stores.packages.deleteRecord(packageId);
+    await fileSystem.deletePath(pdfPath);
+    await stores.packageContents.deleteRecord(packageId);
+  });
+}

@@ -1,0 +1,87 @@
+import { createDeclineRevision } from '@/core/package/decline-package';
+import { PackageError } from '@/core/package/package-error';
+import type { FieldProblem, SignerInput } from '@/core/package/package.type';
+import { createSignerRevisions } from '@/core/package/sign-package';
+import { findFieldProblems } from '@/core/package/signer-input';
+import type { SigningKey } from '@/core/pki/signing-key.type';
+import type { SignatureMethod } from '@/types/package-content.type';
+import type { PackageRecord } from '@/types/package.type';
+
+import { appendRevisions } from './append-revisions';
+import { type LoadedPackage, type PackageDependencies, withLockedPackage } from './package-content';
+import { getWriterDependencies, withPreparedSource } from './prepared-source';
+
+export interface SigningInput extends Omit<SignerInput, 'signingTime'> {
+  packageId: string;
+}
+
+export interface SigningRequest extends SigningInput {
+  method: SignatureMethod;
+  /** Null for a guest's card, which is not saved. */
+  identityId: string | null;
+  key: SigningKey;
+}
+
+function withUnmodifiedPackage<Result>(
+  context: PackageDependencies,
+  packageId: string,
+  task: (loadedPackage: LoadedPackage) => Promise<Result>,
+): Promise<Result> {
+  return withLockedPackage(context, packageId, (loadedPackage) => {
+    if (loadedPackage.record.isModified)
+      throw new PackageError('documentModified', `Package ${packageId} is modified`);
+    return task(loadedPackage);
+  });
+}
+
+function createSignerInput(
+  { clock }: PackageDependencies,
+  { signerId, values, marks }: SigningInput,
+): SignerInput {
+  return { signerId, values, marks, signingTime: clock.getCurrentTime() };
+}
+
+/** Runs every check of `signPackage` that needs no key. It throws what is not a problem of one field. */
+export function findSigningProblems(
+  context: PackageDependencies,
+  input: SigningInput,
+): Promise<FieldProblem[]> {
+  return withUnmodifiedPackage(context, input.packageId, (loadedPackage) =>
+    withPreparedSource(context, loadedPackage, (source) =>
+      findFieldProblems(getWriterDependencies(context), source, createSignerInput(context, input)),
+    ),
+  );
+}
+
+export function signPackage(context: PackageDependencies, request: SigningRequest): Promise<PackageRecord> {
+  const { packageId, signerId, identityId, method, key } = request;
+  return withUnmodifiedPackage(context, packageId, (loadedPackage) =>
+    appendRevisions(context, loadedPackage, {
+      createRevisions: (source) =>
+        createSignerRevisions(
+          getWriterDependencies(context),
+          source,
+          createSignerInput(context, request),
+          key,
+        ),
+      signatureOrigin: { signerId, identityId, method },
+    }),
+  );
+}
+
+export function declinePackage(
+  context: PackageDependencies,
+  { packageId, signerId, reason }: { packageId: string; signerId: string; reason: string },
+): Promise<PackageRecord> {
+  return withUnmodifiedPackage(context, packageId, (loadedPackage) =>
+    appendRevisions(context, loadedPackage, {
+      createRevisions: (source) =>
+        createDeclineRevision(getWriterDependencies(context), source, {
+          packageId: loadedPackage.record.manifestId,
+          signerId,
+          reason,
+          declinedAt: context.clock.getCurrentTime().toISOString(),
+        }),
+    }),
+  );
+}

@@ -1,0 +1,2 @@
+export type LibraryErrorCode =
+  'packageFileMissing' | 'layoutFinal' | 'signerWithoutSignatureField' | 'revisionNotVerified';
