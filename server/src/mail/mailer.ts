@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 
 import { APP_NAME } from '../brand.js';
 import type { Config } from '../config.js';
@@ -25,6 +26,13 @@ export interface Mailer {
 /** Connection and greeting together stay below the app's 15 s request timeout, for the sign-in mail. */
 const SMTP_TIMEOUTS_MS = { connectionTimeout: 5000, greetingTimeout: 8000, socketTimeout: 120_000 };
 
+const MAX_ENCODED_WORD_LENGTH = 52;
+
+/** nodemailer leaves ASCII text unencoded, and a mail reader would decode an RFC 2047 encoded word in it. */
+function escapeHeaderText(text: string): string {
+  return text.includes('=?') ? encodeWord(text, 'B', MAX_ENCODED_WORD_LENGTH) : text;
+}
+
 export function createMailer(config: Config): Mailer {
   const transport = createTransport({ url: config.SMTP_URL, ...SMTP_TIMEOUTS_MS });
   const { hostname } = new URL(config.PUBLIC_URL);
@@ -34,12 +42,12 @@ export function createMailer(config: Config): Mailer {
       await transport.sendMail({
         messageId: id && `<${id}@${hostname}>`,
         from: {
-          name: sender?.name ? `${sender.name} via ${APP_NAME}` : APP_NAME,
+          name: sender?.name ? escapeHeaderText(`${sender.name} via ${APP_NAME}`) : APP_NAME,
           address: config.MAIL_FROM_EMAIL,
         },
         to: recipient,
-        replyTo: sender ?? undefined,
-        subject,
+        replyTo: sender ? { name: escapeHeaderText(sender.name), address: sender.address } : undefined,
+        subject: escapeHeaderText(subject),
         text: textBody,
         html: htmlBody,
         // RFC 3834: suppresses out-of-office replies.
