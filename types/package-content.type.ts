@@ -27,6 +27,8 @@ export const fieldRecordSchema = z.object({
   isNew: z.boolean(),
   widgets: z.array(z.object({ pageIndex: z.int(), rect: pdfRectSchema, onValue: z.string().nullable() })),
   value: z.string(),
+  /** The sender changed `value` in Prepare, so the rendered page does not show it yet. */
+  isValueEdited: z.boolean().optional(),
   options: z.array(z.object({ value: z.string(), label: z.string() })),
   isLocked: z.boolean(),
   isMultiline: z.boolean(),

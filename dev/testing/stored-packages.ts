@@ -3,6 +3,7 @@ import type { SigningKey } from '@/core/pki/signing-key.type';
 import { createSoftwareSigningKey } from '@/core/pki/software-key';
 import { issueTestCredential } from '@/dev/fakes/test-pki';
 import { createSystemAccessRequest } from '@/dev/samples/system-access-request';
+import type { AccountContext } from '@/services/account-context';
 import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
 import { importBytes } from '@/services/packages/import-document';
 import { loadPackageContent } from '@/services/packages/package-content';
@@ -41,7 +42,7 @@ function createSignatureField(signer: SignerRecord): FieldRecord {
 
 /** Gives a draft one signer per name, each with one signature field. */
 export async function addSigners(
-  account: TestAccount,
+  account: AccountContext,
   packageId: string,
   signerNames: string[],
 ): Promise<void> {
@@ -56,7 +57,7 @@ export async function addSigners(
 }
 
 /** Imports the two-page sample form and makes it ready to sign. Returns the package id. */
-export async function storeDraft(account: TestAccount, signerNames = ['Alex Kim']): Promise<string> {
+export async function storeDraft(account: AccountContext, signerNames = ['Alex Kim']): Promise<string> {
   const bytes = await createSystemAccessRequest();
   const { packageId } = await importBytes(account, { bytes, title: 'System access request' });
   await addSigners(account, packageId, signerNames);
@@ -65,7 +66,7 @@ export async function storeDraft(account: TestAccount, signerNames = ['Alex Kim'
 
 /** Returns the next signer's request. The default key has a CA-issued certificate in that signer's name. */
 export async function createSigningRequest(
-  account: TestAccount,
+  account: AccountContext,
   packageId: string,
   key?: SigningKey,
 ): Promise<SigningRequest> {
@@ -88,7 +89,7 @@ export async function createSigningRequest(
 }
 
 export async function signAsNextSigner(
-  account: TestAccount,
+  account: AccountContext,
   packageId: string,
   key?: SigningKey,
 ): Promise<PackageRecord> {
@@ -99,6 +100,6 @@ export function readPackageBytes({ fileSystem, stores }: TestAccount, packageId:
   return fileSystem.readUri(fileSystem.getUri(stores.packages.getRecord(packageId).pdfPath));
 }
 
-export function receiveBytes(account: TestAccount, bytes: Uint8Array) {
+export function receiveBytes(account: AccountContext, bytes: Uint8Array) {
   return importBytes(account, { bytes, title: 'Attachment' });
 }

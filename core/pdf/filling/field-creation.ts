@@ -32,7 +32,7 @@ const PRINT_ANNOTATION_FLAG = 1 << 2;
 const DEFAULT_FONT_NAME = 'Helv';
 /** In points, like the minimum height below. */
 const FONT_SIZE = 11;
-const MIN_MULTILINE_HEIGHT = 36;
+export const MIN_MULTILINE_HEIGHT = 36;
 const CHECKBOX_BORDER_COLOR = [0.2];
 
 function getFieldFlags({ kind, isRequired, rect }: FieldDefinition, { geometry }: PageNode): number {
