@@ -17,8 +17,8 @@ const STYLES = {
   code: `margin:0 0 24px;padding:20px 8px;border-radius:12px;background:${COLORS.primaryTint};color:${COLORS.header};font:700 26px/32px ${MONOSPACE_FONT_FAMILY};letter-spacing:1px;text-align:center`,
   quote: `margin:0 0 24px;padding:12px 16px;border-left:4px solid ${COLORS.accent};background:${COLORS.background}`,
   details: `margin:0 0 24px;border-top:1px solid ${COLORS.border};table-layout:fixed;font-size:14px;line-height:20px`,
-  detailLabel: `width:88px;padding:12px 0;border-bottom:1px solid ${COLORS.border};color:${COLORS.secondaryText};font-weight:400;text-align:left;vertical-align:top`,
-  detailValue: `padding:12px 0;border-bottom:1px solid ${COLORS.border};font-weight:600`,
+  detail: `padding:10px 0;border-bottom:1px solid ${COLORS.border};font-weight:600`,
+  detailLabel: `color:${COLORS.secondaryText};font-size:13px;font-weight:400`,
   button: `border-radius:12px;background:${COLORS.primary};text-align:center;mso-padding-alt:14px`,
   buttonLink: `display:block;padding:14px;color:${COLORS.onPrimary};font-weight:700;text-decoration:none`,
   footnote: `margin:0 0 12px;color:${COLORS.secondaryText};font-size:14px;line-height:20px`,
@@ -48,14 +48,12 @@ function renderQuote(lines: string[]): Html {
 function renderDetails(details: NonNullable<MailContent['details']>): Html {
   const rows = details.map(
     ({ label, value }) =>
-      html`<tr>
-        <th scope="row" style="${STYLES.detailLabel}">${label}</th>
-        <td style="${STYLES.detailValue}">${value}</td>
-      </tr>`,
+      html`<td style="${STYLES.detail}">
+        <div style="${STYLES.detailLabel}">${label}</div>
+        ${value}
+      </td>`,
   );
-  return html`<table width="100%" cellpadding="0" cellspacing="0" style="${STYLES.details}">
-    ${rows}
-  </table>`;
+  return renderLayoutTable(STYLES.details, rows);
 }
 
 function renderButton({ label, url }: NonNullable<MailContent['action']>): Html {
