@@ -8,6 +8,7 @@ import { errors } from './errors';
 import { fields } from './fields';
 import { identities } from './identities';
 import { navigation } from './navigation';
+import { prepare } from './prepare';
 import { trust } from './trust';
 import { validation } from './validation';
 import { viewer } from './viewer';
@@ -23,6 +24,7 @@ export const en = {
   fields,
   identities,
   navigation,
+  prepare,
   trust,
   validation,
   viewer,

@@ -1,5 +1,10 @@
 import type { DisplayRect, Point, Size } from '@/core/pdf/page-geometry';
-import { clampNumber, getDistanceToRect } from '@/services/viewer/rect-math';
+import {
+  clampNumber,
+  createCenteredRect,
+  getDistanceToRect,
+  getRectCenter,
+} from '@/services/viewer/rect-math';
 
 /** A corner as fractions of the rectangle's size: (0, 0) is the top left, and (1, 1) the bottom right. */
 export interface Corner {
@@ -51,6 +56,8 @@ type AxisResult = Interval & { guide: number | null };
 const ANCHOR_FRACTIONS = [0, 0.5, 1];
 /** Corrections that differ by less than this, in points, are rounding noise. */
 const SNAP_TOLERANCE = 0.001;
+/** In screen points. */
+const MIN_HANDLE_SPACING = 24;
 
 function getInterval(rect: DisplayRect, axis: keyof Point): Interval {
   'worklet';
@@ -187,4 +194,14 @@ export function findCornerAt(rect: DisplayRect, point: Point, touchRadius: numbe
   const isInside = getDistanceToRect(point, rect) === 0;
   const maxDistance = isInside ? Math.min(touchRadius, rect.width / 3, rect.height / 3) : touchRadius;
   return distance <= maxDistance ? corner : null;
+}
+
+/** Returns the rectangle whose corners carry the resize handles, which would otherwise hide a small field. */
+export function getHandleRect(rect: DisplayRect, scale: number): DisplayRect {
+  'worklet';
+  const minLength = MIN_HANDLE_SPACING / scale;
+  return createCenteredRect(getRectCenter(rect), {
+    width: Math.max(rect.width, minLength),
+    height: Math.max(rect.height, minLength),
+  });
 }

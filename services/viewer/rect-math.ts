@@ -1,4 +1,4 @@
-import type { DisplayRect, Point } from '@/core/pdf/page-geometry';
+import type { DisplayRect, Point, Size } from '@/core/pdf/page-geometry';
 
 export function clampNumber(value: number, min: number, max: number): number {
   'worklet';
@@ -42,4 +42,9 @@ export function findNearestItem<Item extends { rect: DisplayRect }>(
     }
   }
   return nearestItem;
+}
+
+export function createCenteredRect(center: Point, { width, height }: Size): DisplayRect {
+  'worklet';
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }
