@@ -1,5 +1,5 @@
 import type { FormFieldKind } from '@/core/pdf/document.type';
-import type { ValueChange } from '@/core/pdf/filling/form-filling';
+import type { ValueChange } from '@/core/pdf/filling/field-filling';
 import { readFormFields } from '@/core/pdf/form/form-fields';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 

@@ -1,7 +1,8 @@
 import type { ByteSource } from '@/core/byte-source';
 import type { FormField, VectorMark } from '@/core/pdf/document.type';
-import { isValueField } from '@/core/pdf/filling/field-filling';
-import { findFillProblems, listValueChanges, type ValueChange } from '@/core/pdf/filling/form-filling';
+import { isValueField, type ValueChange } from '@/core/pdf/filling/field-filling';
+import { findFillProblems, listValueChanges } from '@/core/pdf/filling/form-filling';
+import { includeRepeatedFields } from '@/core/pdf/filling/xfa-filling';
 import type { FieldNode } from '@/core/pdf/form/field-tree';
 import { readFormFields } from '@/core/pdf/form/form-fields';
 import { openPdf } from '@/core/pdf/reader/pdf-file';
@@ -74,7 +75,11 @@ export function createSigningPlan(
   const forbiddenChange = valueChanges.find(({ field }) => !editableNodes.has(field));
   if (forbiddenChange)
     throw createFieldError(editor, { code: 'fieldNotEditable', fieldName: forbiddenChange.field.name });
-  return { editor, editableFields, valueChanges };
+  return {
+    editor,
+    editableFields,
+    valueChanges: includeRepeatedFields(editor, valueChanges, [...editableNodes]),
+  };
 }
 
 export async function findPlanProblems({

@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { findValueProblem } from '@/core/pdf/filling/field-filling';
-import type { FieldNode } from '@/core/pdf/form/field-tree';
+import { findValueProblem, type ValueChange } from '@/core/pdf/filling/field-filling';
 import { readMaxLength } from '@/core/pdf/form/form-fields';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 
@@ -18,7 +17,7 @@ export function listSigningDates(
   { reader, fields }: DocumentEditor,
   manifestFields: readonly ManifestField[],
   signingTime: Date,
-): { field: FieldNode; value: string }[] {
+): ValueChange[] {
   const dateFields = manifestFields.filter(({ type }) => type === 'date');
   const formatsByName = new Map(
     dateFields.map(({ name, dateFormat }) => [name, dateFormat ?? DEFAULT_DATE_FORMAT]),

@@ -1,7 +1,9 @@
 import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
+import { z } from 'zod';
 
 const TOOL_TIMEOUT_MS = 100_000;
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
@@ -45,24 +47,37 @@ export function getPdfsigVerdicts(pdfBytes: Uint8Array): string[] {
   return Array.from(stdout.toString().matchAll(/Signature Validation: (.*)/g), ([, verdict = '']) => verdict);
 }
 
-export interface PyHankoVerdict {
-  fieldName: string;
+const pyHankoVerdictSchema = z.object({
+  fieldName: z.string(),
   /** The digest and the CMS signature verify. */
-  isSound: boolean;
-  /** Difference analysis permits every later revision. */
-  areLaterChangesPermitted: boolean;
+  isSound: z.boolean(),
+  /** Why difference analysis rejects a later revision, or null. */
+  objection: z.string().nullable(),
+});
+
+/** Returns the Python interpreter that the `pyhanko` command on PATH names in its first line. */
+function findPyHankoInterpreter(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const commandPath = directories.map((directory) => path.join(directory, 'pyhanko')).find(existsSync);
+  const interpreter = commandPath && /^#!(\S+)/.exec(readFileSync(commandPath, 'utf8'))?.[1];
+  if (!interpreter) throw new Error('pyhanko is not on PATH');
+  return interpreter;
 }
 
-/** Validates without fetching anything. Trust is not part of the verdicts. */
-export function getPyHankoVerdicts(pdfBytes: Uint8Array): PyHankoVerdict[] {
-  const options = ['--pretty-print', '--no-revocation-check', '--no-strict-syntax', '--password', ''];
-  const { stdout } = runPdfTool(pdfBytes, 'pyhanko', (pdfPath) => ['sign', 'validate', ...options, pdfPath]);
-  const [, ...reports] = stdout.toString().split(/^Field \d+: /m);
-  return reports.map((report) => ({
-    fieldName: report.slice(0, report.indexOf('\n')),
-    isSound: report.includes('The signature is cryptographically sound'),
-    areLaterChangesPermitted: /covers the entire file|appear to be compatible with/.test(report),
-  }));
+/** Returns a verdict for each signature, oldest first. Nothing is fetched, and trust is not judged. */
+export function getPyHankoVerdicts(
+  pdfBytes: Uint8Array,
+  { analyzeDifferences = true } = {},
+): z.infer<typeof pyHankoVerdictSchema>[] {
+  const scriptPath = path.join(__dirname, 'validate_with_pyhanko.py');
+  const options = analyzeDifferences ? [] : ['--skip-diff'];
+  const { status, stdout, stderr } = runPdfTool(pdfBytes, findPyHankoInterpreter(), (pdfPath) => [
+    scriptPath,
+    pdfPath,
+    ...options,
+  ]);
+  if (status !== 0) throw new Error(`pyHanko failed: ${stderr.toString()}`);
+  return z.array(pyHankoVerdictSchema).parse(JSON.parse(stdout.toString()));
 }
 
 /** Returns the text that poppler finds on the pages and in field appearances. */

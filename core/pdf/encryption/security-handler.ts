@@ -9,13 +9,15 @@ import { deriveFileKey, type EncryptionParameters } from './file-key';
 import { createObjectCipher, type ObjectCipher } from './object-cipher';
 
 /** ISO 32000-2 table 22. */
-const PERMISSION_FLAGS = { modify: 1 << 3, annotate: 1 << 5, fillForms: 1 << 8 };
+const PERMISSION_FLAGS = { print: 1 << 2, modify: 1 << 3, annotate: 1 << 5, fillForms: 1 << 8 };
 /** From this `/V` on, crypt filters select the ciphers. */
 const CRYPT_FILTER_VERSION = 4;
 
 /** The standard security handler, opened with the empty user password. */
 export interface SecurityHandler {
-  permissions: { canFillForms: boolean; canAddFields: boolean };
+  permissions: { canFillForms: boolean; canAddFields: boolean; canPrint: boolean };
+  /** As stored: its strings are not encrypted. */
+  encryptionDictionary: PDFDict;
   stringCipher: ObjectCipher;
   streamCipher: ObjectCipher;
   isMetadataEncrypted: boolean;
@@ -58,6 +60,7 @@ function decodePermissions({
   return {
     canFillForms: canAnnotate || (handlerRevision >= 3 && isPermitted(PERMISSION_FLAGS.fillForms)),
     canAddFields: canAnnotate && isPermitted(PERMISSION_FLAGS.modify),
+    canPrint: isPermitted(PERMISSION_FLAGS.print),
   };
 }
 
@@ -75,6 +78,7 @@ export function createSecurityHandler(
   if (!fileKey) throw new PdfError('encrypted', 'the file does not open with the empty user password');
   return {
     permissions: decodePermissions(parameters),
+    encryptionDictionary: encryption,
     stringCipher: createObjectCipher(crypto, readCipherMethod(reader, encryption, 'StrF'), fileKey),
     streamCipher: createObjectCipher(crypto, readCipherMethod(reader, encryption, 'StmF'), fileKey),
     isMetadataEncrypted: parameters.isMetadataEncrypted,

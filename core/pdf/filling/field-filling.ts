@@ -17,6 +17,11 @@ import { toName } from '@/core/pdf/reader/pdf-name';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { createTextString, updateEntries } from '@/core/pdf/writer/object-editing';
 
+export interface ValueChange {
+  field: FieldNode;
+  value: string;
+}
+
 export type ValueProblem = TextProblem | { code: 'invalidOption' };
 
 export function isValueField({ kind }: FieldNode): boolean {

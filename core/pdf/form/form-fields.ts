@@ -1,3 +1,5 @@
+import type { PDFDict } from 'pdf-lib';
+
 import type { FormField, FormWidget } from '@/core/pdf/document.type';
 import { findAttributeOwner, hasArea, readRect } from '@/core/pdf/pages/page-tree';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
@@ -10,11 +12,14 @@ import { isToggleField, readFieldOptions, readFieldValue, readOnValue } from './
 /** Hidden and NoView: ISO 32000-2 table 167. */
 const INVISIBLE_ANNOTATION_FLAGS = (1 << 1) | (1 << 5);
 
+export function isHiddenAnnotation(reader: ObjectReader, annotation: PDFDict): boolean {
+  return ((reader.getNumber(annotation, 'F') ?? 0) & INVISIBLE_ANNOTATION_FLAGS) !== 0;
+}
+
 function readVisibleWidgets(reader: ObjectReader, field: FieldNode): FormWidget[] {
   return field.widgets.flatMap(({ dictionary, pageIndex }) => {
     const rect = readRect(reader, dictionary, 'Rect');
-    const isHidden = ((reader.getNumber(dictionary, 'F') ?? 0) & INVISIBLE_ANNOTATION_FLAGS) !== 0;
-    if (pageIndex === null || isHidden || !hasArea(rect)) return [];
+    if (pageIndex === null || isHiddenAnnotation(reader, dictionary) || !hasArea(rect)) return [];
     return [{ pageIndex, rect, onValue: isToggleField(field) ? readOnValue(reader, dictionary) : null }];
   });
 }

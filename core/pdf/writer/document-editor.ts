@@ -7,6 +7,8 @@ import { PdfError } from '@/core/pdf/pdf-error';
 import { getReference, type IndirectDictionary } from '@/core/pdf/reader/object-reader';
 import type { PdfFile } from '@/core/pdf/reader/pdf-file';
 import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
+import type { XfaTemplate } from '@/core/pdf/xfa/template-bindings';
+import { readXfaTemplate } from '@/core/pdf/xfa/xfa-packets';
 
 /** The state of one revision being written. It changes the objects of `file` in memory, so it serves once. */
 export interface DocumentEditor {
@@ -20,6 +22,8 @@ export interface DocumentEditor {
   fonts: FontSet;
   /** The form XObject of each mark drawn so far, so that initials on 200 pages are stored once. */
   markReferences: Map<string, PDFRef>;
+  /** Parses the template on first use. */
+  getXfaTemplate: () => XfaTemplate | null;
 }
 
 export function createDocumentEditor(
@@ -30,6 +34,7 @@ export function createDocumentEditor(
   const catalogReference = getReference(reader.trailer, 'Root');
   if (!catalogReference) throw new PdfError('malformedPdf', '/Root is not an indirect reference');
   const pages = readPages(reader);
+  let xfaTemplate: XfaTemplate | null = null;
   return {
     file,
     reader,
@@ -39,5 +44,6 @@ export function createDocumentEditor(
     fields: readFieldTree(reader, pages),
     fonts: new FontSet(context, loadUnicodeFont),
     markReferences: new Map(),
+    getXfaTemplate: () => (xfaTemplate ??= readXfaTemplate(reader)),
   };
 }

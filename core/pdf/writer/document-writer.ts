@@ -35,10 +35,11 @@ export function serializeDocument(trailer: PDFDict, security: SecurityHandler | 
   collectReferences(trailer, references);
   // A Set's iterator also visits members added during the loop.
   for (const reference of references) {
-    const object = context.lookup(reference);
+    const isEncryptionDictionary = reference === encryptionReference;
+    const object = isEncryptionDictionary ? security?.encryptionDictionary : context.lookup(reference);
     if (!object) continue;
     collectReferences(object, references);
-    const isEncrypted = security !== null && reference !== encryptionReference;
+    const isEncrypted = security !== null && !isEncryptionDictionary;
     serializer.writeObject(reference, isEncrypted ? encryptObject(security, reference, object) : object);
     largestObjectNumber = Math.max(largestObjectNumber, reference.objectNumber);
   }
