@@ -3,6 +3,7 @@ import { concatUint8Arrays, stringToUint8Array } from 'uint8array-extras';
 
 import type { CryptoProvider, DigestAlgorithm, Pbkdf2Request } from '@/core/crypto-provider.type';
 import { computeDigest } from '@/core/digest';
+import { yieldToEventLoop } from '@/core/yield-to-event-loop';
 
 import { readAlgorithmIdentifier } from './algorithms';
 import { findElement, type OptionalElement, readChildren, readInteger, readOctetString } from './asn1-reader';
@@ -122,7 +123,7 @@ async function iterateDigest(
   let hash = message;
   for (let iteration = 1; iteration <= iterationCount; iteration++) {
     hash = computeDigest(crypto, digestAlgorithm, hash);
-    if (iteration % ITERATIONS_PER_YIELD === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (iteration % ITERATIONS_PER_YIELD === 0) await yieldToEventLoop();
   }
   return hash;
 }

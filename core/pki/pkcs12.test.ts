@@ -21,6 +21,8 @@ describe.each([
   ['ec-aes-unicode', 'pässwörd 世界'],
   ['ec-3des-empty', ''],
   ['ec-no-mac', 'secret'],
+  ['ec-pbmac1', 'secret'],
+  ['ec-rc2-128', 'secret'],
 ])('%s', (name, password) => {
   it('opens with its password', async () => {
     const { certificate } = await readPkcs12(nodeCrypto, readFixture(name), password);
@@ -56,6 +58,7 @@ describe('with the correct password', () => {
   it.each([
     ['a file without a key', 'pkcs12KeyMissing', readFixture('ec-no-key')],
     ['a file without a certificate', 'pkcs12CertificateMissing', readFixture('ec-no-certificate')],
+    ['a second encryption password', 'pkcs12MultiplePasswords', readFixture('ec-two-passwords')],
     ['an unsupported cipher', 'unsupportedAlgorithm', readFixture('ec-camellia')],
     ['a truncated file', 'malformedAsn1', intactFile.subarray(0, 1000)],
     ['a corrupted file', 'malformedAsn1', intactFile.slice().fill(0, 500, 504)],
