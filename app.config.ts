@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APPLICATION_ID = String(process.env.APPLICATION_ID ?? 'com.cachetsign.app');
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.cachetsign.app';
 const NAVY = '#11294D';
 const FACE_ID_USAGE = 'Cachet Sign uses Face ID to unlock the app.';
 

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { runExpo } from './run-expo';
 
+const EXPORT_TIMEOUT_MS = 600_000;
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'cachet-sign-bundles-'));
 
@@ -21,7 +22,7 @@ function listBundledModules(platform: string): string[] {
 beforeAll(() => {
   // The Hermes compiler has no Linux Arm build, hence --no-bytecode.
   runExpo(['export', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', outputDirectory]);
-});
+}, EXPORT_TIMEOUT_MS);
 
 afterAll(() => rmSync(outputDirectory, { recursive: true, force: true }));
 

@@ -1,7 +1,7 @@
-import { getSignInCode, listMails, waitForMail } from '@/dev/mail-inbox/inbox-client';
+import { signInByMail } from '@/dev/backend/sign-in-by-mail';
 import type { AppContext } from '@/services/app-context';
 import { changeDisplayName } from '@/services/session/account';
-import { requestSignInLink, verifySignInToken } from '@/services/session/sign-in';
+import { startSession } from '@/services/session/sign-in';
 
 export interface TestLogin {
   name: string;
@@ -20,9 +20,7 @@ export async function signInThroughInbox(
   inboxUrl: string,
   { name, email }: TestLogin,
 ): Promise<void> {
-  const earlierIds = (await listMails(inboxUrl, email)).map((mail) => mail.id);
-  await requestSignInLink(context, email);
-  const signInMail = await waitForMail(inboxUrl, email, (mail) => !earlierIds.includes(mail.id));
-  await verifySignInToken(context, getSignInCode(signInMail));
-  if (!context.deviceStores.session.getValue().user?.displayName) await changeDisplayName(context, name);
+  const session = await signInByMail({ apiUrl: context.apiBaseUrl, inboxUrl }, email);
+  await startSession(context, session);
+  if (!session.user.displayName) await changeDisplayName(context, name);
 }

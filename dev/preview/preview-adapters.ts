@@ -33,7 +33,10 @@ export function createPreviewAdapters(device: FakeDevice, apiBaseUrl: string): A
         return device.mailComposer.composeMail(draft);
       },
     },
-    openSystemSettings: () => Promise.resolve(console.info('A phone would open its system settings.')),
+    openSystemSettings() {
+      console.info('A phone would open its system settings.');
+      return Promise.resolve();
+    },
     PageViewer: createPdfJsPageViewer((uri) => fileSystem.readUri(uri)),
     photoLibrary: browserPhotoLibrary,
     readFont,

@@ -40,6 +40,7 @@ function createLogin({ name = 'Dana Whitfield', email }: Partial<TestLogin>): Te
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const backend = await startBackend();
       await provide(backend);
@@ -48,6 +49,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   allowedErrors: ({}, provide) => provide([FAILED_REQUEST_PATTERN]),
 
   async installAppOnPage({ backend, allowedErrors }, provide, testInfo) {
