@@ -43,7 +43,8 @@ async function callOperation(
     headers,
     body,
   });
-  return { status: response.status, body: await response.json() };
+  const responseBody: unknown = await response.json();
+  return { status: response.status, body: responseBody };
 }
 
 const operations = readOperations();

@@ -26,11 +26,11 @@ function toApiError(error: unknown): ApiError {
   }
 }
 
+/** Express recognizes an error handler by its four parameters. */
 export function handleError(
   error: unknown,
   request: Request,
   response: Response<ApiSchemas['ErrorBody']>,
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express recognizes an error handler by its four parameters.
   _next: NextFunction,
 ): void {
   if (response.headersSent || response.destroyed) {

@@ -53,27 +53,18 @@ const STYLE_SHEET: Html = {
     }`,
 };
 
-/** The round-capped dashes of the circle's stroke form the seal's scalloped edge. */
-const SEAL_ICON = html`<svg
-  width="72"
-  height="72"
-  viewBox="0 0 72 72"
-  stroke-linecap="round"
-  aria-hidden="true"
->
-  <circle
-    cx="36"
-    cy="36"
-    r="30"
-    pathLength="18"
+const SEAL_ICON = html`<svg width="80" height="80" viewBox="0 0 100 100" aria-hidden="true">
+  <path
+    d="M59.6 8.1A11 11 0 0 1 76.8 16.4A11 11 0 0 1 88.7 31.3A11 11 0 0 1 93 50A11 11 0 0 1 88.7 68.7A11 11 0 0 1 76.8 83.6A11 11 0 0 1 59.6 91.9A11 11 0 0 1 40.4 91.9A11 11 0 0 1 23.2 83.6A11 11 0 0 1 11.3 68.7A11 11 0 0 1 7 50A11 11 0 0 1 11.3 31.3A11 11 0 0 1 23.2 16.4A11 11 0 0 1 40.4 8.1A11 11 0 0 1 59.6 8.1Z"
     fill="${COLORS.accent}"
-    stroke="${COLORS.accent}"
-    stroke-width="11"
-    stroke-dasharray="0 1"
   />
-  <g fill="none" stroke="${COLORS.header}" stroke-linejoin="round">
-    <circle cx="36" cy="36" r="24" stroke-width="1.5" />
-    <path d="M25 37l8 8c4-8 9-14 15-18" stroke-width="4" />
+  <g fill="none" stroke="${COLORS.header}" stroke-linecap="round" stroke-linejoin="round">
+    <circle cx="50" cy="50" r="34" stroke-width="1.5" stroke-opacity="0.3" />
+    <path
+      d="M54 39C56 31 47 29 40 36C33 43 29 58 37 61C43 63 49 55 53 49C52 55 53 59 57 57C60 55 61 52 63 53C65 55 67 56 72 52"
+      stroke-width="4"
+    />
+    <path d="M38 69C46 67 55 66 65 66" stroke-width="2.5" />
   </g>
 </svg>`;
 
