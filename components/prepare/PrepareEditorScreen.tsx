@@ -1,0 +1,98 @@
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Dialog } from '@/components/ui/Dialog';
+import { HeaderButton } from '@/components/ui/HeaderButton';
+import { Screen } from '@/components/ui/Screen';
+import { useDraftAutosave } from '@/hooks/prepare/use-draft-autosave';
+import { useFieldDrag } from '@/hooks/prepare/use-field-drag';
+import { useFinishPreparing } from '@/hooks/prepare/use-finish-preparing';
+import { usePrepareEditor } from '@/hooks/prepare/use-prepare-editor';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+import type { LoadedPackage } from '@/services/packages/package-content';
+import { SELECT_MODE } from '@/services/prepare/editor-store';
+
+import { LayoutProblemDialog } from './LayoutProblemDialog';
+import { NoticeSheet } from './NoticeSheet';
+import { PhoneLayout } from './PhoneLayout';
+import { TabletLayout } from './TabletLayout';
+
+export function PrepareEditorScreen({ record, content }: LoadedPackage) {
+  const { t } = useTranslation();
+  const { fileSystem } = useAppContext();
+  const getErrorText = useErrorText();
+  const goBack = useGoBack();
+  const isTablet = useIsTablet();
+  const editor = usePrepareEditor(record, content);
+  const drag = useFieldDrag(editor);
+  const autosave = useDraftAutosave(record.id, editor.layout);
+  const { finishPreparing, isPending, problem, dismissProblem } = useFinishPreparing(
+    record.id,
+    editor.layout,
+    autosave,
+  );
+  const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
+
+  const hasSaveFailed = autosave.error !== null;
+  const openLeaveDialog = () => setIsLeaveDialogOpen(true);
+  useHardwareBack(openLeaveDialog, hasSaveFailed);
+  useHardwareBack(() => editor.setMode(SELECT_MODE), editor.mode.kind !== 'select');
+
+  const Layout = isTablet ? TabletLayout : PhoneLayout;
+  return (
+    <Screen
+      title={isTablet ? t('prepare.titleWithDocument', { title: record.title }) : t('prepare.title')}
+      leading="close"
+      onLeadingPress={hasSaveFailed ? openLeaveDialog : goBack}
+      isScrollable={false}
+      actions={
+        <>
+          <HeaderButton
+            icon={Undo}
+            label={t('prepare.undo')}
+            isDisabled={!editor.canUndo}
+            onPress={editor.undoEdit}
+          />
+          <HeaderButton
+            icon={Redo}
+            label={t('prepare.redo')}
+            isDisabled={!editor.canRedo}
+            onPress={editor.redoEdit}
+          />
+          <HeaderButton label={t('common.done')} isDisabled={isPending} onPress={finishPreparing} />
+        </>
+      }
+      banner={
+        hasSaveFailed && (
+          <Banner
+            variant="strip"
+            tone="error"
+            title={t('prepare.save.failed')}
+            description={getErrorText(autosave.error).description}
+            action={{ label: t('common.retry'), onPress: autosave.retrySave }}
+          />
+        )
+      }
+    >
+      <Layout uri={fileSystem.getUri(record.pdfPath)} editor={editor} drag={drag} />
+      <NoticeSheet editor={editor} />
+      {problem && <LayoutProblemDialog editor={editor} problem={problem} onClose={dismissProblem} />}
+      <Dialog
+        isOpen={isLeaveDialogOpen}
+        onClose={() => setIsLeaveDialogOpen(false)}
+        isDestructive
+        title={t('prepare.save.leaveTitle')}
+        description={t('prepare.save.leaveDescription')}
+        confirmLabel={t('prepare.save.leave')}
+        onConfirm={goBack}
+      />
+    </Screen>
+  );
+}

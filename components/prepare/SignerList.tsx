@@ -1,0 +1,118 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/AppText';
+import { SignerAvatar } from '@/components/ui/SignerAvatar';
+import { Touchable } from '@/components/ui/Touchable';
+import { ICON_SIZES, RADII, SIZES } from '@/constants/sizes';
+import { SPACING } from '@/constants/spacing';
+import { TEXT_STYLES } from '@/constants/typography';
+import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
+import { useSignerLabel } from '@/hooks/prepare/use-signer-label';
+import { useSortableRow } from '@/hooks/prepare/use-sortable-row';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { countSignerFields } from '@/services/prepare/field-assignment';
+import { moveSigner } from '@/services/prepare/signer-editing';
+import type { SignerRecord } from '@/types/package.type';
+
+import { SignerMenu } from './SignerMenu';
+
+const ROW_TEXT_HEIGHT = TEXT_STYLES.bodyStrong.lineHeight + TEXT_STYLES.small.lineHeight;
+
+interface SignerRowProps {
+  editor: PrepareEditor;
+  signer: SignerRecord;
+  rowHeight: number;
+  orderedIds: SharedValue<string[]>;
+}
+
+function SignerRow({ editor, signer, rowHeight, orderedIds }: SignerRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const getSignerLabel = useSignerLabel();
+  const isActive = signer.id === editor.activeSigner.id;
+  const { gesture, rowStyle } = useSortableRow({
+    rowId: signer.id,
+    index: signer.order - 1,
+    rowHeight,
+    orderedIds,
+    onDrop: (targetIndex) => editor.applyEdit((layout) => moveSigner(layout, signer.id, targetIndex)),
+  });
+
+  return (
+    <Animated.View style={[styles.row, isActive && styles.activeRow, { height: rowHeight }, rowStyle]}>
+      <Touchable
+        role="radio"
+        aria-checked={isActive}
+        onPress={() => editor.selectSigner(signer.id)}
+        style={styles.signer}
+      >
+        <SignerAvatar order={signer.order} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {getSignerLabel(signer)}
+          </AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+            {`${t('prepare.fieldCount', { count: countSignerFields(editor.layout, signer.id) })} · ${signer.email}`}
+          </AppText>
+        </View>
+      </Touchable>
+      <SignerMenu editor={editor} signer={signer} />
+      {editor.layout.signers.length > 1 && (
+        <GestureDetector gesture={gesture}>
+          <View
+            aria-hidden
+            collapsable={false}
+            testID={`signer-handle-${signer.order}`}
+            style={styles.handle}
+          >
+            <GripVertical size={ICON_SIZES.md} color={colors.controlBorder} />
+          </View>
+        </GestureDetector>
+      )}
+    </Animated.View>
+  );
+}
+
+/** The signers in signing order. Dragging a row's handle reorders them. */
+export function SignerList({ editor }: { editor: PrepareEditor }) {
+  const { signers } = editor.layout;
+  const rowHeight = ROW_TEXT_HEIGHT * Math.max(1, useWindowDimensions().fontScale) + SPACING.md;
+  const orderedIds = useSharedValue(signers.map(({ id }) => id));
+  useEffect(() => orderedIds.set(signers.map(({ id }) => id)), [orderedIds, signers]);
+
+  return (
+    <View style={{ height: signers.length * rowHeight }}>
+      {signers.map((signer) => (
+        <SignerRow
+          key={signer.id}
+          editor={editor}
+          signer={signer}
+          rowHeight={rowHeight}
+          orderedIds={orderedIds}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    flexDirection: 'row',
+    borderRadius: RADII.md,
+    backgroundColor: colors.surface,
+  },
+  activeRow: { backgroundColor: colors.primaryTint },
+  signer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: SPACING.sm },
+  text: { flex: 1 },
+  handle: { width: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+}));

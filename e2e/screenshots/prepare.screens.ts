@@ -1,0 +1,113 @@
+import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
+import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
+import { buildField } from '@/dev/testing/layout-builders';
+import { signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
+import { expect, test } from '@/e2e/support/fixtures';
+import {
+  addSigner,
+  closePhoneSheet,
+  getButton,
+  launchPrepare,
+  prepareSample,
+} from '@/e2e/support/prepare-steps';
+import type { AccountContext } from '@/services/account-context';
+import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
+import { requestMoreSignatures } from '@/services/packages/duplicate-package';
+
+import { captureScreen } from './capture-screen';
+
+const SAM = { name: 'Sam Lee', email: 'sam.lee@example.gov' };
+
+/** Stores a system access request with a signature and a date field for each of three signers. */
+async function storeThreeSignerDraft(account: AccountContext): Promise<string> {
+  const packageId = await storeDraft(account);
+  const { displayName, email } = account.getUser();
+  const people = [{ name: 'Dana Reyes', email: 'dana.reyes@example.gov' }, { name: displayName, email }, SAM];
+  const signers = people.map((person, index) => createSignerRecord(account.generateId(), person, index + 1));
+  const fields = Object.values(SYSTEM_ACCESS_REQUEST_BOXES).flatMap((boxes, index) =>
+    (['signature', 'date'] as const).map((type) =>
+      buildField(`${type}-${index}`, {
+        type,
+        label: type === 'date' ? 'Date signed' : 'Signature',
+        dateFormat: type === 'date' ? 'yyyyMMdd' : undefined,
+        signerId: signers[index]?.id,
+        isNew: true,
+        required: true,
+        widgets: [{ pageIndex: 0, rect: boxes[type], onValue: null }],
+      }),
+    ),
+  );
+  await saveDraftLayout(account, packageId, { signers, fields });
+  return packageId;
+}
+
+test('prepare a new draft', async ({ app, page }) => {
+  await app.withAccount((account) => storeDraft(account, ['Dana Reyes', 'Marcus Okafor']));
+  await prepareSample(app, SAMPLE_DOCUMENTS.travelVoucher);
+  await captureScreen(page, 'prepare-empty');
+
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'prepare-signature-missing');
+
+  await getButton(page, 'Add signature field').click();
+  await getButton(page, 'Page 1 of 2').click();
+  await captureScreen(page, 'prepare-placing');
+
+  await getButton(page, 'Add signer').click();
+  await expect(page.getByText('Recent signers')).toBeVisible();
+  await captureScreen(page, 'prepare-add-signer');
+});
+
+test('prepare for three signers', async ({ app, page }) => {
+  await launchPrepare(app, await app.withAccount(storeThreeSignerDraft));
+  await getButton(page, `Signature, ${app.login.name}`).click();
+  await captureScreen(page, 'prepare-field-selected');
+
+  await getButton(page, 'Date signed, Sam Lee').click();
+  await getButton(page, 'Field settings').click();
+  await captureScreen(page, 'prepare-field-settings');
+  await closePhoneSheet(page);
+
+  await getButton(page, 'Signature, Dana Reyes').click();
+  await getButton(page, 'Move or resize').click();
+  await getButton(page, 'Zoom in').click();
+  await captureScreen(page, 'prepare-adjust');
+
+  await getButton(page, 'Finish moving').click();
+  await getButton(page, 'Signers and order').click();
+  await captureScreen(page, 'prepare-signers');
+});
+
+test('prepare a form with its own fields', async ({ app, page }) => {
+  await prepareSample(app, SAMPLE_DOCUMENTS.leaveRequest);
+  await getButton(page, 'Employee name, Unassigned').click();
+  await page.getByRole('textbox', { name: 'Fill in now' }).fill('Kim, Alex J.');
+  await captureScreen(page, 'prepare-form-field');
+  await closePhoneSheet(page);
+
+  await getButton(page, 'Employee signature, Unassigned').click();
+  await addSigner(page, { name: 'SSgt Maximiliana Wolfeschlegelsteinhausen', email: SAM.email });
+  await getButton(page, 'Supervisor signature, Unassigned').click();
+  await captureScreen(page, 'prepare-assigning');
+
+  await getButton(page, `Remarks, ${app.login.name}`).click();
+  await getButton(page, 'Signers and order').click();
+  await expect(page.getByText('This signing order won’t work')).toBeVisible();
+  await captureScreen(page, 'prepare-order-conflict');
+});
+
+test('prepare a signed document', async ({ app, page }) => {
+  const { signedId, draftId } = await app.withAccount(async (account) => {
+    const { id } = await signAsNextSigner(account, await storeDraft(account));
+    return { signedId: id, draftId: (await requestMoreSignatures(account, id)).id };
+  });
+  await launchPrepare(app, draftId);
+  await getButton(page, 'Add Text').click();
+  await expect(page.getByText('Already signed')).toBeVisible();
+  await captureScreen(page, 'prepare-restricted');
+
+  await app.launch(`/packages/${signedId}/prepare`);
+  await expect(page.getByText('The fields are final')).toBeVisible();
+  await captureScreen(page, 'prepare-final');
+});

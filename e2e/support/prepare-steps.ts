@@ -1,0 +1,103 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { SIZES } from '@/constants/sizes';
+import type { PageGeometry, PdfRect } from '@/core/pdf/document.type';
+import { getDisplaySize, toDisplayRect } from '@/core/pdf/page-geometry';
+import type { SampleDocument } from '@/dev/samples/sample-documents';
+import { LETTER_PAGE } from '@/dev/testing/layout-builders';
+import { importBytes } from '@/services/packages/import-document';
+import type { Person } from '@/services/prepare/signer-editing';
+import { getRectCenter } from '@/services/viewer/rect-math';
+
+import type { AppInstance } from './app-instance';
+import { dragPointer, getPointIn, type Point } from './pointer';
+
+type PaletteLabel = 'Signature' | 'Initials' | 'Date signed' | 'Text' | 'Checkbox';
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** The page that the document viewer shows. */
+export function getViewerPage(page: Page): Locator {
+  return page.getByRole('img', { name: /^Page \d+$/ });
+}
+
+/** Returns the element's box once it has stopped moving. */
+export async function getStableBox(locator: Locator) {
+  await (await locator.elementHandle())?.waitForElementState('stable');
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator.toString()} is not visible`);
+  return box;
+}
+
+/** Returns where the center of `rect` is on the screen. */
+export async function getScreenPoint(
+  page: Page,
+  rect: PdfRect,
+  geometry: PageGeometry = LETTER_PAGE,
+): Promise<Point> {
+  const box = await getStableBox(getViewerPage(page));
+  const scale = box.width / getDisplaySize(geometry).width;
+  const center = getRectCenter(toDisplayRect(geometry, rect));
+  return { x: box.x + center.x * scale, y: box.y + center.y * scale };
+}
+
+export async function launchPrepare(app: AppInstance, packageId: string): Promise<void> {
+  await app.launch(`/packages/${packageId}/prepare`);
+  await expect(getViewerPage(app.page)).toHaveAttribute('aria-busy', 'false');
+}
+
+/** Imports a sample document, opens it in Prepare and returns its package id. */
+export async function prepareSample(app: AppInstance, { title, createPdf }: SampleDocument): Promise<string> {
+  const bytes = await createPdf();
+  const { packageId } = await app.withAccount((account) => importBytes(account, { bytes, title }));
+  await launchPrepare(app, packageId);
+  return packageId;
+}
+
+/** Drags a field for the active signer from the palette to the center of `rect`. */
+export async function placeField(
+  page: Page,
+  label: PaletteLabel,
+  rect: PdfRect,
+  geometry?: PageGeometry,
+): Promise<void> {
+  const target = await getScreenPoint(page, rect, geometry);
+  const paletteItem = getButton(page, `Add ${label}`);
+  await paletteItem.hover();
+  await dragPointer(page, [await getPointIn(paletteItem), target]);
+  await expect(getButton(page, 'Delete field')).toBeVisible();
+}
+
+/** The new signer becomes the active one. */
+export async function addSigner(page: Page, { name, email }: Person): Promise<void> {
+  await getButton(page, 'Add signer').click();
+  const sheet = page.getByRole('dialog', { name: 'Add signer', includeHidden: true });
+  await sheet.getByRole('textbox', { name: 'Name' }).fill(name);
+  await sheet.getByRole('textbox', { name: 'Email' }).fill(email);
+  await sheet.getByRole('button', { name: 'Add signer' }).click();
+  await expect(sheet).toHaveCount(0);
+}
+
+/** `order` starts at 1. On a form with its own fields, the following taps assign them to this signer. */
+export async function selectSigner(page: Page, order: number): Promise<void> {
+  await page.getByRole('radio', { name: new RegExp(`^${order} `) }).click();
+}
+
+export function isTabletLayout(page: Page): boolean {
+  return (page.viewportSize()?.width ?? 0) >= SIZES.minTabletWidth;
+}
+
+/** Does nothing on a tablet, where the side panel takes the place of the sheet. */
+export async function closePhoneSheet(page: Page): Promise<void> {
+  if (isTabletLayout(page)) return;
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
+export async function setSelectedFieldLabel(page: Page, label: string): Promise<void> {
+  await getButton(page, 'Field settings').click();
+  await page.getByRole('textbox', { name: 'Label' }).fill(label);
+  await closePhoneSheet(page);
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PlaceableFieldType } from '@/core/package/manifest.schema';
+import { type DisplayRect, type Point } from '@/core/pdf/page-geometry';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useToast } from '@/hooks/use-toast';
+import type { Viewport } from '@/hooks/use-viewport';
+import { type EditorStore, getActiveSigner } from '@/services/prepare/editor-store';
+import { addFields, removeField, updateField } from '@/services/prepare/field-editing';
+import {
+  createCopiesForOtherPages,
+  createDuplicate,
+  createField,
+  withPlacement,
+} from '@/services/prepare/field-placement';
+import { getInitialSize } from '@/services/prepare/field-sizes';
+import { createCenteredRect } from '@/services/viewer/rect-math';
+import type { FieldRecord } from '@/types/package-content.type';
+
+/** Commands for the fields that Prepare adds. Points and rectangles are on the page in view. */
+export function usePlacementCommands(
+  { store, getLayout, applyEdit, selectField }: EditorStore,
+  { pages, pageIndex }: Viewport,
+) {
+  const { t } = useTranslation();
+  const { generateId, haptics } = useAppContext();
+  const showToast = useToast();
+  const context = { pages, generateId };
+
+  function addSelectedField(field: FieldRecord) {
+    applyEdit((layout) => addFields(layout, [field]));
+    selectField(field.name);
+    haptics.playFeedback('impact');
+  }
+
+  function placeField(type: PlaceableFieldType, rect: DisplayRect) {
+    const properties = {
+      type,
+      label: t(`fields.types.${type}`),
+      signerId: getActiveSigner(store.getState()).id,
+    };
+    addSelectedField(createField(context, properties, { pageIndex, rect }));
+  }
+
+  function placeFieldAt(type: PlaceableFieldType, center: Point) {
+    placeField(type, createCenteredRect(center, getInitialSize(getLayout().fields, pages, pageIndex, type)));
+  }
+
+  function moveField(fieldName: string, rect: DisplayRect, mergeKey?: string) {
+    applyEdit(
+      (layout) => updateField(layout, fieldName, (field) => withPlacement(pages, field, { pageIndex, rect })),
+      mergeKey,
+    );
+  }
+
+  function duplicateField(field: FieldRecord) {
+    addSelectedField(createDuplicate(context, field));
+  }
+
+  function copyToEveryPage(field: FieldRecord) {
+    const copies = createCopiesForOtherPages(context, getLayout().fields, field);
+    applyEdit((layout) => addFields(layout, copies));
+    showToast({ title: t('prepare.field.copiedToPages', { count: copies.length }) });
+  }
+
+  function deleteField(field: FieldRecord) {
+    applyEdit((layout) => removeField(layout, field.name));
+    selectField(null);
+  }
+
+  return { placeField, placeFieldAt, moveField, duplicateField, copyToEveryPage, deleteField };
+}

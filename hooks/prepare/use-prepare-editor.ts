@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useViewport } from '@/hooks/use-viewport';
+import { redoEdit, undoEdit } from '@/services/prepare/edit-history';
+import { createEditorStore, getActiveSigner } from '@/services/prepare/editor-store';
+import { findChangedPageIndexes } from '@/services/prepare/field-editing';
+import { listPageWidgets } from '@/services/viewer/page-widgets';
+import type { PackageContent } from '@/types/package-content.type';
+import type { PackageRecord } from '@/types/package.type';
+
+import { useFieldActivation } from './use-field-activation';
+import { usePlacementCommands } from './use-placement-commands';
+
+/** The state and commands of the Prepare screen. It reads the stored layout once, and owns it from then on. */
+export function usePrepareEditor(record: PackageRecord, content: PackageContent) {
+  const [editorStore] = useState(() =>
+    createEditorStore({ signers: record.signers, fields: content.fields }),
+  );
+  const state = useStore(editorStore.store);
+  const viewport = useViewport(content.pages);
+  const placementCommands = usePlacementCommands(editorStore, viewport);
+  const activateField = useFieldActivation(editorStore);
+
+  const layout = state.history.present;
+  const pageWidgets = useMemo(
+    () => listPageWidgets(layout.fields, viewport.pages, viewport.pageIndex),
+    [layout.fields, viewport.pages, viewport.pageIndex],
+  );
+
+  /** Turns to the page where the change happened, so that it does not go unnoticed. */
+  function restoreAndShow(step: typeof undoEdit) {
+    editorStore.restoreLayout(step);
+    const pageIndexes = findChangedPageIndexes(layout, editorStore.getLayout());
+    if (pageIndexes[0] !== undefined && !pageIndexes.includes(viewport.pageIndex))
+      viewport.showPage(pageIndexes[0]);
+  }
+
+  return {
+    ...placementCommands,
+    content,
+    viewport,
+    layout,
+    pageWidgets,
+    mode: state.mode,
+    restoreCount: state.restoreCount,
+    activeSigner: getActiveSigner(state),
+    /** Undefined when no field is selected, or the selected one is not on the page in view. */
+    selectedWidget: pageWidgets.find(({ field }) => field.name === state.selectedFieldName),
+    canUndo: state.history.past.length > 0,
+    canRedo: state.history.future.length > 0,
+    undoEdit: () => restoreAndShow(undoEdit),
+    redoEdit: () => restoreAndShow(redoEdit),
+    activateField,
+    applyEdit: editorStore.applyEdit,
+    setMode: editorStore.setMode,
+    selectField: editorStore.selectField,
+    selectSigner: editorStore.selectSigner,
+  };
+}
+
+export type PrepareEditor = ReturnType<typeof usePrepareEditor>;
