@@ -82,7 +82,7 @@ export function Introduction({ onComplete }: { onComplete: () => void }) {
 
 const useStyles = createThemedStyles((colors) => ({
   swipeArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  page: { gap: SPACING.md, width: '100%', maxWidth: SIZES.maxDialogWidth },
+  page: { gap: SPACING.md, width: '100%', maxWidth: SIZES.maxDialogWidth, paddingHorizontal: SPACING.sm },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   dot: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADII.pill, backgroundColor: colors.track },
   currentDot: { width: SPACING.xxl, backgroundColor: colors.primary },

@@ -60,11 +60,11 @@ function CardScene() {
       </G>
       <G transform="translate(34 98) rotate(-9)">
         <Rect width={104} height={156} rx={12} fill={primary} stroke={onHeaderSecondary} />
-        <Rect x={13} y={15} width={42} height={50} rx={6} fill={onHeaderSecondary} />
+        <Rect transform="translate(13 15)" width={42} height={50} rx={6} fill={onHeaderSecondary} />
         <Circle cx={34} cy={34} r={9} fill={primary} />
         <Path d="M19 60a15 14 0 0 1 30 0z" fill={primary} />
         <Path d="M67 22h23M67 34h15M15 80h62M15 92h38" stroke={onHeaderSecondary} strokeWidth={5} />
-        <Rect x={37} y={110} width={30} height={32} rx={6} fill={accentHighlight} />
+        <Rect transform="translate(37 110)" width={30} height={32} rx={6} fill={accentHighlight} />
         <Path
           d="M47 111v30M57 111v30M38 121h9M38 131h9M57 121h9M57 131h9"
           stroke={warning}

@@ -1,28 +1,58 @@
-import { PortalProvider } from '@gorhom/portal';
-import { createContext, type PropsWithChildren, useCallback, useState } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Registers an open overlay, and returns the function that unregisters it. */
-export const OverlayReactContext = createContext<(() => () => void) | null>(null);
+import { OverlayLayer } from './OverlayLayer';
+
+interface OverlayEntry {
+  isOpen: boolean;
+  content: ReactNode;
+  onClose?: () => void;
+}
+
+interface OverlayHost {
+  /** Opens the overlay `id`, or replaces its content. */
+  showOverlay: (id: string, content: ReactNode, onClose?: () => void) => void;
+  hideOverlay: (id: string) => void;
+}
+
+export const OverlayReactContext = createContext<OverlayHost | null>(null);
 
 /**
- * Hosts sheets, dialogs and progress overlays above `children`, which it hides from screen readers meanwhile.
+ * Hosts sheets, dialogs and progress overlays above `children`. Screen readers reach only the topmost layer.
  * An overlay's content sees only the React contexts that enclose this provider.
  */
 export function OverlayProvider({ children }: PropsWithChildren) {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const registerOverlay = useCallback(() => {
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, []);
+  const [entries, setEntries] = useState<ReadonlyMap<string, OverlayEntry>>(new Map());
+  const [host] = useState<OverlayHost>(() => ({
+    showOverlay: (id, content, onClose) =>
+      setEntries((current) => new Map(current).set(id, { isOpen: true, content, onClose })),
+    // The last content stays for the fade-out, since its owner may already have cleared its state.
+    hideOverlay: (id) =>
+      setEntries((current) => new Map(current).set(id, { isOpen: false, content: current.get(id)?.content })),
+  }));
+  const removeOverlay = useCallback(
+    (id: string) => setEntries((current) => new Map([...current].filter(([entryId]) => entryId !== id))),
+    [],
+  );
+  const topmostId = [...entries].findLast(([, entry]) => entry.isOpen)?.[0];
 
   return (
-    <OverlayReactContext value={registerOverlay}>
-      <PortalProvider>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
+    <OverlayReactContext value={host}>
+      <View aria-hidden={topmostId !== undefined} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {[...entries].map(([id, { isOpen, content, onClose }]) => (
+        <OverlayLayer
+          key={id}
+          id={id}
+          isOpen={isOpen}
+          isTopmost={id === topmostId}
+          onClose={onClose}
+          onHidden={removeOverlay}
+        >
+          {content}
+        </OverlayLayer>
+      ))}
     </OverlayReactContext>
   );
 }

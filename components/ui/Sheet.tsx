@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
+const HANDLE_THICKNESS = 4;
+const HANDLE_HEIGHT = HANDLE_THICKNESS + 2 * SPACING.sm;
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
 
 interface SheetProps {
@@ -34,12 +36,14 @@ export function Sheet({ isOpen, onClose, title, footer, hasContentGestures = fal
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const isOpenRef = useRef(isOpen);
+  const [contentHeight, setContentHeight] = useState(0);
+  // BottomSheet limits a snap point to the available height.
+  const snapPoints = useMemo(() => [HANDLE_HEIGHT + contentHeight], [contentHeight]);
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
   useEffect(() => {
     isOpenRef.current = isOpen;
-    if (isOpen) sheetRef.current?.expand();
-    else sheetRef.current?.close();
+    if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
   // BottomSheet also reports the end of a close that the owner requested, when another sheet may be open.
@@ -53,7 +57,11 @@ export function Sheet({ isOpen, onClose, title, footer, hasContentGestures = fal
         <View style={styles.sheetArea}>
           <BottomSheet
             ref={sheetRef}
+            snapPoints={snapPoints}
+            // The built-in sizing can measure the scroll view while its height is still animating.
+            enableDynamicSizing={false}
             enablePanDownToClose
+            overDragResistanceFactor={0}
             enableContentPanningGesture={!hasContentGestures}
             animationConfigs={ANIMATION_CONFIG}
             backgroundComponent={SheetBackground}
@@ -64,7 +72,11 @@ export function Sheet({ isOpen, onClose, title, footer, hasContentGestures = fal
             accessibilityLabel={null}
             onClose={handleSheetClosed}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              stickyHeaderIndices={[0]}
+              onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
+            >
               <View>
                 <View style={styles.header}>
                   <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
@@ -93,7 +105,7 @@ function SheetHandle() {
 
 const useStyles = createThemedStyles((colors) => ({
   column: { flex: 1, width: '100%', maxWidth: SIZES.maxSheetWidth, pointerEvents: 'box-none' },
-  sheetArea: { flex: 1, marginTop: SPACING.xxl, pointerEvents: 'box-none' },
+  sheetArea: { flex: 1, marginTop: SPACING.sm, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADII.xl,
     borderTopRightRadius: RADII.xl,
@@ -102,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
   handle: {
     alignSelf: 'center',
     width: 36,
-    height: 4,
+    height: HANDLE_THICKNESS,
     marginVertical: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.track,

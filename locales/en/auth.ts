@@ -33,7 +33,7 @@ export const auth = {
   },
   verify: {
     title: 'Check your email',
-    description: 'Open the link on this device, or type the code that we sent to {{email}}.',
+    description: 'Tap the link or type the code that we sent to {{email}}.',
     codeLabel: 'Sign-in code',
     codePlaceholder: 'XXXX-XXXX-XXXX',
     codeHint: 'It works once, for 15 minutes.',
