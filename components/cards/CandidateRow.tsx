@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/spacing';
 import { formatDate } from '@/locales/format-date';
 import type { CardCandidate } from '@/services/cards/card-identity';
@@ -29,31 +30,39 @@ export function CandidateRow({
   const refusalLabel =
     refusal && t(`cards.add.unavailable.${refusal.code}`, { defaultValue: t('cards.add.unavailable.other') });
   const badgeLabel = refusalLabel ?? (slot === '9C' ? t('cards.add.recommended') : null);
+  const rowProps = {
+    icon: SLOT_ICONS[slot],
+    title: t(`cards.add.slot.${slot}`),
+    subtitle: certificate.issuerCommonName,
+  };
+
+  const details = (
+    <>
+      <AppText variant="small" color="textSecondary">
+        {t('cards.add.validity', {
+          start: formatDate(certificate.notBefore),
+          end: formatDate(certificate.notAfter),
+        })}
+      </AppText>
+      {badgeLabel !== null && (
+        <View style={styles.badge}>
+          <Badge label={badgeLabel} tone={refusal ? 'neutral' : 'success'} />
+        </View>
+      )}
+    </>
+  );
 
   return (
     <Card variant="rows" isSelected={isSelected}>
-      <ChoiceRow
-        role="radio"
-        icon={SLOT_ICONS[slot]}
-        tone={refusal ? 'neutral' : 'primary'}
-        title={t(`cards.add.slot.${slot}`)}
-        subtitle={certificate.issuerCommonName}
-        isChecked={isSelected}
-        isDisabled={refusal !== null}
-        onPress={onSelect}
-      >
-        <AppText variant="small" color="textSecondary">
-          {t('cards.add.validity', {
-            start: formatDate(certificate.notBefore),
-            end: formatDate(certificate.notAfter),
-          })}
-        </AppText>
-        {badgeLabel !== null && (
-          <View style={styles.badge}>
-            <Badge label={badgeLabel} tone={refusal ? 'neutral' : 'success'} />
-          </View>
-        )}
-      </ChoiceRow>
+      {refusal ? (
+        <ListRow {...rowProps} tone="neutral">
+          {details}
+        </ListRow>
+      ) : (
+        <ChoiceRow {...rowProps} role="radio" isChecked={isSelected} onPress={onSelect}>
+          {details}
+        </ChoiceRow>
+      )}
     </Card>
   );
 }

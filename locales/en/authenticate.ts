@@ -26,7 +26,7 @@ export const authenticate = {
   },
   guest: {
     title: 'Someone else’s card',
-    description: 'Read when signing, and not saved on this device',
+    description: 'Not saved on this device',
   },
   picker: {
     title: 'Sign with',

@@ -9,7 +9,7 @@ export const cards = {
   },
   reading: {
     title: 'Reading your card…',
-    description: 'Keep it in the reader. You won’t need your PIN for this.',
+    description: 'Keep it in the reader. No PIN is needed.',
   },
   scan: {
     title: 'Tap your card',

@@ -45,7 +45,7 @@ export const cardErrors = {
     description: 'Take it out, wipe the gold chip and insert it again with the chip facing up.',
   },
   cardRemoved: {
-    title: 'The card was removed too soon',
+    title: 'The card was removed',
     description: 'Nothing was changed. Try again, and keep the card in place until the app has finished.',
   },
   cardScanCancelled: {
@@ -133,7 +133,7 @@ export const cardErrors = {
   pinEntryLimitReached: {
     title: 'Stopped after 3 wrong PINs',
     description:
-      'Your card isn’t locked. Check your PIN, then reopen the document. Attempts left on the card: {{retryCount}}.',
+      'Attempts left on your card: {{retryCount}}. It isn’t locked. Check your PIN, then reopen the document.',
   },
   pinContactlessLimitReached: {
     title: 'Use a reader to enter your PIN',

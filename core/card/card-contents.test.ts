@@ -1,0 +1,89 @@
+import { nodeCrypto } from '@/dev/fakes/node-crypto';
+import { createTestCard, type TestCardOptions } from '@/dev/testing/test-card';
+
+import { readCardContents } from './card-contents';
+import { CERTIFICATE_TAG, OBJECT_TAG } from './piv-objects';
+
+const PIV_OVER_NFC: TestCardOptions = { cardProfileName: 'piv', transportKind: 'nfc' };
+
+const readTestCard = (options: TestCardOptions) =>
+  readCardContents(nodeCrypto, createTestCard(options).access);
+
+/** Returns access to a card on which one data object is that of another card. */
+async function createAlteredCard(options: TestCardOptions, objectTag: number) {
+  const { card, access } = createTestCard(options);
+  const other = await createTestCard({ cardProfileName: 'pivEc' }).card.loadPersonalization();
+  (await card.loadPersonalization()).dataObjects.set(
+    objectTag,
+    other.dataObjects.get(objectTag) ?? new Uint8Array(),
+  );
+  return access;
+}
+
+it('reads the gzipped certificates of a CAC, the signature certificate first', async () => {
+  const { certificates } = await readTestCard({ cardProfileName: 'cac' });
+
+  expect(certificates.map(({ slot, certificate }) => [slot, certificate.keyUsages])).toEqual([
+    ['9C', ['digitalSignature', 'nonRepudiation']],
+    ['9A', ['digitalSignature']],
+    ['9D', ['keyEncipherment']],
+  ]);
+});
+
+it('reports a card without certificates', async () => {
+  const { card, access } = createTestCard();
+  const { dataObjects } = await card.loadPersonalization();
+  for (const tag of Object.values(CERTIFICATE_TAG)) dataObjects.delete(tag);
+
+  await expect(readCardContents(nodeCrypto, access)).rejects.toMatchObject({
+    code: 'cardCertificateMissing',
+  });
+});
+
+it('asks for a reader when a CAC is tapped', async () => {
+  await expect(readTestCard({ transportKind: 'nfc' })).rejects.toMatchObject({
+    code: 'contactReaderRequired',
+  });
+});
+
+it('pins the same CVC in a reader and over NFC', async () => {
+  const { cvcHash } = await readTestCard({ cardProfileName: 'piv' });
+
+  expect(cvcHash).toHaveLength(64);
+  expect(await readTestCard(PIV_OVER_NFC)).toMatchObject({ cvcHash });
+});
+
+it.each([
+  [null, 'pairingCodeRequired'],
+  ['00000000', 'pairingCodeIncorrect'],
+])('reports pairing code %s as %s', async (pairingCode, code) => {
+  const { access } = createTestCard(PIV_OVER_NFC);
+
+  await expect(readCardContents(nodeCrypto, { ...access, pairingCode })).rejects.toMatchObject({ code });
+});
+
+it.each(['secureMessagingSigner', 'chuid'] as const)(
+  'refuses a CVC that does not match the %s',
+  async (objectName) => {
+    const access = await createAlteredCard(PIV_OVER_NFC, OBJECT_TAG[objectName]);
+
+    await expect(readCardContents(nodeCrypto, access)).rejects.toMatchObject({
+      code: 'cardAuthenticationFailed',
+    });
+  },
+);
+
+it('refuses a CVC whose signature is invalid', async () => {
+  const { card, access } = createTestCard(PIV_OVER_NFC);
+  (await card.loadPersonalization()).secureMessagingKey?.encodedCvc.fill(0x01, -4);
+
+  await expect(readCardContents(nodeCrypto, access)).rejects.toMatchObject({
+    code: 'cardAuthenticationFailed',
+  });
+});
+
+it('enrols a card with an invalid CVC in a reader, without pinning it', async () => {
+  const access = await createAlteredCard({ cardProfileName: 'piv' }, OBJECT_TAG.chuid);
+
+  expect(await readCardContents(nodeCrypto, access)).toMatchObject({ cvcHash: null });
+});
