@@ -3,7 +3,7 @@ import { PdfError, readUnlessMalformed } from '@/core/pdf/pdf-error';
 import { openPdf } from '@/core/pdf/reader/pdf-file';
 import { openReadablePrefix } from '@/core/pdf/recovery/readable-prefix';
 
-import { SignedRangeHasher } from './verification/byte-range';
+import { SignedRangeReader } from './verification/byte-range';
 import { hasUnreadableTail, locateSignatures } from './verification/locate-signatures';
 import { checkOriginalHash, derivePackageState } from './verification/package-state';
 import { readRevisionHistory } from './verification/revision-history';
@@ -34,7 +34,7 @@ export async function verifyDocument(
 
   const isDamaged = lastRecord?.isProtected && hasUnreadableTail(source, history);
   const damage: Modification[] = isDamaged ? [{ kind: 'structureDamaged' }] : [];
-  const signatureDependencies = { ...dependencies, source, hasher: new SignedRangeHasher(crypto, source) };
+  const signatureDependencies = { ...dependencies, rangeReader: new SignedRangeReader(crypto, source) };
   const signatures: SignatureVerification[] = [];
   for (const located of locatedSignatures) {
     const modifications = located.modifications.concat(damage);

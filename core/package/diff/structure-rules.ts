@@ -2,10 +2,11 @@ import { PDFRef } from 'pdf-lib';
 
 import { truncateSource } from '@/core/byte-source';
 import type { Modification } from '@/core/package/verification.type';
-import { readObjectHeader, scanObjectHeaders } from '@/core/pdf/reader/indirect-object';
+import { readObjectHeader } from '@/core/pdf/reader/indirect-object';
 import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
 import { findEntry, listOwnObjectNumbers } from '@/core/pdf/reader/revision-layout';
 import { getGenerationNumber } from '@/core/pdf/reader/xref-index';
+import { type ObjectHeader, scanObjectHeaders, scanObjects } from '@/core/pdf/recovery/object-scan';
 
 import type { RevisionPair } from './revision-pair';
 
@@ -53,12 +54,16 @@ function findObjectOffset({ layout }: PdfRevision, objectNumber: number): number
 /** A viewer that rebuilds the cross-reference uses the last copy of each object, listed or not. */
 function hasUnlistedReplacement(earlier: PdfRevision, later: PdfRevision): boolean {
   const source = truncateSource(later.store.input.source, later.endOffset);
-  for (const { objectNumber, offset } of scanObjectHeaders(source, earlier.endOffset - '%%EOF'.length)) {
-    const listedOffset = findObjectOffset(later, objectNumber);
-    if (listedOffset === null || listedOffset >= offset) continue;
-    if (readObjectHeader(source, listedOffset).bodyOffset <= offset) return true;
-  }
-  return false;
+  const startOffset = earlier.endOffset - '%%EOF'.length;
+  const followsListedCopy = ({ objectNumber, offset }: ObjectHeader) => {
+    const listedOffset = findObjectOffset(later, objectNumber) ?? offset;
+    return listedOffset < offset && readObjectHeader(source, listedOffset).bodyOffset <= offset;
+  };
+  // The first scan is fast, but also finds a header that a user typed into a field.
+  return (
+    [...scanObjectHeaders(source, startOffset)].some(followsListedCopy) &&
+    scanObjects({ ...later.store.input, source }, startOffset).some(followsListedCopy)
+  );
 }
 
 /** Acrobat ignores the objects from `/Size` on. */

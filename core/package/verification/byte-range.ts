@@ -4,8 +4,11 @@ import { type ByteSource, readChunks } from '@/core/byte-source';
 import type { CryptoProvider, DigestAlgorithm, StreamingDigest } from '@/core/crypto-provider.type';
 import type { PdfSignature } from '@/core/pdf/form/signature-fields';
 import { toName } from '@/core/pdf/reader/pdf-name';
+import { WorkBudget } from '@/core/pdf/reader/read-limits';
 import { readLatin1 } from '@/core/pdf/reader/source-search';
 import { isNonNegativeInteger } from '@/core/pdf/reader/xref-section';
+
+const MAX_HASHED_BYTES = 1024 ** 3;
 
 /** The signed bytes: the first `endOffset` bytes of the file, except for the gap that holds `/Contents`. */
 export interface SignedRange {
@@ -33,19 +36,10 @@ export function readSignedRange(
   return isValid ? { gapStartOffset, gapEndOffset, endOffset } : null;
 }
 
-export function readSignedBytes(
-  source: ByteSource,
-  { gapStartOffset, gapEndOffset, endOffset }: SignedRange,
-): Uint8Array {
-  return concatUint8Arrays([
-    source.readRange(0, gapStartOffset),
-    source.readRange(gapEndOffset, endOffset - gapEndOffset),
-  ]);
-}
-
-/** Digests signed ranges. Given them oldest first, it hashes the bytes that they share once per algorithm. */
-export class SignedRangeHasher {
+/** Given signed ranges oldest first, it hashes the bytes that they share once for each algorithm. */
+export class SignedRangeReader {
   private readonly prefixes = new Map<DigestAlgorithm, { digest: StreamingDigest; endOffset: number }>();
+  private readonly budget = new WorkBudget(MAX_HASHED_BYTES);
 
   constructor(
     private readonly crypto: CryptoProvider,
@@ -60,12 +54,22 @@ export class SignedRangeHasher {
     if (!prefix || prefix.endOffset > gapStartOffset) {
       prefix = { digest: this.crypto.createDigest(algorithm), endOffset: 0 };
     }
-    for (const chunk of readChunks(this.source, prefix.endOffset, gapStartOffset))
-      prefix.digest.update(chunk);
+    this.updateDigest(prefix.digest, prefix.endOffset, gapStartOffset);
     this.prefixes.set(algorithm, { digest: prefix.digest, endOffset: gapStartOffset });
 
     const digest = prefix.digest.copy();
-    for (const chunk of readChunks(this.source, gapEndOffset, endOffset)) digest.update(chunk);
+    this.updateDigest(digest, gapEndOffset, endOffset);
     return digest.digest();
+  }
+
+  readBytes({ gapStartOffset, gapEndOffset, endOffset }: SignedRange): Uint8Array {
+    this.budget.consume(endOffset);
+    const tail = this.source.readRange(gapEndOffset, endOffset - gapEndOffset);
+    return concatUint8Arrays([this.source.readRange(0, gapStartOffset), tail]);
+  }
+
+  private updateDigest(digest: StreamingDigest, startOffset: number, endOffset: number): void {
+    this.budget.consume(endOffset - startOffset);
+    for (const chunk of readChunks(this.source, startOffset, endOffset)) digest.update(chunk);
   }
 }

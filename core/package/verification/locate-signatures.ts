@@ -94,13 +94,15 @@ function locateUnreferenced(source: ByteSource, history: readonly RevisionRecord
       const signedRange = readSignedRange(source, signature);
       // A rewritten file can keep a dictionary that signed the bytes of another file.
       if (!signedRange && !isDamaged) return [];
+      // Some software omits its field from the form. The digest alone decides if nothing follows the signature.
+      const coversFile = !isDamaged && signedRange?.endOffset === source.size;
       return {
         signature,
         signedRange,
         fieldName: UNREFERENCED_SIGNATURE_NAME,
         signerId: null,
         signedByteCount: signedRange?.endOffset ?? source.size,
-        modifications: [modification],
+        modifications: coversFile ? [] : [modification],
         laterFieldChanges: [],
       };
     });

@@ -11,7 +11,7 @@ import type {
   VerifiedSigner,
 } from '@/core/package/verification.type';
 import { readUnlessMalformed } from '@/core/pdf/pdf-error';
-import { scanObjectHeaders } from '@/core/pdf/reader/indirect-object';
+import { scanObjectHeaders } from '@/core/pdf/recovery/object-scan';
 
 import type { PreparedPackage } from './revision-history';
 

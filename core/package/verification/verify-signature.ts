@@ -1,6 +1,5 @@
 import { uint8ArrayToHex } from 'uint8array-extras';
 
-import type { ByteSource } from '@/core/byte-source';
 import type {
   Modification,
   SignatureVerification,
@@ -15,14 +14,13 @@ import { type CmsSignature, parseCmsSignature, verifyCmsSignature } from '@/core
 import { evaluateTrust } from '@/core/pki/path-validation';
 import { PkiError } from '@/core/pki/pki-error';
 
-import { readSignedBytes, type SignedRangeHasher } from './byte-range';
+import type { SignedRangeReader } from './byte-range';
 import type { LocatedSignature } from './locate-signatures';
 
 const SUPPORTED_SUBFILTERS = ['adbe.pkcs7.detached', 'ETSI.CAdES.detached'];
 
 interface SignatureDependencies extends VerifierDependencies {
-  source: ByteSource;
-  hasher: SignedRangeHasher;
+  rangeReader: SignedRangeReader;
 }
 
 type CertificateValidity = ReturnType<typeof getCertificateValidity>;
@@ -43,7 +41,7 @@ function parseContents(signature: PdfSignature): CmsSignature | null {
 }
 
 async function checkIntegrity(
-  { crypto, source, hasher }: SignatureDependencies,
+  { crypto, rangeReader }: SignatureDependencies,
   { signature, signedRange }: LocatedSignature,
   cms: CmsSignature | null,
 ): Promise<Pick<SignatureVerification, 'byteRangeHash' | 'modifications'>> {
@@ -52,12 +50,12 @@ async function checkIntegrity(
       byteRangeHash: null,
       modifications: [{ kind: cms ? 'signedBytesChanged' : 'signatureUnreadable' }],
     };
-  const contentDigest = hasher.computeDigest(cms?.digestAlgorithm ?? 'sha256', signedRange);
+  const contentDigest = rangeReader.computeDigest(cms?.digestAlgorithm ?? 'sha256', signedRange);
   const byteRangeHash = uint8ArrayToHex(contentDigest);
   if (!cms || !SUPPORTED_SUBFILTERS.includes(signature.subFilter)) {
     return { byteRangeHash, modifications: [{ kind: 'signatureUnreadable' }] };
   }
-  const readContent = () => readSignedBytes(source, signedRange);
+  const readContent = () => rangeReader.readBytes(signedRange);
   const isIntact = await verifyCmsSignature(crypto, cms, { contentDigest, readContent });
   return { byteRangeHash, modifications: isIntact ? [] : [{ kind: 'signedBytesChanged' }] };
 }

@@ -5,13 +5,12 @@ import { PdfError } from '@/core/pdf/pdf-error';
 
 import { ObjectParser } from './object-parser';
 import { MAX_OBJECT_SIZE_BYTES, type WorkBudget } from './read-limits';
-import { findMatches, readLatin1 } from './source-search';
+import { readLatin1 } from './source-search';
 import { StoredStream } from './stored-stream';
 
 const INITIAL_WINDOW_SIZE_BYTES = 1024;
 const HEADER_WINDOW_SIZE_BYTES = 48;
 const HEADER_PATTERN = /^[\s\0]*(\d{1,10})\s+(\d{1,5})\s*obj/;
-const HEADER_SEARCH_PATTERN = /(?:[\r\n]|endobj|%%EOF)[ \t\0]{0,32}((\d{1,10})\s{1,32}\d{1,5}\s{0,32}obj)/g;
 
 export interface ParserInput {
   source: ByteSource;
@@ -72,15 +71,4 @@ export function parseIndirectObject(input: ParserInput, offset: number): Indirec
     const endOffset = keywordEndOffset + lineEnding.length;
     return { reference, object: new StoredStream(object, input.source, endOffset), isConforming, endOffset };
   });
-}
-
-/** Yields what a viewer that ignores the cross-reference would take for object headers. */
-export function* scanObjectHeaders(
-  source: ByteSource,
-  startOffset: number,
-): Generator<{ objectNumber: number; offset: number }> {
-  for (const { groups, endOffset } of findMatches(source, HEADER_SEARCH_PATTERN, startOffset)) {
-    const [header = '', objectNumber] = groups;
-    yield { objectNumber: Number(objectNumber), offset: endOffset - header.length };
-  }
 }

@@ -18,12 +18,14 @@ export function assertNestingDepth(depth: number): void {
 
 /** Bounds the total work on one file, which many objects that are each within the limits could inflate. */
 export class WorkBudget {
-  private remainingByteCount = MAX_WORK_BYTES;
+  private consumedByteCount = 0;
+
+  constructor(private readonly maxByteCount = MAX_WORK_BYTES) {}
 
   consume(byteCount: number): void {
-    this.remainingByteCount -= byteCount;
-    if (this.remainingByteCount < 0) {
-      throw new PdfError('malformedPdf', `reading the file processes more than ${MAX_WORK_BYTES} bytes`);
+    this.consumedByteCount += byteCount;
+    if (this.consumedByteCount > this.maxByteCount) {
+      throw new PdfError('malformedPdf', `reading the file processes more than ${this.maxByteCount} bytes`);
     }
   }
 }

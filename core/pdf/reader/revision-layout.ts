@@ -10,6 +10,8 @@ import { readXrefSection, type XrefInput, type XrefSection } from './xref-sectio
 /** Acrobat accepts a header anywhere in the first 1,024 bytes. */
 const HEADER_WINDOW_SIZE_BYTES = 1024 + '%PDF-'.length;
 const TAIL_WINDOW_SIZES_BYTES = [256, 64 * 1024];
+/** Some writers state the offset of the line break before a section. */
+const MAX_OFFSET_ERROR = '\r\n'.length;
 
 export const END_MARKER_PATTERN = /startxref\s{1,32}(\d{1,10})\s{0,32}%%EOF/g;
 
@@ -74,7 +76,7 @@ export function readLatestLayout(input: XrefInput): RevisionLayout {
       marker = findFirstMatch(input.source, END_MARKER_PATTERN, section.endOffset);
     }
     if (!marker) break;
-    if (Number(marker.groups[0]) !== section.relativeOffset) continue;
+    if (Math.abs(Number(marker.groups[0]) - section.relativeOffset) > MAX_OFFSET_ERROR) continue;
     layout = { headSection: section, ownSections, endOffset: marker.endOffset, previous: layout };
     ownSections = [];
   }

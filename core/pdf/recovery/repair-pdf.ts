@@ -5,12 +5,7 @@ import type { CryptoProvider } from '@/core/crypto-provider.type';
 import { decryptObject, encryptObject } from '@/core/pdf/encryption/object-encryption';
 import { createSecurityHandler, type SecurityHandler } from '@/core/pdf/encryption/security-handler';
 import { PdfError, readUnlessMalformed } from '@/core/pdf/pdf-error';
-import {
-  type IndirectObject,
-  parseIndirectObject,
-  type ParserInput,
-  scanObjectHeaders,
-} from '@/core/pdf/reader/indirect-object';
+import type { IndirectObject, ParserInput } from '@/core/pdf/reader/indirect-object';
 import { ObjectReader } from '@/core/pdf/reader/object-reader';
 import { ObjectStream } from '@/core/pdf/reader/object-stream';
 import { createParserInput } from '@/core/pdf/reader/pdf-file';
@@ -19,28 +14,18 @@ import { findFirstMatch, findMatches } from '@/core/pdf/reader/source-search';
 import { StoredStream } from '@/core/pdf/reader/stored-stream';
 import { parseTrailer } from '@/core/pdf/reader/xref-section';
 
+import { scanObjects } from './object-scan';
+
 const TRAILER_KEYS = ['Root', 'Info', 'Encrypt', 'ID'] as const;
 const MAX_TRAILER_COUNT = 8;
 const OBJECTS_PER_TICK = 5000;
 
-/** Returns the objects in file order. A truncated file is refused, because its repair would lose content. */
-function scanObjects(input: ParserInput): IndirectObject[] {
-  const reader = new ObjectReader(input.budget);
-  const objects: IndirectObject[] = [];
-  let endOffset = 0;
-  for (const { offset } of scanObjectHeaders(input.source, 0)) {
-    if (offset < endOffset) continue;
-    const indirectObject = parseIndirectObject(input, offset);
-    const { object } = indirectObject;
-    objects.push(indirectObject);
-    endOffset = indirectObject.endOffset;
-    if (object instanceof StoredStream)
-      endOffset += object.findDataLength(reader.getNumber(object.dict, 'Length'));
-  }
-  if (!findFirstMatch(input.source, /xref|trailer|%%EOF/g, endOffset)) {
+/** Repairing a truncated file would silently lose the content that is missing. */
+function assertNotTruncated(source: ByteSource, objects: readonly IndirectObject[]): void {
+  const endOffset = objects.at(-1)?.endOffset ?? 0;
+  if (!findFirstMatch(source, /xref|trailer|%%EOF/g, endOffset)) {
     throw new PdfError('malformedPdf', `the file is truncated after offset ${endOffset}`);
   }
-  return objects;
 }
 
 /** Merges the trailers and cross-reference streams, later ones taking precedence. */
@@ -96,11 +81,18 @@ function unpackObject(
  */
 export async function repairPdf(crypto: CryptoProvider, source: ByteSource): Promise<Uint8Array> {
   const input = createParserInput(source);
-  const objects = scanObjects(input);
+  const objects = scanObjects(input, 0);
+  assertNotTruncated(source, objects);
   const objectsByNumber = new Map(objects.map(({ reference, object }) => [reference.objectNumber, object]));
   const reader = new ObjectReader(input.budget, ({ objectNumber }) => objectsByNumber.get(objectNumber));
   const trailer = rebuildTrailer(input, reader, objects);
   const security = createSecurityHandler(crypto, reader, trailer);
+  if (
+    !security &&
+    objects.some(({ object }) => reader.getName(reader.resolveDictionary(object), 'Filter') === 'Standard')
+  ) {
+    throw new PdfError('malformedPdf', 'the file is encrypted, and its trailer is lost');
+  }
 
   const unpackedObjects = objects.flatMap((object) => unpackObject(reader, security, object));
   const latestObjects = new Map(unpackedObjects.map((entry) => [entry[0].objectNumber, entry]));

@@ -1,7 +1,9 @@
 import { readUnlessMalformed } from '@/core/pdf/pdf-error';
-import { readObjectHeader, scanObjectHeaders } from '@/core/pdf/reader/indirect-object';
+import { readObjectHeader } from '@/core/pdf/reader/indirect-object';
 import type { PdfFile } from '@/core/pdf/reader/pdf-file';
 import { findEntry, listOwnObjectNumbers } from '@/core/pdf/reader/revision-layout';
+
+import { scanObjectHeaders } from './object-scan';
 
 function isEntryAccurate({ source, latestRevision }: PdfFile, objectNumber: number): boolean {
   const { entry, definingLayout } = findEntry(latestRevision.layout, objectNumber);
