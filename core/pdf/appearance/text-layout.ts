@@ -23,6 +23,8 @@ export interface TextLayout {
 export const LINE_HEIGHT = 1.15;
 /** In ems, from the middle of a line down to its baseline. */
 const BASELINE_OFFSET = 0.31;
+/** In ems. Many forms extend a multiline field into its printed caption, and rely on such an inset. */
+const WRAPPED_TOP_INSET = 0.4;
 const SHRINK_FACTOR = 0.95;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
@@ -120,8 +122,10 @@ export function layOutWrappedText(request: TextLayoutRequest): TextLayout | null
 
   function layOutAtSize(fontSize: number): TextLayout | null {
     const lines = paragraphs.flatMap((paragraph) => wrapParagraph(paragraph, box.width / fontSize));
-    const isTooTall = lines.length > 1 && lines.length * LINE_HEIGHT * fontSize > box.height;
-    return isTooTall ? null : positionLines(request, lines, fontSize, box.y + box.height);
+    const spareHeight = box.height - lines.length * LINE_HEIGHT * fontSize;
+    const topInset = WRAPPED_TOP_INSET * fontSize;
+    if (lines.length > 1 && spareHeight < topInset) return null;
+    return positionLines(request, lines, fontSize, box.y + box.height - Math.min(topInset, spareHeight));
   }
 
   const smallestLayout = layOutAtSize(smallest);

@@ -11,8 +11,8 @@ import { assignEntries } from '@/core/pdf/writer/object-editing';
 
 import { createPageDrawing, createWidgetDrawing, type PageDrawing } from './widget-drawing';
 
-/** In points. */
-const FOOTER = { fontSize: 7, height: 10, bottomMargin: 5, sideMargin: 8 };
+/** In points. Forms print their own footers as low as 9 points from the edge. */
+const FOOTER = { fontSize: 6, height: 7, bottomMargin: 1.5, sideMargin: 8 };
 const FOOTER_COLOR = [0.35];
 
 async function createFooterDrawing(
