@@ -33,19 +33,14 @@ function throwCardError(cause: unknown): never {
   throw new CardError(getErrorCode(cause), 'The NFC operation failed', { cause });
 }
 
-async function waitForTag({ promptMessage, signal }: CardConnectOptions): Promise<void> {
-  if (signal?.aborted) throw new NfcError.UserCancel();
-  const cancelRequest = () => void NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 });
-  signal?.addEventListener('abort', cancelRequest);
-  try {
-    await NfcManager.requestTechnology(NfcTech.IsoDep, {
-      ...ANDROID_READER_MODE,
-      alertMessage: promptMessage,
-    });
-  } finally {
-    signal?.removeEventListener('abort', cancelRequest);
-  }
-  if (Platform.OS === 'android') await NfcManager.setTimeout(ANDROID_TRANSCEIVE_TIMEOUT_MS);
+/** An abort only rejects: the caller ends the scan. */
+function waitForTag({ promptMessage, signal }: CardConnectOptions): Promise<unknown> {
+  if (signal?.aborted) return Promise.reject(new NfcError.UserCancel());
+  return new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new NfcError.UserCancel()));
+    const options = { ...ANDROID_READER_MODE, alertMessage: promptMessage };
+    NfcManager.requestTechnology(NfcTech.IsoDep, options).then(resolve, reject);
+  });
 }
 
 async function transmitApdu(command: Uint8Array): Promise<Uint8Array> {
@@ -76,6 +71,7 @@ export function createNfcCardTransport(reportError: (error: unknown) => void): C
     const endScan = () => void NfcManager.cancelTechnologyRequest().finally(releaseLock);
     try {
       await waitForTag(options);
+      if (Platform.OS === 'android') await NfcManager.setTimeout(ANDROID_TRANSCEIVE_TIMEOUT_MS);
     } catch (error) {
       endScan();
       throwCardError(error);

@@ -34,10 +34,13 @@ export function AuthenticationFlow({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   useScreenCaptureGuard();
 
-  const secondaryAction = {
-    label: t('authenticate.useAnotherIdentity'),
-    onPress: () => setIsPickerOpen(true),
-  };
+  function openPicker() {
+    // A PIN that still waits for its card must not sign when that card is later inserted for another purpose.
+    session.dropSecret();
+    setIsPickerOpen(true);
+  }
+
+  const secondaryAction = { label: t('authenticate.useAnotherIdentity'), onPress: openPicker };
   const sharedProps = { frame: { onBack: onCancel, secondaryAction }, session, documentTitle };
 
   return (

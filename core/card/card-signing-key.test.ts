@@ -1,7 +1,7 @@
 import { includes, stringToUint8Array } from 'uint8array-extras';
 
 import { getSigningDigestAlgorithm } from '@/core/pki/certificate';
-import { CARD_KEY_TYPES, TEST_PIN } from '@/dev/fakes/card/card-profiles';
+import { CARD_KEY_TYPES, TEST_PIN, WRONG_PIN } from '@/dev/fakes/card/card-profiles';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { issueTestCredential } from '@/dev/fakes/test-pki';
 import { CARD_CONNECTIONS, enrolTestCard } from '@/dev/testing/test-card';
@@ -10,7 +10,7 @@ import { INSTRUCTION } from './apdu';
 import { checkEnrolledCard } from './card-signing-key';
 
 const MESSAGE = stringToUint8Array('signed attributes');
-const WRONG_PIN_SOURCE = { getPin: () => '999999' };
+const WRONG_PIN_SOURCE = { getPin: () => WRONG_PIN };
 
 describe.each(CARD_CONNECTIONS)('over $connectionName', ({ options }) => {
   it.each(CARD_KEY_TYPES)('signs with a %s key', async (keyType) => {

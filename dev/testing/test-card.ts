@@ -16,6 +16,7 @@ import { saveIdentity } from '@/services/identities/save-identity';
 export interface TestCardOptions extends Partial<CardSettings> {
   transportKind?: CardTransportKind;
   profileChanges?: Partial<CardProfile>;
+  pairingCode?: string | null;
 }
 
 /** Every way in which the app reaches a card. */
@@ -37,6 +38,7 @@ export const CARD_CONNECTIONS: { connectionName: string; options: TestCardOption
 export function createTestCard({
   transportKind = 'wired',
   profileChanges,
+  pairingCode = TEST_PAIRING_CODE,
   ...settings
 }: TestCardOptions = {}) {
   const settingsStore = createStore<CardSettings>(() => ({
@@ -49,7 +51,7 @@ export function createTestCard({
   const access: CardAccess = {
     transport: simulator.transports[transportKind],
     promptMessage: 'Hold your card to the phone',
-    pairingCode: TEST_PAIRING_CODE,
+    pairingCode,
   };
   return { simulator, card: simulator.getCard(), access };
 }

@@ -13,6 +13,19 @@ export async function submitPin(page: Page, pin = TEST_PIN): Promise<void> {
   await page.getByRole('button', { name: 'Sign document' }).click();
 }
 
+export async function submitPairingCode(page: Page, pairingCode: string): Promise<void> {
+  await expectHeading(page, 'Enter the pairing code');
+  await typeOnKeypad(page, pairingCode);
+  await page.getByRole('button', { name: 'Continue' }).click();
+}
+
+export function removeCardAtNextCommand(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { cardSimulator } = window.previewControls.environment;
+    cardSimulator.scheduleRemoval({ commandIndex: 0, timing: 'afterExecution' });
+  });
+}
+
 /** Adds the card in the simulated reader through the screens, and returns to the current screen. */
 export async function addInsertedCard(app: AppInstance): Promise<void> {
   const addButton = app.page.getByRole('button', { name: 'Add this card' });

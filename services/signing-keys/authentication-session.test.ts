@@ -1,11 +1,10 @@
 import { INSTRUCTION } from '@/core/card/apdu';
 import { STATUS_POLL_INTERVAL_MS } from '@/core/card/status-polling';
 import type { SigningKey } from '@/core/pki/signing-key.type';
-import { TEST_PIN } from '@/dev/fakes/card/card-profiles';
-import { issueTestCredential } from '@/dev/fakes/test-pki';
+import { TEST_PIN, WRONG_PIN } from '@/dev/fakes/card/card-profiles';
+import { seedSoftwareIdentity, TEST_KEY_PASSWORD } from '@/dev/testing/seed-identities';
 import { createTestAccount } from '@/dev/testing/test-account';
 import { addTestCardIdentity, type TestCardOptions } from '@/dev/testing/test-card';
-import { saveSoftwareIdentity } from '@/services/identities/software-identity';
 
 import {
   type AuthenticationSession,
@@ -14,8 +13,6 @@ import {
 } from './authentication-session';
 import { SECRET_IDLE_TIMEOUT_MS } from './secret-holder';
 
-const WRONG_PIN = '999999';
-const PASSWORD = 'correct password';
 const PIV_OVER_NFC: TestCardOptions = { cardProfileName: 'pivEc', transportKind: 'nfc' };
 
 const signMessage = (key: SigningKey) => key.signMessage(Uint8Array.of(1, 2, 3));
@@ -34,8 +31,7 @@ async function startCardSession(scope: SessionScope, options: TestCardOptions = 
 
 async function startPasswordSession(password: string) {
   const account = await createTestAccount();
-  const credential = await issueTestCredential(account.crypto);
-  const identity = await saveSoftwareIdentity(account, { type: 'caIssued', credential, password: PASSWORD });
+  const identity = await seedSoftwareIdentity(account);
   const session = createAuthenticationSession(account, 'batch');
   session.holdSecret(identity.id, password);
   return { identity, session };
@@ -169,7 +165,7 @@ it('sends no PIN once the certificate has expired', async () => {
 
 describe('a password', () => {
   it('unlocks the key once for a whole batch', async () => {
-    const { identity, session } = await startPasswordSession(PASSWORD);
+    const { identity, session } = await startPasswordSession(TEST_KEY_PASSWORD);
     const keys = new Set<SigningKey>();
     const recordKey = (key: SigningKey) => Promise.resolve(keys.add(key));
 
