@@ -1,4 +1,5 @@
 import { identityRecordSchema } from '@/types/identity.type';
+import { outboxItemSchema } from '@/types/outbox.type';
 import { packageContentSchema } from '@/types/package-content.type';
 import { packageRecordSchema } from '@/types/package.type';
 import type { KeyValueStore } from '@/types/storage.type';
@@ -17,6 +18,7 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
   const prefix = getUserKeyPrefix(userId);
   return {
     identities: createRecordCollection(keyValueStore, `${prefix}identities/`, identityRecordSchema),
+    outboxItems: createRecordCollection(keyValueStore, `${prefix}outbox-items/`, outboxItemSchema),
     packageContents: createRecordCollection(
       keyValueStore,
       `${prefix}package-contents/`,
@@ -43,6 +45,7 @@ export type Stores = ReturnType<typeof createStores>;
 export async function loadStores(stores: Stores, onUnreadable: (error: unknown) => void): Promise<void> {
   await Promise.all([
     stores.identities.loadAllRecords(),
+    stores.outboxItems.loadAllRecords(),
     stores.packages.loadAllRecords(),
     stores.settings.loadValue(onUnreadable),
     stores.trustedCertificates.loadAllRecords(),

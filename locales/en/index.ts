@@ -5,10 +5,12 @@ import { certificates } from './certificates';
 import { common } from './common';
 import { dates } from './dates';
 import { errors } from './errors';
+import { exportTexts } from './export';
 import { fields } from './fields';
 import { identities } from './identities';
 import { navigation } from './navigation';
 import { prepare } from './prepare';
+import { send } from './send';
 import { trust } from './trust';
 import { validation } from './validation';
 import { viewer } from './viewer';
@@ -21,10 +23,12 @@ export const en = {
   common,
   dates,
   errors,
+  export: exportTexts,
   fields,
   identities,
   navigation,
   prepare,
+  send,
   trust,
   validation,
   viewer,

@@ -2,7 +2,7 @@ import { type ByteSource, readChunks } from '@/core/byte-source';
 import type { AccountContext } from '@/services/account-context';
 import type { FileSystem } from '@/types/file-system.type';
 
-type AccountDirectoryName = 'packages' | 'temporary';
+type AccountDirectoryName = 'outbox' | 'packages' | 'temporary';
 
 export function getAccountDirectory(
   context: Pick<AccountContext, 'getUser'>,

@@ -1,4 +1,6 @@
 import type { AccountContext } from '@/services/account-context';
+import { deleteItems } from '@/services/outbox/outbox-items';
+import { getOutgoingDirectory } from '@/services/sending/outgoing-file';
 import type { PackageRecord } from '@/types/package.type';
 
 import { countSignedSigners } from './package-status';
@@ -14,13 +16,16 @@ export function hasUnsentSignature(record: PackageRecord): boolean {
 
 /** Deleting the package record is the commit point. `reconcileFiles` removes what a crash leaves after it. */
 export function deletePackage(
-  { fileSystem, packageMutex, stores }: Pick<AccountContext, 'fileSystem' | 'packageMutex' | 'stores'>,
+  context: Pick<AccountContext, 'fileSystem' | 'getUser' | 'packageMutex' | 'stores'>,
   packageId: string,
 ): Promise<void> {
+  const { fileSystem, packageMutex, stores } = context;
   return packageMutex.runExclusive(packageId, async () => {
     const { pdfPath } = stores.packages.getRecord(packageId);
     await stores.packages.deleteRecord(packageId);
+    await deleteItems(context, (item) => item.packageId === packageId);
     await fileSystem.deletePath(pdfPath);
+    await fileSystem.deletePath(getOutgoingDirectory(context, packageId));
     await stores.packageContents.deleteRecord(packageId);
   });
 }

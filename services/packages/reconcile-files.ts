@@ -1,5 +1,6 @@
 import type { AccountContext } from '@/services/account-context';
 import { getAccountDirectory } from '@/services/files/account-files';
+import { reconcileOutbox } from '@/services/outbox/reconcile-outbox';
 
 type ReconcileDependencies = Pick<AccountContext, 'fileSystem' | 'getUser' | 'stores'>;
 
@@ -26,4 +27,5 @@ export async function reconcileFiles(context: ReconcileDependencies): Promise<vo
   await context.fileSystem.deletePath(getAccountDirectory(context, 'temporary'));
   await deleteOrphanedFiles(context);
   await deleteOrphanedRecords(context);
+  await reconcileOutbox(context);
 }

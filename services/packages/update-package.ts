@@ -1,11 +1,11 @@
 import type { AccountContext } from '@/services/account-context';
-import type { PackageEventPayload } from '@/types/package-event.type';
+import type { PackageEvent, PackageEventPayload } from '@/types/package-event.type';
 import type { PackageRecord } from '@/types/package.type';
 
 import { createEvent } from './package-events';
 import { deriveStatus } from './package-status';
 
-type UpdateDependencies = Pick<
+export type UpdateDependencies = Pick<
   AccountContext,
   'clock' | 'generateId' | 'getUser' | 'packageMutex' | 'stores'
 >;
@@ -42,9 +42,29 @@ export function recordEvent(
   payload: PackageEventPayload,
   sharedFileHash?: string,
 ): Promise<PackageRecord> {
+  return saveEvent(context, packageId, createEvent(context, payload), sharedFileHash);
+}
+
+/** Like `recordEvent`, for an event whose id the caller chose. It replaces an earlier event with that id. */
+export function saveEvent(
+  context: UpdateDependencies,
+  packageId: string,
+  event: PackageEvent,
+  sharedFileHash?: string,
+): Promise<PackageRecord> {
   return updatePackage(context, packageId, (record) => ({
-    events: [...record.events, createEvent(context, payload)],
+    events: [...record.events.filter(({ id }) => id !== event.id), event],
     sharedFileHash: sharedFileHash === record.fileHash ? sharedFileHash : record.sharedFileHash,
+  }));
+}
+
+export function deleteEvent(
+  context: UpdateDependencies,
+  packageId: string,
+  eventId: string,
+): Promise<PackageRecord> {
+  return updatePackage(context, packageId, ({ events }) => ({
+    events: events.filter(({ id }) => id !== eventId),
   }));
 }
 
