@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { requestSignInLink, verifySignInToken } from '@/services/session/sign-in';
 import { signInCodeFormSchema } from '@/validation/sign-in.schema';
@@ -29,6 +30,7 @@ export function useSignInCodeForm(email: string, linkToken: string | undefined) 
     await requestSignInLink(context, email);
     reset({ code: '' });
     submission.clearError();
+    Keyboard.dismiss();
     showToast({ title: t('auth.verify.resent') });
   });
 

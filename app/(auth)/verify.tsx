@@ -17,7 +17,7 @@ export default function VerifyRoute() {
     return (
       <AuthScreen
         title={t('errors.signInAddressMismatch.title')}
-        description={t('errors.signInAddressMismatch.description')}
+        description={t('auth.verify.unrequestedLinkDescription')}
         actions={<Button label={t('auth.verify.enterAddress')} onPress={openSignIn} />}
       />
     );

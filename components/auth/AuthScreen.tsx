@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
@@ -33,8 +33,15 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
   const styles = useStyles();
   const isOnline = useIsOnline();
   const isTablet = useIsTablet();
+  const scrollViewRef = useRef<ScrollView>(null);
 
-  // On a small phone the keyboard would cover the error.
+  // The input is at the end of the content, which the keyboard would otherwise cover.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+
+  // On a small phone the keyboard leaves no room for the error.
   useEffect(() => {
     if (error) Keyboard.dismiss();
   }, [error]);
@@ -48,7 +55,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
       footerVariant="plain"
       footer={!isTablet && actions}
     >
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollViewRef} bounces={false} keyboardShouldPersistTaps="handled">
         <View style={[styles.hero, isTablet && styles.tabletHero]}>
           <Seal size={SEAL_SIZE} />
         </View>

@@ -43,6 +43,8 @@ export const auth = {
     resent: 'A new code is on its way',
     changeAddress: 'Change address',
     enterAddress: 'Enter my email address',
+    unrequestedLinkDescription:
+      'To protect your account, a link works only where you asked for it. Ask for a new one on this device.',
   },
   name: {
     title: 'What’s your name?',

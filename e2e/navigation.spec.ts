@@ -1,0 +1,26 @@
+import { expect, test } from './support/fixtures';
+
+test('each tab opens its screen @tablet', async ({ app, page }) => {
+  await app.launch();
+
+  for (const name of ['Outbox', 'Identities', 'Settings', 'Library']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  }
+});
+
+test('an unknown link leads back to the Library', async ({ app, page }) => {
+  await app.launch('cachetsign://unknown');
+
+  await page.getByRole('button', { name: 'Back to the app' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Library', selected: true })).toBeVisible();
+});
+
+test('an unknown link leads to sign-in when signed out', async ({ signedOutApp, page }) => {
+  await signedOutApp.launch('cachetsign://unknown');
+
+  await page.getByRole('button', { name: 'Back to the app' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
