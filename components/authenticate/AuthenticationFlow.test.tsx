@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_PIN } from '@/dev/fakes/card/card-profiles';
 import { renderComponent } from '@/dev/testing/render-component';
@@ -18,7 +18,7 @@ async function renderFlow({ heldPin }: { heldPin?: string } = {}) {
   jest.useFakeTimers();
   if (heldPin) session.holdSecret(identity.id, heldPin);
 
-  const flow = (
+  await renderComponent(
     <AppReactContext value={context}>
       <AccountReactContext value={context}>
         <AuthenticationFlow
@@ -30,9 +30,8 @@ async function renderFlow({ heldPin }: { heldPin?: string } = {}) {
           onCancel={jest.fn()}
         />
       </AccountReactContext>
-    </AppReactContext>
+    </AppReactContext>,
   );
-  await act(() => renderComponent(flow));
   return { account, card };
 }
 

@@ -15,7 +15,7 @@ export function CardShape({ transform }: { transform: string }) {
         stroke={LIGHT_COLORS.track}
         strokeWidth={1.5}
       />
-      <Rect x={8} y={9} width={26} height={31} rx={4} fill={LIGHT_COLORS.primaryTint} />
+      <Rect transform="translate(8 9)" width={26} height={31} rx={4} fill={LIGHT_COLORS.primaryTint} />
       <Circle cx={21} cy={21} r={5.5} fill={LIGHT_COLORS.primary} />
       <Path d="M11 40v-2a10 9 0 0 1 20 0v2z" fill={LIGHT_COLORS.primary} />
       <Path
@@ -26,8 +26,7 @@ export function CardShape({ transform }: { transform: string }) {
       />
       <Path d="M10 49h40" stroke={LIGHT_COLORS.primary} strokeWidth={4} strokeLinecap="round" />
       <Rect
-        x={22}
-        y={69}
+        transform="translate(22 69)"
         width={20}
         height={22}
         rx={4}
@@ -45,9 +44,9 @@ export function PhoneShape({ transform }: { transform: string }) {
   return (
     <G transform={transform}>
       <Rect width={72} height={132} rx={14} fill={colors.headerTop} stroke={colors.primary} strokeWidth={2} />
-      <Rect x={5} y={5} width={62} height={122} rx={10} fill={colors.headerBottom} />
-      <Rect x={27} y={9} width={18} height={5} rx={2.5} fill={colors.headerTop} />
-      <Rect x={14} y={32} width={44} height={60} rx={4} fill={colors.page} />
+      <Rect transform="translate(5 5)" width={62} height={122} rx={10} fill={colors.headerBottom} />
+      <Rect transform="translate(27 9)" width={18} height={5} rx={2.5} fill={colors.headerTop} />
+      <Rect transform="translate(14 32)" width={44} height={60} rx={4} fill={colors.page} />
       <Path
         d="M22 42h28M22 50h28M22 58h16"
         stroke={LIGHT_COLORS.track}
@@ -61,7 +60,7 @@ export function PhoneShape({ transform }: { transform: string }) {
         strokeWidth={2}
         strokeLinecap="round"
       />
-      <Rect x={14} y={102} width={44} height={12} rx={6} fill={colors.accent} />
+      <Rect transform="translate(14 102)" width={44} height={12} rx={6} fill={colors.accent} />
     </G>
   );
 }

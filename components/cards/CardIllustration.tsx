@@ -27,10 +27,9 @@ function ReaderScene({ scene }: { scene: Exclude<CardScene, 'tap'> }) {
         stroke={colors.controlBorder}
         {...LINE_STYLE}
       />
-      <Rect x={71} y={plugTop} width={10} height={9} rx={2} fill={colors.controlBorder} />
+      <Rect transform={`translate(71 ${plugTop})`} width={10} height={9} rx={2} fill={colors.controlBorder} />
       <Rect
-        x={67}
-        y={plugTop + 6}
+        transform={`translate(67 ${plugTop + 6})`}
         width={18}
         height={17}
         rx={4}
@@ -39,11 +38,10 @@ function ReaderScene({ scene }: { scene: Exclude<CardScene, 'tap'> }) {
       <PhoneShape transform="translate(40 17)" />
       {scene === 'unplugged' && <Path d="M52 182v-20m-7 7 7-7 7 7" stroke={colors.accent} {...LINE_STYLE} />}
       {scene === 'empty' && <Path d="M252 74v34m-8-8 8 8 8-8" stroke={colors.accent} {...LINE_STYLE} />}
-      <Rect x={160} y={128} width={80} height={12} rx={4} fill={colors.controlBorder} />
+      <Rect transform="translate(160 128)" width={80} height={12} rx={4} fill={colors.controlBorder} />
       <CardShape transform={`translate(168 ${scene === 'inserted' ? 66 : 17})`} />
       <Rect
-        x={150}
-        y={134}
+        transform="translate(150 134)"
         width={100}
         height={46}
         rx={12}
