@@ -2,6 +2,8 @@ import { identityRecordSchema } from '@/types/identity.type';
 import { outboxItemSchema } from '@/types/outbox.type';
 import { packageContentSchema } from '@/types/package-content.type';
 import { packageRecordSchema } from '@/types/package.type';
+import { EMPTY_APPEARANCE, signatureAppearanceSchema } from '@/types/signature-appearance.type';
+import { signingDraftRecordSchema } from '@/types/signing-draft.type';
 import type { KeyValueStore } from '@/types/storage.type';
 import { trustedCertificateRecordSchema } from '@/types/trusted-certificate.type';
 import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@/types/user-settings.type';
@@ -17,6 +19,12 @@ export function getUserKeyPrefix(userId: string): string {
 export function createStores(keyValueStore: KeyValueStore, userId: string) {
   const prefix = getUserKeyPrefix(userId);
   return {
+    appearance: createSingletonRecord(
+      keyValueStore,
+      `${prefix}appearance`,
+      signatureAppearanceSchema,
+      EMPTY_APPEARANCE,
+    ),
     identities: createRecordCollection(keyValueStore, `${prefix}identities/`, identityRecordSchema),
     outboxItems: createRecordCollection(keyValueStore, `${prefix}outbox-items/`, outboxItemSchema),
     packageContents: createRecordCollection(
@@ -31,6 +39,11 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       userSettingsSchema,
       DEFAULT_USER_SETTINGS,
     ),
+    signingDrafts: createRecordCollection(
+      keyValueStore,
+      `${prefix}signing-drafts/`,
+      signingDraftRecordSchema,
+    ),
     trustedCertificates: createRecordCollection(
       keyValueStore,
       `${prefix}trusted-certificates/`,
@@ -44,6 +57,7 @@ export type Stores = ReturnType<typeof createStores>;
 /** Loads what the first screen needs. The other collections load one record at a time. */
 export async function loadStores(stores: Stores, onUnreadable: (error: unknown) => void): Promise<void> {
   await Promise.all([
+    stores.appearance.loadValue(onUnreadable),
     stores.identities.loadAllRecords(),
     stores.outboxItems.loadAllRecords(),
     stores.packages.loadAllRecords(),

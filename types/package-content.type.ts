@@ -36,13 +36,15 @@ export const fieldRecordSchema = z.object({
   lockedFieldNames: z.array(z.string()),
 });
 
+export const signatureMethodSchema = z.enum(['tap', 'drawn']);
+
 const signatureRecordSchema = z.object({
   /** The signature field's name, which is this record's id. */
   fieldName: z.string(),
   signerId: z.string().nullable(),
   /** Known only for signatures made on this device. It outlives the identity. */
   identityId: z.string().nullable(),
-  method: z.enum(['tap', 'drawn']).nullable(),
+  method: signatureMethodSchema.nullable(),
   /** Base64. */
   certDer: z.string().nullable(),
   byteRangeHash: z.string().nullable(),

@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { auth } from './auth';
 import { authenticate } from './authenticate';
 import { cards } from './cards';
@@ -11,11 +12,13 @@ import { identities } from './identities';
 import { navigation } from './navigation';
 import { prepare } from './prepare';
 import { send } from './send';
+import { sign } from './sign';
 import { trust } from './trust';
 import { validation } from './validation';
 import { viewer } from './viewer';
 
 export const en = {
+  appearance,
   auth,
   authenticate,
   cards,
@@ -29,6 +32,7 @@ export const en = {
   navigation,
   prepare,
   send,
+  sign,
   trust,
   validation,
   viewer,

@@ -27,5 +27,6 @@ export function deletePackage(
     await fileSystem.deletePath(pdfPath);
     await fileSystem.deletePath(getOutgoingDirectory(context, packageId));
     await stores.packageContents.deleteRecord(packageId);
+    await stores.signingDrafts.deleteRecord(packageId);
   });
 }

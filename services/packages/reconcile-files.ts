@@ -16,9 +16,10 @@ async function deleteOrphanedFiles(context: ReconcileDependencies): Promise<void
 
 async function deleteOrphanedRecords({ stores }: ReconcileDependencies): Promise<void> {
   const { records, unreadableIds } = stores.packages.store.getState();
-  for (const packageId of await stores.packageContents.listStoredIds()) {
-    if (!records.has(packageId) && !unreadableIds.has(packageId))
-      await stores.packageContents.deleteRecord(packageId);
+  for (const collection of [stores.packageContents, stores.signingDrafts]) {
+    for (const packageId of await collection.listStoredIds()) {
+      if (!records.has(packageId) && !unreadableIds.has(packageId)) await collection.deleteRecord(packageId);
+    }
   }
 }
 

@@ -34,6 +34,20 @@ function withUnmodifiedPackage<Result>(
   });
 }
 
+/** Runs `commitTurn`, then deletes what the signer had entered. */
+function endSigningTurn(
+  context: PackageDependencies,
+  packageId: string,
+  commitTurn: (loadedPackage: LoadedPackage) => Promise<PackageRecord>,
+): Promise<PackageRecord> {
+  return withUnmodifiedPackage(context, packageId, async (loadedPackage) => {
+    const record = await commitTurn(loadedPackage);
+    // The turn is committed, so a failure is not the caller's: an earlier signer's draft is never restored.
+    await Promise.allSettled([context.stores.signingDrafts.deleteRecord(packageId)]);
+    return record;
+  });
+}
+
 function createSignerInput(
   { clock }: PackageDependencies,
   { signerId, values, marks }: SigningInput,
@@ -55,7 +69,7 @@ export function findSigningProblems(
 
 export function signPackage(context: PackageDependencies, request: SigningRequest): Promise<PackageRecord> {
   const { packageId, signerId, identityId, method, key } = request;
-  return withUnmodifiedPackage(context, packageId, (loadedPackage) =>
+  return endSigningTurn(context, packageId, (loadedPackage) =>
     appendRevisions(context, loadedPackage, {
       createRevisions: (source) =>
         createSignerRevisions(
@@ -73,7 +87,7 @@ export function declinePackage(
   context: PackageDependencies,
   { packageId, signerId, reason }: { packageId: string; signerId: string; reason: string },
 ): Promise<PackageRecord> {
-  return withUnmodifiedPackage(context, packageId, (loadedPackage) =>
+  return endSigningTurn(context, packageId, (loadedPackage) =>
     appendRevisions(context, loadedPackage, {
       createRevisions: (source) =>
         createDeclineRevision(getWriterDependencies(context), source, {

@@ -1,0 +1,19 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SignablePackageLoader } from '@/components/sign/SignablePackageLoader';
+import { SignScreen } from '@/components/sign/SignScreen';
+
+export default function SignRoute() {
+  const { t } = useTranslation();
+  const { packageId, signerId } = useLocalSearchParams<{ packageId: string; signerId?: string }>();
+  return (
+    <>
+      {/* On iOS the swipe that goes back would compete with drawing and turning pages. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <SignablePackageLoader key={packageId} packageId={packageId} title={t('sign.title')}>
+        {(signablePackage) => <SignScreen signablePackage={signablePackage} requestedSignerId={signerId} />}
+      </SignablePackageLoader>
+    </>
+  );
+}

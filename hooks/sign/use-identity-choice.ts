@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIdentities } from '@/hooks/use-identities';
+import { getIdentityStatus } from '@/services/identities/identity-status';
+import type { IdentityChoice } from '@/types/identity.type';
+
+export interface IdentitySelection {
+  /** Null while the user has no identity. */
+  identity: IdentityChoice | null;
+  chooseIdentity: (identity: IdentityChoice) => void;
+}
+
+/** Defaults to the first identity that can sign today. One that is added meanwhile becomes the choice. */
+export function useIdentityChoice(initialChoice: IdentityChoice | null = null): IdentitySelection {
+  const identities = useIdentities();
+  const currentTime = useCurrentTime();
+  const [{ choice, knownIdentities }, setState] = useState({
+    choice: initialChoice,
+    knownIdentities: identities,
+  });
+
+  const addedIdentity = identities.find(({ id }) => !knownIdentities.some((known) => known.id === id));
+  const validIdentity = identities.find((identity) =>
+    ['valid', 'expiringSoon'].includes(getIdentityStatus(identity, currentTime).kind),
+  );
+  return {
+    identity: addedIdentity ?? choice ?? validIdentity ?? identities[0] ?? null,
+    chooseIdentity: (identity) => setState({ choice: identity, knownIdentities: identities }),
+  };
+}
