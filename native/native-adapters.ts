@@ -11,6 +11,7 @@ import { appLifecycle } from './app-lifecycle';
 import { deviceAuthenticator } from './device-authenticator';
 import { documentPicker } from './document-picker';
 import { fileSystem } from './file-system';
+import { fileTransfer } from './file-transfer';
 import { resolveFontUri } from './font-assets';
 import { createHaptics } from './haptics';
 import { createIncomingFileSource } from './incoming-file-source';
@@ -47,6 +48,7 @@ export function createNativeAdapters(apiBaseUrl: string, crashReporter: CrashRep
     deviceAuthenticator,
     documentPicker,
     fileSystem,
+    fileTransfer,
     generateId: randomUUID,
     haptics: createHaptics(reportError),
     incomingFileSource: createIncomingFileSource(reportError),

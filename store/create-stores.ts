@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { identityRecordSchema } from '@/types/identity.type';
 import { outboxItemSchema } from '@/types/outbox.type';
 import { packageContentSchema } from '@/types/package-content.type';
@@ -49,6 +51,8 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       `${prefix}trusted-certificates/`,
       trustedCertificateRecordSchema,
     ),
+    /** From 0 to 1, for the Outbox item that is being sent. It is not persisted. */
+    uploadProgress: createStore<number>(() => 0),
   };
 }
 

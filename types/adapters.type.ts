@@ -4,6 +4,7 @@ import type { CardTransport } from '@/core/card/card-transport.type';
 import type { CryptoProvider } from '@/core/crypto-provider.type';
 
 import type { ExternalFile, FileSystem } from './file-system.type';
+import type { FileTransfer } from './file-transfer.type';
 import type { PageViewerProps } from './page-viewer.type';
 import type { PhotoLibrary } from './photo.type';
 import type { KeyValueStore, SecureStore } from './storage.type';
@@ -82,6 +83,7 @@ export interface Adapters {
   deviceAuthenticator: DeviceAuthenticator;
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
+  fileTransfer: FileTransfer;
   /** Returns a version 4 UUID. */
   generateId: () => string;
   haptics: Haptics;

@@ -5,6 +5,7 @@ import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { AccountReactContext } from '@/hooks/use-account-context';
 import { useOpenedAccount } from '@/hooks/use-opened-account';
+import { useOutboxRunner } from '@/hooks/use-outbox-runner';
 import { useSession } from '@/hooks/use-session';
 
 /** Keeps the tabs below a screen that a link opened. */
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout() {
   const { account, error, retry } = useOpenedAccount(useSession().user?.id);
+  useOutboxRunner(account);
 
   if (error) return <CrashScreen error={error} onRetry={retry} />;
   if (!account) return <LoadingScreen />;

@@ -37,14 +37,3 @@ export function applyDevSettings(adapters: Adapters, settings: StoreApi<DevSetti
     },
   };
 }
-
-/** Makes requests to `apiBaseUrl` fail while `isOnline` is false. Metro and the mail inbox stay reachable. */
-export function blockApiRequestsWhileOffline(apiBaseUrl: string, settings: StoreApi<DevSettings>): void {
-  const originalFetch = globalThis.fetch.bind(globalThis);
-  globalThis.fetch = (input: RequestInfo | URL, init?: RequestInit) => {
-    const url = input instanceof Request ? input.url : String(input);
-    return url.startsWith(apiBaseUrl) && !settings.getState().isOnline
-      ? Promise.reject(new TypeError('Network request failed'))
-      : originalFetch(input, init);
-  };
-}

@@ -7,7 +7,8 @@ import { createIncomingFileQueue } from '@/native/incoming-file-queue';
 import type { Adapters, IncomingFileSource } from '@/types/adapters.type';
 import type { ExternalFile } from '@/types/file-system.type';
 
-import { applyDevSettings, blockApiRequestsWhileOffline } from './apply-dev-settings';
+import { createApiUrlResolver, routeApiRequests, routeFileTransfers } from './api-routing';
+import { applyDevSettings } from './apply-dev-settings';
 import type { DevAddresses } from './dev-addresses';
 import { createDevSettingsStore, type DevSettings } from './dev-settings';
 
@@ -45,7 +46,8 @@ export function createDevEnvironment(options: DevEnvironmentOptions): DevEnviron
   const settings = createDevSettingsStore(options.settingsStorage);
   const cardSimulator = createCardSimulator(platformAdapters.crypto, settings);
   const simulatedFileSource = createIncomingFileQueue();
-  blockApiRequestsWhileOffline(addresses.apiUrl, settings);
+  const resolveApiUrl = createApiUrlResolver(addresses, settings);
+  routeApiRequests(addresses.apiUrl, resolveApiUrl);
 
   return {
     addresses,
@@ -54,6 +56,7 @@ export function createDevEnvironment(options: DevEnvironmentOptions): DevEnviron
     adapters: {
       ...applyDevSettings(platformAdapters, settings),
       cardTransports: [...platformAdapters.cardTransports, ...Object.values(cardSimulator.transports)],
+      fileTransfer: routeFileTransfers(platformAdapters.fileTransfer, resolveApiUrl),
       incomingFileSource: mergeFileSources([platformAdapters.incomingFileSource, simulatedFileSource]),
     },
     openFiles: (files) =>

@@ -6,6 +6,7 @@ import { type CardSettings, DEFAULT_CARD_SETTINGS } from '@/dev/fakes/card/card-
 /** The simulated conditions that the dev panel and the end-to-end tests control. They survive a restart. */
 export interface DevSettings extends CardSettings {
   isOnline: boolean;
+  usesFakeApi: boolean;
   hasPhotoPermission: boolean;
   hasMailAccount: boolean;
   clockOffsetMs: number;
@@ -14,6 +15,7 @@ export interface DevSettings extends CardSettings {
 export const DEFAULT_DEV_SETTINGS: DevSettings = {
   ...DEFAULT_CARD_SETTINGS,
   isOnline: true,
+  usesFakeApi: false,
   hasPhotoPermission: true,
   hasMailAccount: true,
   clockOffsetMs: 0,

@@ -9,6 +9,7 @@ import { createFakeMailComposer } from './fake-mail-composer';
 import { createFakeNetwork } from './fake-network';
 import { createFakeScreenCaptureGuard } from './fake-screen-capture-guard';
 import { createFakeShareSheet } from './fake-share-sheet';
+import { createFetchFileTransfer } from './fetch-file-transfer';
 import { createMemoryFileSystem } from './memory-file-system';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
 import { createMemorySecureStore } from './memory-secure-store';
@@ -21,6 +22,7 @@ export function createFakeDevice(storage: DeviceStorage) {
     crashReporter: createFakeCrashReporter(),
     deviceAuthenticator: createFakeDeviceAuthenticator(),
     fileSystem,
+    fileTransfer: createFetchFileTransfer(fileSystem),
     haptics: createFakeHaptics(),
     incomingFileSource: createIncomingFileQueue(),
     keyValueStore: createMemoryKeyValueStore(storage.records),

@@ -4,6 +4,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { DevEnvironment } from '@/dev/environment/dev-environment';
 
+import { ApiSection } from './ApiSection';
 import { CardSection } from './CardSection';
 import { DeviceSection } from './DeviceSection';
 import { MailInboxSection } from './MailInboxSection';
@@ -25,6 +26,7 @@ function PanelContent(props: PanelSectionProps) {
         <SampleDocumentsSection {...props} />
         <CardSection {...props} />
         <DeviceSection {...props} />
+        <ApiSection {...props} />
         <MailInboxSection {...props} />
       </ScrollView>
     </SafeAreaView>

@@ -2,13 +2,12 @@ import createClient from 'openapi-fetch';
 
 import { markTokenRejected, readSessionToken } from '@/services/session/session-token';
 import type { DeviceStores } from '@/store/create-device-stores';
-import type { Adapters, NetworkMonitor } from '@/types/adapters.type';
+import type { Adapters } from '@/types/adapters.type';
 import type { paths } from '@/types/api.generated';
 import type { ApiClient } from '@/types/api.type';
 
 import { ApiError } from './api-error';
-
-export const REQUEST_TIMEOUT_MS = 15_000;
+import { runRequest } from './run-request';
 
 const BEARER_PREFIX = 'Bearer ';
 
@@ -16,30 +15,34 @@ type ApiClientDependencies = Pick<Adapters, 'apiBaseUrl' | 'network' | 'secureSt
   deviceStores: DeviceStores;
 };
 
-async function fetchWithTimeout(network: NetworkMonitor, request: Request): Promise<Response> {
-  const abortController = new AbortController();
-  const timeoutId = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    return await fetch(request, { signal: abortController.signal });
-  } catch (cause) {
-    if (abortController.signal.aborted) {
-      throw new ApiError('requestTimeout', `No response arrived within ${REQUEST_TIMEOUT_MS} ms`, { cause });
-    }
-    throw new ApiError(network.isOnline() ? 'serverUnreachable' : 'offline', 'The request failed', { cause });
-  } finally {
-    clearTimeout(timeoutId);
-  }
+export function formatAuthorization(sessionToken: string): string {
+  return BEARER_PREFIX + sessionToken;
 }
 
+/** Reads the body too, so that the timeout covers a response that stalls after its headers. */
+async function fetchCompleteResponse(request: Request, signal: AbortSignal): Promise<Response> {
+  const response = await fetch(request, { signal });
+  const { status, headers } = response;
+  const body = await response.text();
+  // A captive portal answers every request with its own page.
+  if (response.ok && body && !headers.get('Content-Type')?.includes('json')) {
+    throw new ApiError('unexpectedResponse', `The response with status ${status} is not JSON`);
+  }
+  return new Response(body || null, { status, headers });
+}
+
+/** A request without an `Authorization` header of its own carries the current session's. */
 export function createApiClient(dependencies: ApiClientDependencies): ApiClient {
   const client = createClient<paths>({
     baseUrl: dependencies.apiBaseUrl,
-    fetch: (request) => fetchWithTimeout(dependencies.network, request),
+    fetch: (request) =>
+      runRequest(dependencies.network, request.signal, (signal) => fetchCompleteResponse(request, signal)),
   });
   client.use({
     async onRequest({ request }) {
+      if (request.headers.has('Authorization')) return;
       const sessionToken = await readSessionToken(dependencies);
-      if (sessionToken !== null) request.headers.set('Authorization', BEARER_PREFIX + sessionToken);
+      if (sessionToken !== null) request.headers.set('Authorization', formatAuthorization(sessionToken));
     },
     async onResponse({ request, response }) {
       if (response.status !== 401) return;

@@ -4,7 +4,7 @@ import { assertApiSuccess, readApiData } from '@/services/api/api-response';
 import type { AppContext } from '@/services/app-context';
 import type { ApiSchemas } from '@/types/api.type';
 
-import { SESSION_TOKEN_KEY } from './session-token';
+import { markTokenRejected, readSessionToken, SESSION_TOKEN_KEY } from './session-token';
 
 type SignInDependencies = Pick<AppContext, 'api' | 'deviceStores' | 'secureStore'>;
 
@@ -36,6 +36,8 @@ export async function startSession(
   context: Pick<AppContext, 'deviceStores' | 'secureStore'>,
   { sessionToken, user }: ApiSchemas['Session'],
 ): Promise<void> {
+  // The previous account's tasks must not find the new token while their own session still counts as valid.
+  await markTokenRejected(context, await readSessionToken(context));
   await context.secureStore.setItem(SESSION_TOKEN_KEY, sessionToken);
   await context.deviceStores.session.updateValue({ user, pendingEmail: null, tokenState: 'valid' });
 }
