@@ -7,7 +7,7 @@ import { listSignableFields } from '@/dev/cli/automatic-layout';
 import { createPlacementAllocator } from '@/dev/cli/free-placements';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 
-import { createLayoutField, getTestSigner } from './package-builder';
+import { appendSignature, buildPreparedPackage, createLayoutField, getTestSigner } from './package-builder';
 
 export const SAMPLE_TEXTS = ['Nguyễn', 'Łukasz', 'Ярослав', 'a (b) \\ c', 'Dana Reyes'];
 
@@ -87,4 +87,12 @@ export function createFullLayout(original: Uint8Array, maxSignerCount: number): 
           .map(({ name }) => [name, valuesByName.get(name) ?? '']),
       ),
   };
+}
+
+export async function signFullLayout(original: Uint8Array, layout: FullLayout): Promise<Uint8Array> {
+  let bytes = await buildPreparedPackage({ original, ...layout });
+  for (let order = 1; order <= layout.signerCount; order++) {
+    bytes = await appendSignature(bytes, order, { values: layout.getValues(order) });
+  }
+  return bytes;
 }

@@ -17,6 +17,8 @@ import { toName } from '@/core/pdf/reader/pdf-name';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { createTextString, updateEntries } from '@/core/pdf/writer/object-editing';
 
+import { normalizeText } from './normalize-text';
+
 export interface ValueChange {
   field: FieldNode;
   value: string;
@@ -29,8 +31,9 @@ export function isValueField({ kind }: FieldNode): boolean {
 }
 
 function getDisplayedText({ reader }: DocumentEditor, field: FieldNode, value: string): string {
-  if (field.kind === 'text') return hasFieldFlag(field, 'password') ? '*'.repeat(value.length) : value;
-  return readFieldOptions(reader, field).find((option) => option.value === value)?.label ?? value;
+  if (hasFieldFlag(field, 'password')) return '*'.repeat(value.length);
+  const text = readFieldOptions(reader, field).find((option) => option.value === value)?.label ?? value;
+  return normalizeText(text, hasFieldFlag(field, 'multiline'));
 }
 
 /** Text that cannot be drawn or fitted leaves the appearances as they are. */
