@@ -53,7 +53,7 @@ export async function checkImport(
     assertSupported(document);
     if (document.signedFields.length > 0 || isXrefIntact(document.file)) return { repairedBytes: null };
   }
-  if (scanSignatures(source, 0, document?.revision).length > 0) return { repairedBytes: null };
+  if (scanSignatures(source, 0).length > 0) return { repairedBytes: null };
 
   const repairedBytes = await repairPdf(crypto, source);
   assertSupported(openDocument(crypto, createMemorySource(repairedBytes)));

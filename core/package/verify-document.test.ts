@@ -230,6 +230,12 @@ describe('damaged files', () => {
     expect(signatures).toMatchObject([expectedSignature, expectedSignature]);
   });
 
+  it('still lists a signature whose own dictionary is damaged', async () => {
+    const bytes = replaceLastText(completed, '<<\n/ByteRange', '(<\n/ByteRange');
+
+    expect(await listVerifyResults(bytes)).toEqual(['modified', 'modified']);
+  });
+
   it('still identifies the package when its end is cut off', async () => {
     expect(await verifyBytes(completed.subarray(0, -20))).toMatchObject({
       signatures: [{ verifyResult: 'modified' }, { verifyResult: 'modified' }],

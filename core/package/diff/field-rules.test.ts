@@ -14,6 +14,7 @@ import {
   formatPage,
   formatStream,
   formatWidget,
+  ONE_PAGE_OBJECTS,
   type RawObjects,
 } from '@/dev/testing/raw-pdf';
 import { buildSignedForm, SIGNED_FORM_FIELDS } from '@/dev/testing/signed-form';
@@ -57,6 +58,17 @@ describe('permitted changes', () => {
     expect(signatures[0]?.laterFieldChanges).toMatchObject([{ kind: 'appearanceChanged', newValue: '100' }]);
   });
 
+  it('accepts coordinates that were rounded when a field was filled', async () => {
+    const formatField = (left: number, value: string) =>
+      `<< /Subtype /Widget /FT /Tx /T (amount) /Rect [${left} 0 200 30] /V (${value}) >>`;
+
+    const bytes = appendRawRevision(await buildSignedForm({ 11: formatField(72.345, '') }), {
+      11: formatField(72.35, '900'),
+    });
+
+    expect(await listVerifyResults(bytes)).toEqual(['valid']);
+  });
+
   it.each<[string, RawObjects]>([
     [
       'metadata and validation data',
@@ -70,6 +82,7 @@ describe('permitted changes', () => {
       'a name in another text encoding',
       { 11: formatWidget('/FT /Tx /T <FEFF0061006D006F0075006E0074> /V (100)') },
     ],
+    ['the version stamp of iText', { 2: ONE_PAGE_OBJECTS[2].replace('<<', '<< /ITXT (5.1.3)') }],
     ['a blank signature field', createAddedFieldObjects(formatWidget('/FT /Sig /T (added)'))],
     ['a document timestamp', createAddedFieldObjects(INVISIBLE_TIMESTAMP_FIELD)],
   ])('accepts %s', async (_description, objects) => {

@@ -7,8 +7,10 @@ import { findEntry } from '@/core/pdf/reader/revision-layout';
 import { StoredStream } from '@/core/pdf/reader/stored-stream';
 import { getGenerationNumber } from '@/core/pdf/reader/xref-index';
 
-/** Acrobat rounds the numbers of an object that it rewrites to six significant digits. */
-const RELATIVE_NUMBER_TOLERANCE = 1e-5;
+/** Software that rewrites an object rounds its coordinates, to as few as two decimal places. */
+const COORDINATE_TOLERANCE = 0.01;
+/** A number below 1 is a color or a scale factor, such as that of a `/FontMatrix`. */
+const FRACTION_TOLERANCE = 1e-5;
 /** The cost of comparing two values in the work budget. */
 const COMPARISON_COST_BYTES = 16;
 
@@ -37,7 +39,7 @@ function pairReferences(object: PDFObject): ValuePair[] {
 
 function areNumbersEqual(earlier: number, later: number): boolean {
   if (Number.isInteger(earlier)) return earlier === later;
-  return Math.abs(earlier - later) <= RELATIVE_NUMBER_TOLERANCE * Math.abs(earlier);
+  return Math.abs(earlier - later) <= (Math.abs(earlier) < 1 ? FRACTION_TOLERANCE : COORDINATE_TOLERANCE);
 }
 
 /** Acrobat re-encodes the text strings of an object that it rewrites. Binary strings must not change. */

@@ -10,6 +10,8 @@ import type { RevisionPair } from './revision-pair';
 const INHERITABLE_KEYS = ['MediaBox', 'CropBox', 'Rotate', 'Resources'];
 /** `/Tabs` is the tab order of the annotations. */
 const ANNOTATION_KEYS = ['Annots', 'Tabs'];
+/** iText stamps its version on the root of the page tree at every save. */
+const PRODUCER_KEYS = ['ITXT'];
 
 /** Software that rewrites a page spells out its inherited and default attributes. `/ProcSet` is obsolete. */
 function readEffectiveAttributes(reader: ObjectReader, page: PageNode): (PDFObject | undefined)[] {
@@ -45,7 +47,8 @@ function isPageTreeUnchanged(pair: RevisionPair): boolean {
     earlier.pages.every(({ reference }, pageIndex) => reference === later.pages[pageIndex]?.reference) &&
     [...branches].every(
       ({ reference, dictionary }) =>
-        pair.findChangedKeys(dictionary, later.revision.resolveDictionary(reference), []).length === 0,
+        pair.findChangedKeys(dictionary, later.revision.resolveDictionary(reference), PRODUCER_KEYS)
+          .length === 0,
     )
   );
 }

@@ -96,6 +96,8 @@ export class RevisionPair {
 
   private isElementUnchanged(earlier: PDFObject, later: PDFObject | undefined): boolean {
     if (this.ruledReferences.has(earlier)) return earlier === later;
+    if (this.drawingComparer.isEqual(earlier, later)) return true;
+    // An annotation may point at a field that changed, as long as it does not draw with it.
     const earlierDictionary = this.earlier.revision.resolveDictionary(earlier);
     const laterDictionary = this.later.revision.resolveDictionary(later);
     return (

@@ -5,6 +5,7 @@ import type { Modification } from '@/core/package/verification.type';
 import { readObjectHeader } from '@/core/pdf/reader/indirect-object';
 import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
 import { findEntry, listOwnObjectNumbers } from '@/core/pdf/reader/revision-layout';
+import { StoredStream } from '@/core/pdf/reader/stored-stream';
 import { getGenerationNumber } from '@/core/pdf/reader/xref-index';
 import { type ObjectHeader, scanObjectHeaders, scanObjects } from '@/core/pdf/recovery/object-scan';
 
@@ -45,6 +46,14 @@ function hasConflictingEntries({ layout }: PdfRevision): boolean {
   );
 }
 
+/** Writers are careless with the numbers of cross-reference streams, to which nothing refers. */
+function isDocumentObject(revision: PdfRevision, objectNumber: number): boolean {
+  const object = revision.resolve(PDFRef.of(objectNumber));
+  return object instanceof StoredStream
+    ? revision.getName(object.dict, 'Type') !== 'XRef'
+    : object !== undefined;
+}
+
 function findObjectOffset({ layout }: PdfRevision, objectNumber: number): number | null {
   const { entry } = findEntry(layout, objectNumber);
   const storedEntry = entry.type === 'compressed' ? findEntry(layout, entry.streamObjectNumber).entry : entry;
@@ -57,7 +66,11 @@ function hasUnlistedReplacement(earlier: PdfRevision, later: PdfRevision): boole
   const startOffset = earlier.endOffset - '%%EOF'.length;
   const followsListedCopy = ({ objectNumber, offset }: ObjectHeader) => {
     const listedOffset = findObjectOffset(later, objectNumber) ?? offset;
-    return listedOffset < offset && readObjectHeader(source, listedOffset).bodyOffset <= offset;
+    return (
+      listedOffset < offset &&
+      isDocumentObject(later, objectNumber) &&
+      readObjectHeader(source, listedOffset).bodyOffset <= offset
+    );
   };
   // The first scan is fast, but also finds a header that a user typed into a field.
   return (
@@ -67,8 +80,12 @@ function hasUnlistedReplacement(earlier: PdfRevision, later: PdfRevision): boole
 }
 
 /** Acrobat ignores the objects from `/Size` on. */
-function hasSmallerSize(earlier: PdfRevision, later: PdfRevision): boolean {
-  return (later.getNumber(later.trailer, 'Size') ?? 0) < (earlier.getNumber(earlier.trailer, 'Size') ?? 0);
+function hidesObjectsBySize(earlier: PdfRevision, later: PdfRevision): boolean {
+  const earlierSize = earlier.getNumber(earlier.trailer, 'Size') ?? 0;
+  for (let number = Math.ceil(later.getNumber(later.trailer, 'Size') ?? 0); number < earlierSize; number++) {
+    if (isDocumentObject(later, number)) return true;
+  }
+  return false;
 }
 
 /** Rejects a revision that two viewers could read differently, because the other rules see only one reading. */
@@ -77,7 +94,7 @@ export function checkStructure({
   later: { revision: later },
 }: RevisionPair): Modification[] {
   const isAmbiguous =
-    hasSmallerSize(earlier, later) ||
+    hidesObjectsBySize(earlier, later) ||
     hasConflictingEntries(later) ||
     hasUnlistedReplacement(earlier, later) ||
     !listRewrittenObjectNumbers(earlier, later).every((number) =>

@@ -2,7 +2,7 @@ import { type ByteSource, readChunks } from '@/core/byte-source';
 import type { Modification, SignatureVerification } from '@/core/package/verification.type';
 import { allocateUniqueName } from '@/core/pdf/form/field-tree';
 import type { PdfSignature } from '@/core/pdf/form/signature-fields';
-import { PdfError } from '@/core/pdf/pdf-error';
+import { PdfError, readUnlessMalformed } from '@/core/pdf/pdf-error';
 import { decodeLatin1 } from '@/core/pdf/reader/latin1';
 import { scanSignatures } from '@/core/pdf/recovery/signature-scan';
 
@@ -78,17 +78,22 @@ function locateInRevision(
   });
 }
 
+/** Includes the range of the usage-rights signature, which belongs to no signer. */
+function listKnownByteRanges({ addedSignatures, snapshot: { revision } }: RevisionRecord): number[][] {
+  const usageRightsRange = readUnlessMalformed(() => {
+    const usageRights = revision.getDictionary(revision.getDictionary(revision.catalog, 'Perms'), 'UR3');
+    return revision.getNumbers(usageRights, 'ByteRange');
+  });
+  return [usageRightsRange ?? [], ...addedSignatures.map(({ signature }) => signature.byteRange)];
+}
+
 /** Finds the signatures that damage or a bypassed revision has cut off from their fields. */
 function locateUnreferenced(source: ByteSource, history: readonly RevisionRecord[]): LocatedSignature[] {
-  const knownRanges = new Set(
-    history
-      .flatMap(({ addedSignatures }) => addedSignatures)
-      .map(({ signature }) => signature.byteRange.join()),
-  );
+  const knownRanges = new Set(history.flatMap(listKnownByteRanges).map((byteRange) => byteRange.join()));
   const isDamaged = hasUnreadableTail(source, history);
   const modification: Modification = { kind: isDamaged ? 'structureDamaged' : 'signatureRemoved' };
-  const revision = history.at(-1)?.snapshot.revision;
-  return scanSignatures(source, Math.max(0, (revision?.endOffset ?? 0) - TAIL_SCAN_SIZE_BYTES), revision)
+  const readableByteCount = history.at(-1)?.snapshot.revision.endOffset ?? 0;
+  return scanSignatures(source, Math.max(0, readableByteCount - TAIL_SCAN_SIZE_BYTES))
     .filter(({ byteRange }) => !knownRanges.has(byteRange.join()))
     .flatMap((signature) => {
       const signedRange = readSignedRange(source, signature);

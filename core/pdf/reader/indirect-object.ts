@@ -37,7 +37,7 @@ export function parseAtOffset<Result>(
     const text = readLatin1(source, offset, Math.min(windowSize, MAX_OBJECT_SIZE_BYTES));
     const parser = new ObjectParser(text, context);
     const result = parse(parser);
-    budget.consume(parser.position);
+    budget.consume(parser.costBytes);
     if (!parser.isAtEnd) return result;
     if (text.length < windowSize) {
       throw new PdfError(

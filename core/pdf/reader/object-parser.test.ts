@@ -2,7 +2,7 @@ import { PDFContext } from 'pdf-lib';
 
 import { ObjectParser } from './object-parser';
 import { ObjectReader } from './object-reader';
-import { WorkBudget } from './read-limits';
+import { MAX_OBJECT_ELEMENT_COUNT, WorkBudget } from './read-limits';
 
 function parseText(text: string) {
   const parser = new ObjectParser(text, PDFContext.create());
@@ -47,6 +47,10 @@ describe('ObjectParser', () => {
 
   it('refuses a reference that a comment splits', () => {
     expect(() => parseText('[5 %\n0 R]')).toThrow('indirect reference is malformed');
+  });
+
+  it('refuses an object with too many elements', () => {
+    expect(() => parseText(`[${'0 '.repeat(MAX_OBJECT_ELEMENT_COUNT)}]`)).toThrow('elements');
   });
 
   it('refuses excessive nesting', () => {

@@ -15,7 +15,9 @@ import {
 import { PdfError } from '@/core/pdf/pdf-error';
 
 import { decodeNameToken, toName } from './pdf-name';
-import { assertNestingDepth } from './read-limits';
+import { assertNestingDepth, MAX_OBJECT_ELEMENT_COUNT } from './read-limits';
+
+const ELEMENT_COST_BYTES = 24;
 
 /** ISO 32000-2 section 7.2.3. */
 const WHITESPACE = '[\\0\\t\\n\\f\\r ]';
@@ -42,15 +44,24 @@ const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
 export class ObjectParser {
   /** False after a syntax error, from which another reader may recover differently. */
   isConforming = true;
+  position: number;
+  private elementCount = 0;
 
   constructor(
     private readonly text: string,
     private readonly context: PDFContext,
-    public position = 0,
-  ) {}
+    private readonly startPosition = 0,
+  ) {
+    this.position = startPosition;
+  }
 
   get isAtEnd(): boolean {
     return this.position >= this.text.length;
+  }
+
+  /** What the parsing so far costs in the work budget. */
+  get costBytes(): number {
+    return this.position - this.startPosition + this.elementCount * ELEMENT_COST_BYTES;
   }
 
   readToken(): string {
@@ -66,6 +77,9 @@ export class ObjectParser {
 
   /** Returns null at `closingToken`, at `endobj` and at the end of the text. */
   private parseElement(closingToken: string, depth: number): PDFObject | null {
+    if (++this.elementCount > MAX_OBJECT_ELEMENT_COUNT) {
+      throw new PdfError('malformedPdf', `an object has more than ${MAX_OBJECT_ELEMENT_COUNT} elements`);
+    }
     const token = this.readToken();
     if (token.startsWith('/')) return toName(decodeNameToken(token));
     switch (token) {
@@ -111,7 +125,7 @@ export class ObjectParser {
       if (!(key instanceof PDFName)) continue;
       const value = this.parseElement('>>', depth);
       if (!value) break;
-      if (entries.get(key) === value) keyCount--;
+      if (entries.has(key) && entries.get(key)?.toString() === value.toString()) keyCount--;
       entries.set(key, value);
     }
     // The counts differ when a key is not a name, has no value, or has two different values.

@@ -53,7 +53,7 @@ export class ObjectStream {
     }
     const parser = new ObjectParser(this.text, this.stream.dict.context, offset);
     const member = { object: parser.parseObject(), isConforming: parser.isConforming };
-    this.reader.budget.consume(parser.position - offset);
+    this.reader.budget.consume(parser.costBytes);
     this.members.set(objectNumber, member);
     return member;
   }
