@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -25,5 +26,7 @@ export async function renderComponent(element: ReactNode): Promise<TestAdapters>
       </AppReactContext>
     ),
   });
+  // Applies the state updates of promises that the first effects started.
+  await act(() => Promise.resolve());
   return adapters;
 }
