@@ -2,6 +2,7 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { CrashScreen } from '@/components/shell/CrashScreen';
+import { useDownloadLinkDeferral } from '@/hooks/use-deferred-download';
 import { useSession } from '@/hooks/use-session';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
@@ -14,6 +15,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   const isSignedIn = useSession().status === 'signedIn';
+  useDownloadLinkDeferral();
 
   return (
     <AppProviders>

@@ -11,33 +11,34 @@ type AsyncState<Value> =
 
 export type AsyncValue<Value> = AsyncState<Value> & { retry: () => void };
 
+/** `signal` aborts when the result is no longer needed. */
+type LoadValue<Value> = (signal: AbortSignal) => Promise<Value>;
+
 interface SettledLoad<Value> {
-  loadValue: () => Promise<Value>;
+  loadValue: LoadValue<Value>;
   retryCount: number;
   state: AsyncState<Value>;
 }
 
 /** `loadValue` must be memoized: it runs again whenever its identity changes, and older results are discarded. */
-export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValue<Value> {
+export function useAsyncValue<Value>(loadValue: LoadValue<Value>): AsyncValue<Value> {
   const { crashReporter } = useAppContext();
   const [retryCount, setRetryCount] = useState(0);
   const [settledLoad, setSettledLoad] = useState<SettledLoad<Value> | null>(null);
 
   useEffect(() => {
-    let isCancelled = false;
+    const abortController = new AbortController();
     function settleLoad(state: AsyncState<Value>) {
-      if (!isCancelled) setSettledLoad({ loadValue, retryCount, state });
+      if (!abortController.signal.aborted) setSettledLoad({ loadValue, retryCount, state });
     }
-    loadValue().then(
+    loadValue(abortController.signal).then(
       (value) => settleLoad({ status: 'ready', value }),
       (error: unknown) => {
         if (!isCodedError(error)) crashReporter.reportError(error);
         settleLoad({ status: 'error', error });
       },
     );
-    return () => {
-      isCancelled = true;
-    };
+    return () => abortController.abort();
   }, [crashReporter, loadValue, retryCount]);
 
   const isCurrent = settledLoad?.loadValue === loadValue && settledLoad.retryCount === retryCount;

@@ -4,6 +4,7 @@ import { CrashScreen } from '@/components/shell/CrashScreen';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { AccountReactContext } from '@/hooks/use-account-context';
+import { useDeferredDownloadOpener } from '@/hooks/use-deferred-download';
 import { useOpenedAccount } from '@/hooks/use-opened-account';
 import { useOutboxRunner } from '@/hooks/use-outbox-runner';
 import { useSession } from '@/hooks/use-session';
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MainLayout() {
   const { account, error, retry } = useOpenedAccount(useSession().user?.id);
   useOutboxRunner(account);
+  useDeferredDownloadOpener(account !== null);
 
   if (error) return <CrashScreen error={error} onRetry={retry} />;
   if (!account) return <LoadingScreen />;

@@ -10,6 +10,7 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Seal } from '@/components/ui/Seal';
 import { SPACING } from '@/constants/spacing';
+import { useDeferredDownload } from '@/hooks/use-deferred-download';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -32,6 +33,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const hasDeferredDownload = useDeferredDownload() !== null;
   const isTablet = useIsTablet();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -51,6 +53,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
       title={t('common.appName')}
       leading={onBack ? 'back' : 'none'}
       onLeadingPress={onBack}
+      banner={hasDeferredDownload && <Banner variant="strip" title={t('download.waitingForSignIn')} />}
       isScrollable={false}
       footerVariant="plain"
       footer={!isTablet && actions}

@@ -5,11 +5,13 @@ import { cards } from './cards';
 import { certificates } from './certificates';
 import { common } from './common';
 import { dates } from './dates';
+import { download } from './download';
 import { errors } from './errors';
 import { exportTexts } from './export';
 import { fields } from './fields';
 import { identities } from './identities';
 import { navigation } from './navigation';
+import { outbox } from './outbox';
 import { prepare } from './prepare';
 import { send } from './send';
 import { sign } from './sign';
@@ -25,11 +27,13 @@ export const en = {
   certificates,
   common,
   dates,
+  download,
   errors,
   export: exportTexts,
   fields,
   identities,
   navigation,
+  outbox,
   prepare,
   send,
   sign,

@@ -15,6 +15,22 @@ export function sortOldestFirst(items: readonly OutboxItem[]): OutboxItem[] {
   return [...items].sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }
 
+export interface OutboxSection {
+  name: 'failed' | 'waiting' | 'sent';
+  items: OutboxItem[];
+}
+
+/** Returns the non-empty sections. Unsent items are in sending order, and sent ones newest first. */
+export function groupItems(items: readonly OutboxItem[]): OutboxSection[] {
+  const sortedItems = sortOldestFirst(items);
+  const sections: OutboxSection[] = [
+    { name: 'failed', items: sortedItems.filter(({ state }) => state === 'failed') },
+    { name: 'waiting', items: sortedItems.filter(({ state }) => state === 'queued' || state === 'sending') },
+    { name: 'sent', items: sortedItems.filter(({ state }) => state === 'sent').reverse() },
+  ];
+  return sections.filter((section) => section.items.length > 0);
+}
+
 /** An unsent item has its own copy of the file, because the package's file changes with every signature. */
 export function getItemFilePath(context: Pick<AccountContext, 'getUser'>, itemId: string): string {
   return `${getAccountDirectory(context, 'outbox')}/${itemId}.pdf`;

@@ -40,3 +40,18 @@ export function getMailFacts(record: PackageRecord): Pick<OutboxItem, 'nextSigne
     nextSignerEmail: findNextSigner(record)?.email ?? null,
   };
 }
+
+export function getMailPurpose(
+  record: PackageRecord,
+  recipients: readonly string[],
+): 'sign' | 'review' | 'completed' | 'declined' {
+  const { packageStatus, nextSignerEmail } = getMailFacts(record);
+  if (packageStatus !== 'inProgress') return packageStatus;
+  return nextSignerEmail && recipients.includes(normalizeEmail(nextSignerEmail)) ? 'sign' : 'review';
+}
+
+/** Returns the name of each recipient who takes part in the package, and the address of any other. */
+export function getRecipientNames(record: PackageRecord, recipients: readonly string[]): string[] {
+  const namesByEmail = new Map(listParticipants(record).map(({ email, name }) => [email, name]));
+  return recipients.map((email) => namesByEmail.get(email) ?? email);
+}

@@ -1,8 +1,49 @@
-import { useTranslation } from 'react-i18next';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { CancelItemDialog } from '@/components/outbox/CancelItemDialog';
+import { ItemPane } from '@/components/outbox/ItemPane';
+import { OutboxListScreen } from '@/components/outbox/OutboxListScreen';
+import { SplitPanes } from '@/components/ui/SplitPanes';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+import { useOutboxItems } from '@/hooks/use-outbox-items';
+import { groupItems } from '@/services/outbox/outbox-items';
 
 export default function OutboxRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.outbox')} leading="none" />;
+  const router = useRouter();
+  const isTablet = useIsTablet();
+  const items = useOutboxItems();
+  const sections = groupItems(items);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [cancelledId, setCancelledId] = useState<string>();
+  const selectedItem = items.find(({ id }) => id === selectedId) ?? sections[0]?.items[0];
+  // The pane keeps following an item that moves to another section.
+  if (selectedItem && selectedItem.id !== selectedId) setSelectedId(selectedItem.id);
+
+  return (
+    <>
+      {isTablet && selectedItem ? (
+        <SplitPanes
+          list={
+            <OutboxListScreen
+              sections={sections}
+              selectedItemId={selectedId}
+              onSelect={({ id }) => setSelectedId(id)}
+            />
+          }
+          detail={<ItemPane item={selectedItem} onCancel={setCancelledId} />}
+        />
+      ) : (
+        <OutboxListScreen
+          sections={sections}
+          onSelect={({ packageId }) => router.push(`/packages/${packageId}`)}
+          onCancel={setCancelledId}
+        />
+      )}
+      <CancelItemDialog
+        item={items.find(({ id }) => id === cancelledId)}
+        onClose={() => setCancelledId(undefined)}
+      />
+    </>
+  );
 }

@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { useGoBack } from '@/hooks/use-go-back';
+import { usePackageDownload } from '@/hooks/use-package-download';
+import type { PackageVersion } from '@/types/api.type';
+
+import { DownloadProblem } from './DownloadProblem';
+
+export function DownloadScreen({ version }: { version: PackageVersion }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const download = usePackageDownload(version, ({ packageId }) => router.replace(`/packages/${packageId}`));
+
+  if (download.status === 'error') {
+    return (
+      <Screen title={t('download.title')} leading="close">
+        <DownloadProblem error={download.error} onRetry={download.retry} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('download.title')}
+      leading="close"
+      footerVariant="plain"
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={goBack} />}
+    >
+      <View style={styles.content}>
+        <View>
+          <EmptyState
+            icon={CloudDownload}
+            title={t('download.progressTitle')}
+            description={t('download.progressDescription')}
+          />
+        </View>
+        <View style={styles.progress}>
+          <ProgressBar label={t('download.progressTitle')} progress={download.progress} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  progress: { alignSelf: 'center', width: 240 },
+});

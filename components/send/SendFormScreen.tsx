@@ -1,0 +1,109 @@
+import { Stack } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { PackageSummaryRow } from '@/components/sign/PackageSummaryRow';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { IconText } from '@/components/ui/IconText';
+import { Screen } from '@/components/ui/Screen';
+import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { type SendResult, useSendForm } from '@/hooks/use-send-form';
+import type { PackageRecord } from '@/types/package.type';
+import { MAX_MESSAGE_LENGTH } from '@/validation/send.schema';
+
+import { RecipientList } from './RecipientList';
+import { RouteOptions } from './RouteOptions';
+
+interface SendFormScreenProps {
+  record: PackageRecord;
+  onFinish: (result: SendResult) => void;
+}
+
+export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { control, formState, submission, routeSelection } = useSendForm(record, onFinish);
+  const selection = useController({
+    control,
+    name: 'selectedEmails',
+    rules: { deps: 'otherAddresses' },
+  }).field;
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const hasTypedText =
+    Boolean(formState.dirtyFields.message) || Boolean(formState.dirtyFields.otherAddresses);
+  const isOffline = routeSelection.mailAppState === 'offline';
+  const leaveScreen = hasTypedText ? () => setIsDiscardDialogOpen(true) : goBack;
+  useHardwareBack(leaveScreen, hasTypedText);
+
+  const footer = (
+    <>
+      <ErrorBanner error={submission.error} />
+      {isOffline && <IconText isCentered icon={CloudOff} text={t('send.offlineNotice')} />}
+      <Button
+        icon={routeSelection.route === 'mailApp' ? Mail : Send}
+        label={t(`send.submit.${isOffline ? 'offline' : routeSelection.route}`)}
+        isLoading={submission.isPending}
+        onPress={submission.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('send.title')} onLeadingPress={leaveScreen} footer={footer}>
+      <Stack.Screen options={{ gestureEnabled: !hasTypedText }} />
+      {record.isModified && (
+        <Banner tone="error" title={t('send.modified.title')} description={t('send.modified.description')} />
+      )}
+      <Card variant="rows">
+        <PackageSummaryRow record={record} />
+      </Card>
+      {!record.isPrepared && <IconText icon={Lock} text={t('send.draftNotice')} />}
+      <SectionTitle title={t('send.recipients')} />
+      <RecipientList
+        record={record}
+        selectedEmails={selection.value}
+        onSelectionChange={selection.onChange}
+      />
+      <SectionTitle title={t('send.routeTitle')} />
+      <RouteOptions {...routeSelection} />
+      <FormTextField
+        control={control}
+        name="otherAddresses"
+        label={t('send.otherAddresses')}
+        placeholder={t('send.otherAddressesPlaceholder')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="message"
+        label={t('send.note')}
+        placeholder={t('send.notePlaceholder')}
+        maxLength={MAX_MESSAGE_LENGTH}
+        multiline
+      />
+      <Dialog
+        isOpen={isDiscardDialogOpen}
+        isDestructive
+        title={t('send.discard.title')}
+        description={t('send.discard.description')}
+        confirmLabel={t('send.discard.confirm')}
+        onConfirm={goBack}
+        onClose={() => setIsDiscardDialogOpen(false)}
+      />
+    </Screen>
+  );
+}

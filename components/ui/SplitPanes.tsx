@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/hooks/use-theme';
+
+/** The tablet layout of a tab: two `Screen`s side by side. */
+export function SplitPanes({ list, detail }: { list: ReactNode; detail: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panes}>
+      <View style={styles.listPane}>{list}</View>
+      {detail}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { width: '50%', maxWidth: 400, borderRightWidth: 1, borderRightColor: colors.border },
+}));

@@ -1,0 +1,101 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { NamedFile } from '@/dev/fakes/named-file.type';
+import {
+  fetchAttachment,
+  findDownloadTarget,
+  type InboxMail,
+  listMails,
+  waitForMail,
+} from '@/dev/mail-inbox/inbox-client';
+import { seedAccessRequest } from '@/dev/testing/seed-signing';
+import { signAsNextSigner } from '@/dev/testing/stored-packages';
+import type { AccountContext } from '@/services/account-context';
+import { queuePackage } from '@/services/outbox/queue-package';
+import { runAttempt } from '@/services/outbox/run-attempt';
+import type { Person } from '@/services/prepare/signer-editing';
+import type { OutboxItem } from '@/types/outbox.type';
+
+import { getButton } from './prepare-steps';
+
+export const PACKAGE_TITLE = 'System access request';
+
+/** Stores a package that the user has signed, and that `nextSigner` signs next. Returns its id. */
+export async function seedSignedRequest(
+  account: AccountContext,
+  nextSigner: Person,
+  title = PACKAGE_TITLE,
+): Promise<string> {
+  const packageId = await seedAccessRequest(account, { title, signers: ['me', nextSigner] });
+  await signAsNextSigner(account, packageId);
+  return packageId;
+}
+
+export async function seedQueuedItem(
+  account: AccountContext,
+  recipient: Person,
+  title?: string,
+): Promise<OutboxItem> {
+  const packageId = await seedSignedRequest(account, recipient, title);
+  return queuePackage(account, { packageId, recipients: [recipient.email] });
+}
+
+/** Sends a package through the account's backend, without the screens. */
+export async function seedSentItem(
+  account: AccountContext,
+  recipient: Person,
+  title?: string,
+): Promise<void> {
+  const item = await seedQueuedItem(account, recipient, title);
+  await runAttempt(account, { item, abortController: new AbortController(), isInterrupted: false });
+}
+
+export function getItemCard(page: Page, title = PACKAGE_TITLE): Locator {
+  return page.getByRole('group', { name: title });
+}
+
+export async function expectItemState(
+  page: Page,
+  label: 'Queued' | 'Sending' | 'Sent' | 'Failed',
+  title?: string,
+): Promise<void> {
+  await expect(getItemCard(page, title).getByText(label, { exact: true })).toBeVisible();
+}
+
+/** Starts on the Send screen while offline, and ends on the Outbox tab. */
+export async function queueOffline(page: Page): Promise<void> {
+  await getButton(page, 'Send when online').click();
+  await getButton(page, 'View Outbox').click();
+  await expectItemState(page, 'Queued');
+}
+
+function isPackageMail(mail: InboxMail): boolean {
+  return findDownloadTarget(mail) !== undefined;
+}
+
+export async function listPackageMails(inboxUrl: string, email: string): Promise<InboxMail[]> {
+  return (await listMails(inboxUrl, email)).filter(isPackageMail);
+}
+
+export function waitForPackageMail(inboxUrl: string, email: string, subjectPrefix = ''): Promise<InboxMail> {
+  return waitForMail(
+    inboxUrl,
+    email,
+    (mail) => isPackageMail(mail) && mail.subject.startsWith(subjectPrefix),
+  );
+}
+
+export async function waitForAttachment(
+  inboxUrl: string,
+  email: string,
+  subjectPrefix: string,
+): Promise<NamedFile> {
+  const { subject, attachments } = await waitForPackageMail(inboxUrl, email, subjectPrefix);
+  const [attachment] = attachments;
+  if (!attachment) throw new Error(`Mail "${subject}" has no attachment`);
+  return { name: attachment.filename, bytes: await fetchAttachment(inboxUrl, attachment) };
+}
+
+export function getDownloadLink(mail: InboxMail): string {
+  return `cachetsign://download?${new URLSearchParams(findDownloadTarget(mail)).toString()}`;
+}

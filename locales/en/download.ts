@@ -1,0 +1,16 @@
+export const download = {
+  title: 'Download',
+  progressTitle: 'Downloading your document',
+  progressDescription: 'Its signatures are checked as soon as it arrives.',
+  offlineDescription: 'The download starts as soon as you reconnect.',
+  invalidLink: {
+    title: 'This link is incomplete',
+    description: 'Open it again from the email, or open the email’s attachment in Cachet Sign.',
+  },
+  notFound: {
+    title: 'This document isn’t available',
+    description:
+      'The link has expired, or it wasn’t sent to {{email}}. Ask the sender to send it again, or sign in with the address that received it.',
+  },
+  waitingForSignIn: 'Your document will open once you sign in.',
+} as const;
