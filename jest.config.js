@@ -1,4 +1,4 @@
-const ESM_ONLY_PACKAGES = ['uint8array-extras', '@noble', 'pkijs', 'asn1js'];
+const ESM_ONLY_PACKAGES = ['uint8array-extras', '@noble'];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

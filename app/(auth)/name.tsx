@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NAME_INPUT_PROPS } from '@/components/ui/input-props';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useSubmittableForm } from '@/hooks/use-submittable-form';
@@ -32,9 +33,7 @@ export default function NameRoute() {
         control={control}
         name="displayName"
         label={t('auth.name.label')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
+        {...NAME_INPUT_PROPS}
         enterKeyHint="done"
         onSubmitEditing={submission.run}
       />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/input-props';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useSession } from '@/hooks/use-session';
@@ -58,10 +59,7 @@ export default function SignInRoute() {
         label={t('auth.signIn.emailLabel')}
         placeholder={t('auth.signIn.emailPlaceholder')}
         hint={isExpired ? undefined : t('auth.signIn.trialNote')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         enterKeyHint="send"
         onSubmitEditing={submission.run}
       />

@@ -9,10 +9,12 @@ import type { Certificate } from '@/core/pki/certificate.type';
 import { useAppContext } from '@/hooks/use-app-context';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-/** Groups of four digits. A line breaks only after every fourth group, so that the columns align. */
+/** Two lines of eight groups. No-break spaces let a line wrap only at its middle, so that columns align. */
 function formatFingerprint(fingerprint: string): string {
-  const quarters = fingerprint.toUpperCase().match(/.{16}/g) ?? [];
-  return quarters.map((quarter) => quarter.replace(/.{4}\B/g, '$&\u00a0')).join(' ');
+  const quarters = (fingerprint.toUpperCase().match(/.{16}/g) ?? []).map((quarter) =>
+    quarter.replace(/.{4}\B/g, '$&\u00a0'),
+  );
+  return `${quarters.slice(0, 2).join(' ')}\n${quarters.slice(2).join(' ')}`;
 }
 
 export function CertificateFingerprint({ certificate }: { certificate: Certificate }) {

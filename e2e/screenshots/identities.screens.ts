@@ -22,7 +22,7 @@ test('identity list and details', async ({ app, page }) => {
   await captureScreen(page, 'identity-card');
 
   await page.getByRole('button', { name: 'Not trusted on this device' }).click();
-  await captureScreen(page, 'identity-root-review');
+  await captureScreen(page, 'identity-root-missing');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -36,6 +36,14 @@ test('identity list and details', async ({ app, page }) => {
 
   await page.getByRole('button', { name: 'Delete identity' }).click();
   await captureScreen(page, 'identity-delete');
+});
+
+test('reviewing the root of an imported identity', async ({ app, page }) => {
+  const identity = await app.withAccount(seedSoftwareIdentity);
+  await app.launch(`/identities/${identity.id}`);
+  await page.getByRole('button', { name: 'Not trusted on this device' }).click();
+  await expect(page.getByRole('button', { name: 'Trust this root' })).toBeVisible();
+  await captureScreen(page, 'identity-root-review');
 });
 
 test('identities that cannot sign', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import { isCodedError } from '@/core/coded-error';
 import type { DocumentVerification } from '@/core/package/verification.type';
+import { yieldToEventLoop } from '@/core/yield-to-event-loop';
 
 import { indexContent } from './index-content';
 import { indexRecord } from './index-record';
@@ -21,10 +22,6 @@ export function verifyPackage(
     ]);
     return inspection.verification;
   });
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Verifies every package again after the trusted roots change, the most recently updated first. */

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconText } from '@/components/ui/IconText';
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/ui/input-props';
 import { Screen } from '@/components/ui/Screen';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useIdentityAddedHandler } from '@/hooks/use-identity-added-handler';
@@ -56,9 +57,7 @@ export default function AddSelfSignedRoute() {
           control={form.control}
           name="name"
           label={t('identities.selfSigned.nameLabel')}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
@@ -67,10 +66,7 @@ export default function AddSelfSignedRoute() {
           control={form.control}
           name="email"
           label={t('identities.selfSigned.emailLabel')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...EMAIL_INPUT_PROPS}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
