@@ -1,9 +1,12 @@
+import type { PDFDict } from 'pdf-lib';
+
 import type { Modification, ModificationKind } from '@/core/package/verification.type';
 import { readFieldLabel } from '@/core/pdf/form/field-label';
 import { PERMISSION_LEVELS } from '@/core/pdf/form/field-locks';
-import type { FieldNode } from '@/core/pdf/form/field-tree';
+import type { FieldNode, WidgetNode } from '@/core/pdf/form/field-tree';
 import type { PdfSignature } from '@/core/pdf/form/signature-fields';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
+import { assertNestingDepth } from '@/core/pdf/reader/read-limits';
 
 import { isWidgetBlank } from './blank-widget';
 import type { RevisionPair } from './revision-pair';
@@ -20,6 +23,26 @@ function isPermittedByCertification(
 function hasActions(reader: ObjectReader, field: FieldNode): boolean {
   return [field, ...field.ancestors, ...field.widgets].some(
     ({ dictionary }) => reader.get(dictionary, 'A') ?? reader.get(dictionary, 'AA'),
+  );
+}
+
+/** Follows `/Parent`, as a viewer that starts from the page does. It need not agree with `/Kids`. */
+function readWidgetFieldType(
+  reader: ObjectReader,
+  dictionary: PDFDict | undefined,
+  depth = 0,
+): string | undefined {
+  assertNestingDepth(depth);
+  if (!dictionary) return undefined;
+  return (
+    reader.getName(dictionary, 'FT') ??
+    readWidgetFieldType(reader, reader.getDictionary(dictionary, 'Parent'), depth + 1)
+  );
+}
+
+function isSignatureWidget(reader: ObjectReader, { dictionary }: WidgetNode): boolean {
+  return (
+    reader.getName(dictionary, 'Subtype') === 'Widget' && readWidgetFieldType(reader, dictionary) === 'Sig'
   );
 }
 
@@ -41,8 +64,7 @@ function findViolation({ earlier, later }: RevisionPair, field: FieldNode): Modi
   const areWidgetsPermitted = field.widgets.every(
     (widget) =>
       widget.pageIndex === null ||
-      (revision.getName(widget.dictionary, 'Subtype') === 'Widget' &&
-        (mayDraw || isWidgetBlank(revision, widget))),
+      (isSignatureWidget(revision, widget) && (mayDraw || isWidgetBlank(revision, widget))),
   );
   return areWidgetsPermitted ? null : 'annotationChanged';
 }

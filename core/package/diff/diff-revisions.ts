@@ -10,7 +10,7 @@ import { RevisionPair } from './revision-pair';
 import { checkStructure } from './structure-rules';
 import { checkXfa } from './xfa-rules';
 
-export interface RevisionDiff {
+interface RevisionDiff {
   modifications: Modification[];
   fieldEdits: FieldEdit[];
 }

@@ -156,6 +156,16 @@ describe('locks', () => {
 });
 
 describe('added fields', () => {
+  it('rejects a signature field whose widget a viewer would draw as a text field', async () => {
+    const bytes = appendRawRevision(await buildSignedForm(), {
+      ...createAddedFieldObjects('<< /FT /Sig /T (added) /Kids [14 0 R] >>'),
+      3: formatPage('/Annots [10 0 R 11 0 R 14 0 R]'),
+      14: formatWidget('/Parent << /FT /Tx /V (Pay 900) >>'),
+    });
+
+    expect(await listModificationKinds(bytes)).toEqual(['annotationChanged']);
+  });
+
   it.each([
     ['a text field', formatWidget('/FT /Tx /T (added)'), 'fieldStructureChanged'],
     [

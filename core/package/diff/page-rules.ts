@@ -1,17 +1,35 @@
-import { PDFDict, PDFNumber, type PDFObject } from 'pdf-lib';
+import { PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib';
 
 import type { Modification } from '@/core/package/verification.type';
 import { findAttributeOwner, type PageNode } from '@/core/pdf/pages/page-tree';
-import type { ObjectReader } from '@/core/pdf/reader/object-reader';
+import type { IndirectDictionary, ObjectReader } from '@/core/pdf/reader/object-reader';
 import { toName } from '@/core/pdf/reader/pdf-name';
+import { isPdfString } from '@/core/pdf/reader/pdf-string';
 
 import type { RevisionPair } from './revision-pair';
 
 const INHERITABLE_KEYS = ['MediaBox', 'CropBox', 'Rotate', 'Resources'];
-/** `/Tabs` is the tab order of the annotations. */
-const ANNOTATION_KEYS = ['Annots', 'Tabs'];
-/** iText stamps its version on the root of the page tree at every save. */
-const PRODUCER_KEYS = ['ITXT'];
+/** The tab order of a page's annotations, and the version that iText stamps on the page tree at every save. */
+const INFORMATIONAL_KEYS = ['Tabs', 'ITXT'];
+
+/** An informational entry may change only to a name or a string, because nothing can draw with those. */
+function areEntriesUnchanged(
+  pair: RevisionPair,
+  { reference, dictionary }: IndirectDictionary,
+  ignoredKeys: readonly string[],
+): boolean {
+  const { revision } = pair.later;
+  const laterDictionary = revision.resolveDictionary(reference);
+  const isText = (value: PDFObject | undefined) => !value || value instanceof PDFName || isPdfString(value);
+  return pair
+    .findChangedKeys(dictionary, laterDictionary, ignoredKeys)
+    .every(
+      (key) =>
+        INFORMATIONAL_KEYS.includes(key) &&
+        isText(pair.earlier.revision.get(dictionary, key)) &&
+        isText(revision.get(laterDictionary, key)),
+    );
+}
 
 /** Software that rewrites a page spells out its inherited and default attributes. `/ProcSet` is obsolete. */
 function readEffectiveAttributes(reader: ObjectReader, page: PageNode): (PDFObject | undefined)[] {
@@ -29,10 +47,9 @@ function readEffectiveAttributes(reader: ObjectReader, page: PageNode): (PDFObje
 }
 
 function isContentUnchanged(pair: RevisionPair, earlierPage: PageNode, laterPage: PageNode): boolean {
-  const ignoredKeys = [...INHERITABLE_KEYS, ...ANNOTATION_KEYS];
   const laterAttributes = readEffectiveAttributes(pair.later.revision, laterPage);
   return (
-    pair.findChangedKeys(earlierPage.dictionary, laterPage.dictionary, ignoredKeys).length === 0 &&
+    areEntriesUnchanged(pair, earlierPage, [...INHERITABLE_KEYS, 'Annots']) &&
     readEffectiveAttributes(pair.earlier.revision, earlierPage).every((attribute, index) =>
       pair.drawingComparer.isEqual(attribute, laterAttributes[index]),
     )
@@ -45,11 +62,7 @@ function isPageTreeUnchanged(pair: RevisionPair): boolean {
   return (
     earlier.pages.length === later.pages.length &&
     earlier.pages.every(({ reference }, pageIndex) => reference === later.pages[pageIndex]?.reference) &&
-    [...branches].every(
-      ({ reference, dictionary }) =>
-        pair.findChangedKeys(dictionary, later.revision.resolveDictionary(reference), PRODUCER_KEYS)
-          .length === 0,
-    )
+    [...branches].every((branch) => areEntriesUnchanged(pair, branch, []))
   );
 }
 

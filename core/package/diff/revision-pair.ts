@@ -50,10 +50,11 @@ export class RevisionPair {
     readonly earlier: DocumentSnapshot,
     readonly later: DocumentSnapshot,
   ) {
-    const pageReferences = listTreeReferences(earlier.pages).concat(
-      listCatalogReferences(earlier.revision.layout),
+    const pageReferences = listTreeReferences(earlier.pages);
+    const catalogReferences = listCatalogReferences(earlier.revision.layout);
+    this.ruledReferences = new Set(
+      pageReferences.concat(catalogReferences, listFieldReferences(earlier.fields)),
     );
-    this.ruledReferences = new Set(pageReferences.concat(listFieldReferences(earlier.fields)));
     this.drawingComparer = new GraphComparer(earlier.revision, later.revision, new Set(pageReferences));
     this.linkComparer = new GraphComparer(earlier.revision, later.revision, this.ruledReferences);
 

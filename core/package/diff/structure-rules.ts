@@ -41,7 +41,8 @@ function hasConflictingEntries({ layout }: PdfRevision): boolean {
     stream
       ?.listObjectNumbers()
       .some(
-        (number) => table?.findEntry(number)?.type === 'free' && stream.findEntry(number)?.type !== 'free',
+        (objectNumber) =>
+          table?.findEntry(objectNumber)?.type === 'free' && stream.findEntry(objectNumber)?.type !== 'free',
       ),
   );
 }
@@ -82,8 +83,9 @@ function hasUnlistedReplacement(earlier: PdfRevision, later: PdfRevision): boole
 /** Acrobat ignores the objects from `/Size` on. */
 function hidesObjectsBySize(earlier: PdfRevision, later: PdfRevision): boolean {
   const earlierSize = earlier.getNumber(earlier.trailer, 'Size') ?? 0;
-  for (let number = Math.ceil(later.getNumber(later.trailer, 'Size') ?? 0); number < earlierSize; number++) {
-    if (isDocumentObject(later, number)) return true;
+  const laterSize = Math.ceil(later.getNumber(later.trailer, 'Size') ?? 0);
+  for (let objectNumber = laterSize; objectNumber < earlierSize; objectNumber++) {
+    if (isDocumentObject(later, objectNumber)) return true;
   }
   return false;
 }
@@ -97,8 +99,8 @@ export function checkStructure({
     hidesObjectsBySize(earlier, later) ||
     hasConflictingEntries(later) ||
     hasUnlistedReplacement(earlier, later) ||
-    !listRewrittenObjectNumbers(earlier, later).every((number) =>
-      isObjectUnambiguous(earlier, later, number),
+    !listRewrittenObjectNumbers(earlier, later).every((objectNumber) =>
+      isObjectUnambiguous(earlier, later, objectNumber),
     );
   return isAmbiguous ? [{ kind: 'structureDamaged' }] : [];
 }

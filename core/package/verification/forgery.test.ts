@@ -104,6 +104,16 @@ describe('shadow attacks', () => {
 
   it.each<[string, RawObjects, RawObjects]>([
     ['a replaced font', {}, { 6: '<< /Type /Font /Subtype /Type1 /BaseFont /Symbol >>' }],
+    [
+      'metadata that the page draws through the catalog',
+      { 1: formatCatalog('/AcroForm 7 0 R /Metadata 20 0 R'), 5: '<< /XObject 1 0 R >>' },
+      { 20: FORGED_CONTENT },
+    ],
+    [
+      'a tab order that the page draws',
+      { 5: '<< /XObject 3 0 R >>' },
+      { 3: SIGNED_PAGE.replace('<<', '<< /Tabs 20 0 R'), 20: FORGED_CONTENT },
+    ],
     ['a freed content stream', {}, { 4: null }],
     ['a dangling reference that gains a target', { 5: resources }, { 20: '<< /Type /Font >>' }],
     [

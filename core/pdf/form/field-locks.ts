@@ -9,7 +9,7 @@ import { readSignedFields, type SignedField } from './signature-fields';
 export const PERMISSION_LEVELS = { noChanges: 1, fillAndSign: 2, annotate: 3 };
 
 /** A signature field's `/Lock`, or the parameters of a FieldMDP transform. */
-export interface FieldLock {
+interface FieldLock {
   /** `/All` is an exclusion list that is empty. */
   action: 'include' | 'exclude';
   fieldNames: ReadonlySet<string>;
@@ -43,7 +43,7 @@ export function isCoveredByLock(lock: FieldLock, qualifiedName: string): boolean
 }
 
 /** Returns the signature reference dictionaries of `signature` that use the transform `method`. */
-export function findTransforms(reader: ObjectReader, signature: PDFDict, method: string): PDFDict[] {
+function findTransforms(reader: ObjectReader, signature: PDFDict, method: string): PDFDict[] {
   return reader
     .getArray(signature, 'Reference')
     .flatMap((element) => reader.resolveDictionary(element) ?? [])

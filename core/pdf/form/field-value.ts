@@ -15,17 +15,12 @@ export function isToggleField({ kind }: FieldNode): boolean {
   return kind === 'checkbox' || kind === 'radio';
 }
 
-/** Returns the appearance state that turns a checkbox or radio button on, or null when it has none. */
-export function readOnState(reader: ObjectReader, widget: PDFDict): string | null {
+/** Returns the appearance state that turns a checkbox or radio button on, which is then the field's value. */
+export function readOnValue(reader: ObjectReader, widget: PDFDict): string {
   const appearances = reader.getDictionary(widget, 'AP');
   const states = reader.getDictionary(appearances, 'N') ?? reader.getDictionary(appearances, 'D');
   const stateNames = states?.keys().map(getNameText) ?? [];
-  return stateNames.find((state) => state !== OFF_STATE) ?? null;
-}
-
-/** Returns the field value that turns `widget` on. */
-export function readOnValue(reader: ObjectReader, widget: PDFDict): string {
-  return readOnState(reader, widget) ?? DEFAULT_ON_STATE;
+  return stateNames.find((state) => state !== OFF_STATE) ?? DEFAULT_ON_STATE;
 }
 
 /** Returns the text, the on-state or the first selected option. Line breaks become `\n`. */

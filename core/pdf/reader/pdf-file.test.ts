@@ -14,7 +14,7 @@ import {
   replaceLastText,
 } from '@/dev/testing/raw-pdf';
 
-import { decodeLatin1, encodeLatin1 } from './latin1';
+import { encodeLatin1 } from './latin1';
 import { openPdf } from './pdf-file';
 import { MAX_DECODED_STREAM_SIZE_BYTES, MAX_XREF_SECTION_COUNT } from './read-limits';
 

@@ -1,6 +1,6 @@
 import { PdfError } from '@/core/pdf/pdf-error';
 
-export interface PredictorParameters {
+interface PredictorParameters {
   predictor: number;
   columnCount: number;
   bitsPerPixel: number;

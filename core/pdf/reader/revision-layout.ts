@@ -87,7 +87,7 @@ export function readLatestLayout(input: XrefInput): RevisionLayout {
 }
 
 /** Returns the entry that `layout` itself adds. A hybrid table marks the objects of its stream as free. */
-export function findOwnEntry(layout: RevisionLayout, objectNumber: number): XrefEntry | undefined {
+function findOwnEntry(layout: RevisionLayout, objectNumber: number): XrefEntry | undefined {
   for (const section of layout.ownSections) {
     let isFree = false;
     for (const index of section.indexes) {
