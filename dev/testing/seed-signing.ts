@@ -33,7 +33,7 @@ interface AccessRequestOptions {
   ownSecondField?: Partial<FieldRecord>;
 }
 
-async function createTypedSignature(account: AccountContext, name: string): Promise<Handwriting> {
+export async function createTypedSignature(account: AccountContext, name: string): Promise<Handwriting> {
   const handwriting = await createTypedHandwriting(account, name, 'greatVibes');
   if (!handwriting) throw new Error(`name "${name}" has characters that the font lacks`);
   return handwriting;

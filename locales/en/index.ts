@@ -6,10 +6,13 @@ import { certificates } from './certificates';
 import { common } from './common';
 import { dates } from './dates';
 import { download } from './download';
+import { detail } from './detail';
 import { errors } from './errors';
 import { exportTexts } from './export';
 import { fields } from './fields';
 import { identities } from './identities';
+import { inspector } from './inspector';
+import { library } from './library';
 import { navigation } from './navigation';
 import { outbox } from './outbox';
 import { prepare } from './prepare';
@@ -28,10 +31,13 @@ export const en = {
   common,
   dates,
   download,
+  detail,
   errors,
   export: exportTexts,
   fields,
   identities,
+  inspector,
+  library,
   navigation,
   outbox,
   prepare,

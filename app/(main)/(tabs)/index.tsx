@@ -1,8 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/Screen';
+import { LibraryScreen } from '@/components/library/LibraryScreen';
 
 export default function LibraryRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.library')} leading="none" />;
+  return <LibraryScreen />;
 }

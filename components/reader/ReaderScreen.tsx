@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ReadOnlyWidget } from '@/components/sign/ReadOnlyWidget';
+import { Screen } from '@/components/ui/Screen';
+import { DocumentViewer } from '@/components/viewer/DocumentViewer';
+import { ThumbnailList } from '@/components/viewer/ThumbnailList';
+import type { PageGeometry } from '@/core/pdf/document.type';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { useViewport } from '@/hooks/use-viewport';
+import { listPageWidgets } from '@/services/viewer/page-widgets';
+import type { FieldRecord } from '@/types/package-content.type';
+
+interface ReaderScreenProps {
+  title: string;
+  path: string;
+  /** Not empty. */
+  pages: PageGeometry[];
+  initialPageIndex?: number;
+  /** A draft's fields and values that the file does not hold yet. */
+  draftFields?: FieldRecord[];
+  banner?: ReactNode;
+}
+
+export function ReaderScreen({
+  title,
+  path,
+  pages,
+  initialPageIndex,
+  draftFields = [],
+  banner,
+}: ReaderScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasThumbnails = useIsTablet() && pages.length > 1;
+  const uri = useAppContext().fileSystem.getUri(path);
+  const viewport = useViewport(pages, initialPageIndex);
+  const { pageIndex, targetTransform } = viewport;
+
+  const pageOverlay = listPageWidgets(draftFields, pages, pageIndex).map((pageWidget) => (
+    <ReadOnlyWidget
+      key={pageWidget.key}
+      pageWidget={pageWidget}
+      scale={targetTransform.scale}
+      dateText={undefined}
+    />
+  ));
+
+  return (
+    <Screen title={title} leading="close" banner={banner} isScrollable={false}>
+      <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+        {hasThumbnails && (
+          <View style={styles.thumbnails}>
+            <ThumbnailList
+              uri={uri}
+              pages={pages}
+              selectedPageIndex={pageIndex}
+              onSelectPage={viewport.showPage}
+            />
+          </View>
+        )}
+        <DocumentViewer uri={uri} viewport={viewport} pageOverlay={pageOverlay} />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
+  thumbnails: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
+}));
