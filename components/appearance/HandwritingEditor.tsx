@@ -91,11 +91,11 @@ export function HandwritingEditor({ isSaved, onSubmit, onClose, ...options }: Ha
       {kind === 'typed' ? (
         <TypedStylePicker markType={markType} typing={typing} />
       ) : (
-        <View style={styles.drawing}>
+        <>
           {canvas}
           <DrawingTools drawing={drawing} />
           {!isTablet && <IconText icon={RotateCw} text={t('appearance.draw.rotateHint')} isCentered />}
-        </View>
+        </>
       )}
       <SectionTitle title={t('appearance.previewTitle')} />
       <MarkPreview markType={markType} mark={handwriting?.mark} signerName={signerName} />
@@ -109,7 +109,6 @@ export function HandwritingEditor({ isSaved, onSubmit, onClose, ...options }: Ha
 }
 
 const styles = StyleSheet.create({
-  drawing: { alignSelf: 'center', gap: SPACING.md, width: '100%', maxWidth: SIZES.maxSheetWidth },
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   canvasColumn: { flexShrink: 1, justifyContent: 'center' },
   controlColumn: { flex: 1, minWidth: 180 },

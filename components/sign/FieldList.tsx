@@ -13,6 +13,7 @@ import { isRequiredField, searchFields } from '@/services/signing/signing-fields
 import type { FieldRecord } from '@/types/package-content.type';
 
 import { FieldHeading } from './FieldHeading';
+import { FieldListFooter } from './FieldListFooter';
 import type { FormProps } from './fill-layout-props.type';
 import { SigningInput } from './SigningInput';
 
@@ -109,6 +110,7 @@ export function FieldList(formProps: FormProps) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
+        ListFooterComponent={searchQuery === '' ? <FieldListFooter form={formProps.form} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

@@ -23,6 +23,7 @@ interface FillStepProps {
   form: SigningForm;
   title: string;
   finishLabel: string;
+  isFinishDisabled?: boolean;
   /** Pinned below the header. */
   banner?: ReactNode;
   /** Called once the entries have passed every check that needs no key. */
@@ -32,7 +33,8 @@ interface FillStepProps {
 }
 
 /** The screen on which a signer reads the document and fills their fields. */
-export function FillStep({ form, title, finishLabel, banner, onFinish, onDeclined, onClose }: FillStepProps) {
+export function FillStep(props: FillStepProps) {
+  const { form, title, finishLabel, isFinishDisabled, banner, onFinish, onDeclined, onClose } = props;
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isWide = useIsTablet() || width > height;
@@ -54,7 +56,12 @@ export function FillStep({ form, title, finishLabel, banner, onFinish, onDecline
     );
   }
 
-  const finishAction = { label: finishLabel, isLoading: finishing.isPending, onPress: finishing.run };
+  const finishAction = {
+    label: finishLabel,
+    isDisabled: isFinishDisabled,
+    isLoading: finishing.isPending,
+    onPress: finishing.run,
+  };
   const layoutProps = { form, markActions, finishAction };
   return (
     <Screen

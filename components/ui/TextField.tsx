@@ -19,6 +19,8 @@ const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, spell
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  /** For a caller that shows the label itself. It remains the accessible name. */
+  isLabelHidden?: boolean;
   /** Shown below the input while there is no `error`. */
   hint?: string;
   error?: string;
@@ -29,6 +31,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden = false,
   hint,
   error,
   isPassword = false,
@@ -46,9 +49,11 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="smallStrong" color="textSecondary">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="smallStrong" color="textSecondary">
+          {label}
+        </AppText>
+      )}
       <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
         <TextInput
           aria-label={label}

@@ -3,19 +3,10 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { TEST_KEY_PASSWORD } from '@/dev/testing/seed-identities';
 
 import type { AppInstance } from './app-instance';
-import { dragPointer, getPointIn, type Point } from './pointer';
-import { getButton, getViewerPage, isTabletLayout } from './prepare-steps';
+import { getButton, getStableBox, getViewerPage, isTabletLayout } from './prepare-steps';
 
-/** In fractions of the canvas. */
-const SIGNATURE_STROKE: Point[] = [
-  { x: 0.22, y: 0.2 },
-  { x: 0.3, y: 0.68 },
-  { x: 0.42, y: 0.4 },
-  { x: 0.48, y: 0.66 },
-  { x: 0.6, y: 0.44 },
-  { x: 0.66, y: 0.64 },
-  { x: 0.88, y: 0.46 },
-];
+const STROKE_SAMPLE_COUNT = 36;
+const STROKE_LOOP_COUNT = 4;
 
 export async function launchSign(app: AppInstance, packageId: string): Promise<void> {
   await app.launch(`/packages/${packageId}/sign`);
@@ -35,11 +26,18 @@ export function getCanvas(page: Page): Locator {
   return page.getByRole('img', { name: 'Drawing area' });
 }
 
-export async function drawStroke(page: Page, fractions = SIGNATURE_STROKE): Promise<void> {
-  const canvas = getCanvas(page);
-  await canvas.hover();
-  const points = await Promise.all(fractions.map((fraction) => getPointIn(canvas, fraction)));
-  await dragPointer(page, [await getPointIn(canvas, { x: 0.12, y: 0.7 }), ...points]);
+/** Draws a line of cursive loops, each lower than the one before. */
+export async function drawStroke(page: Page): Promise<void> {
+  const box = await getStableBox(getCanvas(page));
+  for (let index = 0; index <= STROKE_SAMPLE_COUNT; index++) {
+    const progress = index / STROKE_SAMPLE_COUNT;
+    const angle = 2 * Math.PI * STROKE_LOOP_COUNT * progress;
+    const x = 0.12 + 0.74 * progress + 0.08 * Math.sin(angle);
+    const y = 0.7 - (0.06 + 0.24 * (1 - progress) ** 2) * (1 - Math.cos(angle));
+    await page.mouse.move(box.x + x * box.width, box.y + y * box.height);
+    if (index === 0) await page.mouse.down();
+  }
+  await page.mouse.up();
 }
 
 /** Draws in the only visible signature input. */

@@ -18,7 +18,7 @@ import {
   withSavedAppearance,
   withValue,
 } from '@/services/signing/signing-draft';
-import { listFillableFields } from '@/services/signing/signing-fields';
+import { getFocusRect, listFillableFields } from '@/services/signing/signing-fields';
 import type { FieldRecord, PackageContent } from '@/types/package-content.type';
 import { EMPTY_APPEARANCE } from '@/types/signature-appearance.type';
 import type { SigningDraftRecord } from '@/types/signing-draft.type';
@@ -70,7 +70,7 @@ function useFieldSelection(pages: PackageContent['pages'], initialField: FieldRe
     (field: FieldRecord, source: SelectionSource, widget: FormWidget | undefined = field.widgets[0]) => {
       setSelection({ fieldName: field.name, source });
       if (source === 'navigation') setSearchQuery('');
-      if (widget) zoomToRect(widget.pageIndex, widget.rect);
+      if (widget) zoomToRect(widget.pageIndex, getFocusRect(field, widget));
     },
     [zoomToRect],
   );

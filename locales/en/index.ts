@@ -1,6 +1,7 @@
 import { appearance } from './appearance';
 import { auth } from './auth';
 import { authenticate } from './authenticate';
+import { batch } from './batch';
 import { cards } from './cards';
 import { certificates } from './certificates';
 import { common } from './common';
@@ -26,6 +27,7 @@ export const en = {
   appearance,
   auth,
   authenticate,
+  batch,
   cards,
   certificates,
   common,

@@ -39,6 +39,9 @@ export const sign = {
     unassignedCount_one: 'You can also fill {{count}} other field',
     unassignedCount_other: 'You can also fill {{count}} other fields',
     showUnassigned: 'Show list',
+    dateSection: 'Filled in when you sign',
+    signerSection: 'Signing order',
+    turns: { signed: 'Signed', current: 'Signing now', later: 'Signs later' },
     noMatch: { title: 'No field matches', description: 'Try one word from the field’s label.' },
   },
   menu: {
@@ -87,7 +90,7 @@ export const sign = {
     guestCard: 'Their own card, not saved',
     time: 'Time',
     signature: 'Signature',
-    offline: 'You’re offline. Send now, and it goes out when you reconnect.',
+    offline: 'You’re offline. Sending waits for a connection.',
     sendTo: 'Send to {{signerName}}',
     sendToEveryone: 'Send to everyone',
     sendCopy: 'Send by email',

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import { DEFAULT_DATE_FORMAT } from '@/core/package/date-format';
 import type { FieldType } from '@/core/package/manifest.schema';
+import type { FormWidget, PdfRect } from '@/core/pdf/document.type';
 import { sortInReadingOrder } from '@/core/pdf/page-geometry';
 import type { FieldRecord, PackageContent } from '@/types/package-content.type';
 import type { MarkType } from '@/types/signature-appearance.type';
@@ -51,6 +52,20 @@ export function getFieldStep(fillableFields: readonly FieldRecord[], field: Fiel
     count: sequence.length,
     previousField: sequence[index - 1],
     nextField: sequence[index + 1] ?? (field.signerId === null ? fillableFields[0] : undefined),
+  };
+}
+
+/** Returns what to zoom to: `widget`, or for a group of choices all of its buttons on that page. */
+export function getFocusRect({ widgets }: FieldRecord, widget: FormWidget): PdfRect {
+  if (widget.onValue === null) return widget.rect;
+  const rects = widgets.filter(({ pageIndex }) => pageIndex === widget.pageIndex).map(({ rect }) => rect);
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  return {
+    x,
+    y,
+    width: Math.max(...rects.map((rect) => rect.x + rect.width)) - x,
+    height: Math.max(...rects.map((rect) => rect.y + rect.height)) - y,
   };
 }
 

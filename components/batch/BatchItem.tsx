@@ -1,0 +1,94 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AuthenticationStep } from '@/components/sign/AuthenticationStep';
+import { FillStep } from '@/components/sign/FillStep';
+import { Banner } from '@/components/ui/Banner';
+import type { ButtonAction } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
+import { type SignablePackage, useSigningForm } from '@/hooks/sign/use-signing-form';
+import { useHasElapsed } from '@/hooks/use-has-elapsed';
+import { useUser } from '@/hooks/use-session';
+import { findNextSigner, isAwaitingUser } from '@/services/packages/package-status';
+import type { AuthenticationSession } from '@/services/signing-keys/authentication-session';
+import type { SignerRecord } from '@/types/package.type';
+
+/** Keeps the second half of a double tap from signing a document that the user has not seen. */
+const MIN_REVIEW_DURATION_MS = 400;
+
+interface BatchItemProps {
+  signablePackage: SignablePackage;
+  title: string;
+  session: AuthenticationSession;
+  identitySelection: IdentitySelection;
+  skipAction: ButtonAction;
+  /** Called once the package is signed or declined. */
+  onFinished: () => void;
+  onClose: () => void;
+}
+
+function BatchItemForm(props: BatchItemProps & { signer: SignerRecord }) {
+  const { signablePackage, signer, title, session, identitySelection, skipAction, onFinished, onClose } =
+    props;
+  const { t } = useTranslation();
+  const { record } = signablePackage;
+  const form = useSigningForm(signablePackage, { signer, isGuest: false }, { isPrefilled: true });
+  const isReviewable = useHasElapsed(MIN_REVIEW_DURATION_MS);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  if (isConfirmed) {
+    return (
+      <AuthenticationStep
+        form={form}
+        session={session}
+        identitySelection={identitySelection}
+        onSigned={onFinished}
+        onCancel={() => setIsConfirmed(false)}
+      />
+    );
+  }
+  return (
+    <FillStep
+      form={form}
+      title={title}
+      finishLabel={t('batch.sign')}
+      isFinishDisabled={!isReviewable}
+      banner={
+        <Banner
+          variant="strip"
+          icon={FileText}
+          title={record.title}
+          description={t('batch.sender', { ownerName: record.ownerName })}
+          action={skipAction}
+        />
+      }
+      onFinish={() => setIsConfirmed(true)}
+      onDeclined={onFinished}
+      onClose={onClose}
+    />
+  );
+}
+
+/** One package of a batch: Sign's own form, with the saved appearance already applied and no summary. */
+export function BatchItem(props: BatchItemProps) {
+  const { t } = useTranslation();
+  const { record } = props.signablePackage;
+  // Signing ends the turn while this item is still mounted.
+  const [signer] = useState(isAwaitingUser(record, useUser().email) ? findNextSigner(record) : undefined);
+
+  if (signer) return <BatchItemForm {...props} signer={signer} />;
+  return (
+    <Screen title={props.title} leading="close" onLeadingPress={props.onClose}>
+      <EmptyState
+        icon={FileCheck}
+        title={t('batch.noLongerAwaiting')}
+        description={record.title}
+        action={props.skipAction}
+      />
+    </Screen>
+  );
+}
