@@ -46,8 +46,15 @@ export function assertFieldsFillable(
   manifest: Manifest,
   senderChanges: readonly ValueChange[],
 ): void {
+  const checkedNames = new Set(
+    [...manifest.fields, ...senderChanges.map(({ field }) => field)].map(({ name }) => name),
+  );
+  // The other signature fields are needed for the locks that they carry.
+  const relevantFields = editor.fields.filter(
+    ({ name, kind }) => checkedNames.has(name) || kind === 'signature',
+  );
   const formFieldsByName = new Map(
-    readFormFields(editor.reader, editor.fields).map((field) => [field.name, field]),
+    readFormFields(editor.reader, relevantFields).map((field) => [field.name, field]),
   );
   const getEditableField = (fieldName: string) => {
     const formField = formFieldsByName.get(fieldName);

@@ -15,7 +15,7 @@ import { readManifest } from './package-entries';
 
 const SECOND_PACKAGE_ID = '00000000-0000-4000-8000-200000000000';
 
-describe('createPrepareRevision', () => {
+describe('appendPrepareRevision', () => {
   it('stores any title in the manifest', async () => {
     const title = 'Ярослав 山田 😀 a (b \\ "c"';
 

@@ -10,6 +10,7 @@ import {
 import { readSignedFields } from '@/core/pdf/form/signature-fields';
 import { openPdf } from '@/core/pdf/reader/pdf-file';
 import { createDocumentEditor, type DocumentEditor } from '@/core/pdf/writer/document-editor';
+import { RevisedSource } from '@/core/pdf/writer/revised-source';
 import { serializeRevision } from '@/core/pdf/writer/revision-writer';
 
 import { readPermission } from './document-info';
@@ -81,12 +82,12 @@ async function applyLayout(editor: DocumentEditor, fields: readonly LayoutField[
   setSignatureFlags(editor);
 }
 
-/** Returns the revision that turns `source` into a package: its manifest, new fields and the sender's values. */
-export async function createPrepareRevision(
+/** Returns `source` followed, in memory, by a revision with the manifest, new fields and the sender's values. */
+export async function appendPrepareRevision(
   { crypto, loadUnicodeFont }: WriterDependencies,
   source: ByteSource,
   request: PrepareRequest,
-): Promise<Uint8Array> {
+): Promise<ByteSource> {
   const manifest = createManifest(request);
   const editor = createDocumentEditor(openPdf(crypto, source), loadUnicodeFont);
   assertCanPrepare(
@@ -107,5 +108,5 @@ export async function createPrepareRevision(
   await fillForm(editor, senderChanges);
   writePackageEntry(editor.file, MANIFEST_KEY, manifest);
   editor.fonts.embedFonts();
-  return serializeRevision(crypto, editor.file).bytes;
+  return new RevisedSource(editor.file, serializeRevision(crypto, editor.file).bytes);
 }

@@ -1,9 +1,7 @@
-import { concatUint8Arrays } from 'uint8array-extras';
-
-import { appendToSource, type ByteSource, readChunks } from '@/core/byte-source';
+import { type ByteSource, readChunks } from '@/core/byte-source';
 import type { CryptoProvider, StreamingDigest } from '@/core/crypto-provider.type';
-import { openPdf } from '@/core/pdf/reader/pdf-file';
 import { createDocumentEditor, type DocumentEditor } from '@/core/pdf/writer/document-editor';
+import { openPdfForEditing, RevisedSource } from '@/core/pdf/writer/revised-source';
 import { serializeSignedRevision } from '@/core/pdf/writer/signature-block';
 import { getSigningDigestAlgorithm } from '@/core/pki/certificate';
 import { assertCertificateCanSign } from '@/core/pki/certificate-usage';
@@ -88,14 +86,14 @@ export async function createSignerRevisions(
   for (const chunk of readChunks(source)) fileDigest.update(chunk);
   const session = { crypto, key, caption, fileDigest };
 
-  let revisions: Uint8Array = new Uint8Array();
+  let signedSource = source;
   for (const [index, signatureField] of signatureFields.entries()) {
     const editor =
       index === 0
         ? plan.editor
-        : createDocumentEditor(openPdf(crypto, appendToSource(source, revisions)), loadUnicodeFont);
+        : createDocumentEditor(openPdfForEditing(crypto, signedSource), loadUnicodeFont);
     const revision = await signField(session, editor, signatureField, index === 0 ? lockedFieldNames : []);
-    revisions = concatUint8Arrays([revisions, revision]);
+    signedSource = new RevisedSource(editor.file, revision);
   }
-  return revisions;
+  return signedSource.readRange(source.size, signedSource.size - source.size);
 }

@@ -5,8 +5,8 @@ import { findFillProblems, listValueChanges } from '@/core/pdf/filling/form-fill
 import { includeRepeatedFields } from '@/core/pdf/filling/xfa-filling';
 import type { FieldNode } from '@/core/pdf/form/field-tree';
 import { readFormFields } from '@/core/pdf/form/form-fields';
-import { openPdf } from '@/core/pdf/reader/pdf-file';
 import { createDocumentEditor, type DocumentEditor } from '@/core/pdf/writer/document-editor';
+import { openPdfForEditing } from '@/core/pdf/writer/revised-source';
 
 import { readPermission } from './document-info';
 import { createFieldError } from './field-error';
@@ -57,7 +57,7 @@ export function createSigningPlan(
   source: ByteSource,
   input: SignerInput,
 ): SigningPlan {
-  const editor = createDocumentEditor(openPdf(crypto, source), loadUnicodeFont);
+  const editor = createDocumentEditor(openPdfForEditing(crypto, source), loadUnicodeFont);
   const manifest = readManifestForSigner(editor.reader, editor.fields, input.signerId);
   const editableFields = listEditableFields(editor, manifest, input);
   const hasSignatureField = editableFields.some(({ kind, assignment }) => kind === 'signature' && assignment);

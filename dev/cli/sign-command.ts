@@ -6,7 +6,7 @@ import { assertFileSizeWithinLimit } from '@/core/package/limits';
 import { MAX_PERSON_NAME_LENGTH } from '@/core/package/manifest.schema';
 import { PackageError } from '@/core/package/package-error';
 import type { PrepareRequest } from '@/core/package/package.type';
-import { createPrepareRevision } from '@/core/package/prepare-package';
+import { appendPrepareRevision } from '@/core/package/prepare-package';
 import { createSignerRevisions } from '@/core/package/sign-package';
 import type { DocumentVerification } from '@/core/package/verification.type';
 import { verifyDocument } from '@/core/package/verify-document';
@@ -62,7 +62,7 @@ async function prepareAndSign(
   signingTime: Date,
 ): Promise<ByteSource> {
   const request = await createRequest(original, command, key, signingTime);
-  let source = appendToSource(original, await createPrepareRevision(writerDependencies, original, request));
+  let source = await appendPrepareRevision(writerDependencies, original, request);
   for (const { id: signerId } of request.signers) {
     const textFields = request.fields.filter((field) => field.type === 'text' && field.signerId === signerId);
     const values = Object.fromEntries(textFields.map(({ name }) => [name, command.fieldValue ?? '']));

@@ -10,7 +10,7 @@ import type {
   SignerInput,
   WriterDependencies,
 } from '@/core/package/package.type';
-import { createPrepareRevision } from '@/core/package/prepare-package';
+import { appendPrepareRevision } from '@/core/package/prepare-package';
 import { createSignerRevisions } from '@/core/package/sign-package';
 import type { VectorMark } from '@/core/pdf/document.type';
 import { openPdf } from '@/core/pdf/reader/pdf-file';
@@ -89,7 +89,8 @@ export async function buildPreparedPackage(options: PackageOptions = {}): Promis
   const original = options.original ?? (await createSystemAccessRequest());
   const source = createMemorySource(original);
   const request = createPrepareRequest(computeSourceHash(nodeCrypto, source), options);
-  return concatUint8Arrays([original, await createPrepareRevision(writerDependencies, source, request)]);
+  const preparedSource = await appendPrepareRevision(writerDependencies, source, request);
+  return preparedSource.readRange(0, preparedSource.size);
 }
 
 /** Returns input that puts `TEST_MARK` in each of the signer's signature and initials fields. */

@@ -1,6 +1,6 @@
-import { appendToSource, type ByteSource } from '@/core/byte-source';
+import type { ByteSource } from '@/core/byte-source';
 import type { LayoutField, PrepareRequest, WriterDependencies } from '@/core/package/package.type';
-import { createPrepareRevision } from '@/core/package/prepare-package';
+import { appendPrepareRevision } from '@/core/package/prepare-package';
 import type { AccountContext } from '@/services/account-context';
 import type { FieldRecord } from '@/types/package-content.type';
 
@@ -52,8 +52,6 @@ export function withPreparedSource<Result>(
   return withPackageFile(context, loadedPackage.record, async (source) => {
     if (loadedPackage.record.isPrepared) return task(source);
     const request = createPrepareRequest(loadedPackage, context.clock.getCurrentTime());
-    return task(
-      appendToSource(source, await createPrepareRevision(getWriterDependencies(context), source, request)),
-    );
+    return task(await appendPrepareRevision(getWriterDependencies(context), source, request));
   });
 }
