@@ -1,5 +1,4 @@
-import type { CryptoProvider, StreamingDigest } from '@/core/crypto-provider.type';
-import { nodeCrypto } from '@/dev/fakes/node-crypto';
+import { createCountingCrypto } from '@/dev/testing/counting-crypto';
 import {
   appendSignature,
   buildPreparedPackage,
@@ -102,23 +101,11 @@ describe('signatures', () => {
       original: buildRawPdf({ 10: `(${'x'.repeat(2_000_000)})` }),
       signerCount: 5,
     });
-    let hashedByteCount = 0;
-    const countBytes = (digest: StreamingDigest): StreamingDigest => ({
-      update(chunk) {
-        hashedByteCount += chunk.length;
-        digest.update(chunk);
-      },
-      copy: () => countBytes(digest.copy()),
-      digest: () => digest.digest(),
-    });
-    const crypto: CryptoProvider = {
-      ...nodeCrypto,
-      createDigest: (algorithm) => countBytes(nodeCrypto.createDigest(algorithm)),
-    };
+    const crypto = createCountingCrypto();
 
     await verifyBytes(bytes, { crypto });
 
-    expect(hashedByteCount / bytes.length).toBeCloseTo(1, 1);
+    expect(crypto.getHashedByteCount() / bytes.length).toBeCloseTo(1, 1);
   });
 
   it('treats PDF syntax in a value as text', async () => {

@@ -36,6 +36,17 @@ const KEYWORDS = new Map<string, PDFObject>([
 ]);
 const NUMBER_PATTERN = /^[+-]?(?:\d{1,32}(?:\.\d*)?|\.\d+)$/;
 const STRING_DELIMITER_PATTERN = /\\[^]|[()]/g;
+const MAX_CACHED_SCALAR_COUNT = 20_000;
+
+/** Names, numbers and references are immutable and repeat often, and pdf-lib constructs them slowly. */
+const scalarsByToken = new Map<string, PDFObject>();
+
+function createScalar(token: string): PDFObject | undefined {
+  if (token.startsWith('/')) return toName(decodeNameToken(token));
+  if (NUMBER_PATTERN.test(token)) return PDFNumber.of(Number(token));
+  const reference = /^(\d+)[\s\0]+(\d+)/.exec(token);
+  return reference ? PDFRef.of(Number(reference[1]), Number(reference[2])) : KEYWORDS.get(token);
+}
 
 /**
  * Parses Latin-1 text into pdf-lib objects, and tolerates the syntax errors that viewers tolerate.
@@ -81,7 +92,8 @@ export class ObjectParser {
       throw new PdfError('malformedPdf', `an object has more than ${MAX_OBJECT_ELEMENT_COUNT} elements`);
     }
     const token = this.readToken();
-    if (token.startsWith('/')) return toName(decodeNameToken(token));
+    const cachedScalar = scalarsByToken.get(token);
+    if (cachedScalar) return cachedScalar;
     switch (token) {
       case closingToken:
         return null;
@@ -104,11 +116,12 @@ export class ObjectParser {
   }
 
   private parseScalar(token: string): PDFObject {
-    if (NUMBER_PATTERN.test(token)) return PDFNumber.of(Number(token));
-    const reference = /^(\d+)[\s\0]+(\d+)/.exec(token);
-    if (reference) return PDFRef.of(Number(reference[1]), Number(reference[2]));
-    const keyword = KEYWORDS.get(token);
-    if (keyword) return keyword;
+    const scalar = createScalar(token);
+    if (scalar) {
+      if (scalarsByToken.size === MAX_CACHED_SCALAR_COUNT) scalarsByToken.clear();
+      scalarsByToken.set(token, scalar);
+      return scalar;
+    }
     // A reference that a viewer follows but this parser skips would hide an object from verification.
     if (/^\d*R$/.test(token)) throw new PdfError('malformedPdf', 'an indirect reference is malformed');
     this.isConforming = false;
