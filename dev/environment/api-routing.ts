@@ -25,14 +25,10 @@ export function routeApiRequests(apiUrl: string, resolveApiUrl: ResolveApiUrl): 
   globalThis.fetch = async (input: RequestInfo | URL, init?: RequestInit) => {
     const url = input instanceof Request ? input.url : String(input);
     if (!url.startsWith(`${apiUrl}/`)) return originalFetch(input, init);
-    const request = new Request(input, init);
-    const { method, headers, signal } = request;
-    return originalFetch(resolveApiUrl(url), {
-      method,
-      headers,
-      signal,
-      body: (await request.text()) || null,
-    });
+    if (!(input instanceof Request)) return originalFetch(resolveApiUrl(url), init);
+    // Only the API client passes a `Request`, and its bodies are JSON.
+    const body = (await input.text()) || null;
+    return originalFetch(resolveApiUrl(url), { method: input.method, headers: input.headers, body, ...init });
   };
 }
 
