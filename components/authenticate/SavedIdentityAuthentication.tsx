@@ -1,11 +1,10 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FinalProblemStep } from '@/components/cards/FinalProblemStep';
 import { StepScreen } from '@/components/cards/StepScreen';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncValue } from '@/hooks/use-async-value';
-import { useRecord } from '@/hooks/use-records';
 import type { IdentityRecord } from '@/types/identity.type';
 
 import type { AuthenticationProps } from './authentication-props.type';
@@ -13,11 +12,11 @@ import { CardAuthentication } from './CardAuthentication';
 import { PasswordAuthentication } from './PasswordAuthentication';
 
 export function SavedIdentityAuthentication(props: AuthenticationProps & { identity: IdentityRecord }) {
-  const { frame, session, identity } = props;
+  const { frame, session } = props;
   const { t } = useTranslation();
   const { stores } = useAccountContext();
-  // The caller's copy lacks a pairing code that was saved earlier in the same batch.
-  const storedIdentity = useRecord(stores.identities, identity.id) ?? identity;
+  // Read once: a pairing code saved earlier in the batch applies, and saving one does not restart the flow.
+  const [identity] = useState(() => stores.identities.findRecord(props.identity.id) ?? props.identity);
   const precheck = useAsyncValue(
     useCallback(() => session.assertIdentityCanSign(identity), [session, identity]),
   );
@@ -27,7 +26,7 @@ export function SavedIdentityAuthentication(props: AuthenticationProps & { ident
   if (precheck.status === 'error')
     return <FinalProblemStep frame={{ ...frame, title }} error={precheck.error} />;
   return identity.type === 'card' ? (
-    <CardAuthentication {...props} identity={storedIdentity} />
+    <CardAuthentication {...props} identity={identity} />
   ) : (
     <PasswordAuthentication {...props} />
   );

@@ -21,8 +21,8 @@ export const CCID_FEATURE = {
   extendedApduExchange: 0x4_0000,
 } as const;
 
-export const CCID_DESCRIPTOR_TYPE = 0x21;
-export const CCID_DESCRIPTOR_LENGTH = 54;
+const CCID_DESCRIPTOR_TYPE = 0x21;
+const CCID_DESCRIPTOR_LENGTH = 54;
 
 /** The shortest maximum that real readers advertise. */
 const MIN_MESSAGE_LENGTH = 261;
