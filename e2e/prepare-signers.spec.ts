@@ -8,6 +8,8 @@ import {
   addSigner,
   closePhoneSheet,
   getButton,
+  getStableBox,
+  getViewerPage,
   isTabletLayout,
   placeField,
   prepareSample,
@@ -147,6 +149,14 @@ test.describe('on a form with its own fields', () => {
     await getButton(page, 'Let Sam Lee sign earlier').click();
 
     await expect(page.getByRole('radio', { name: '1 Sam' })).toBeVisible();
+  });
+
+  test('a double tap on a field zooms in instead of opening its settings', async ({ page }) => {
+    await getButton(page, 'Remarks, Unassigned').dblclick();
+
+    await expect(getButton(page, 'Zoom out')).toBeEnabled();
+    await getStableBox(getViewerPage(page));
+    await expect(page.getByRole('dialog')).toHaveCount(0);
   });
 
   test('a value of the sender appears on the page', { tag: '@tablet' }, async ({ page }) => {

@@ -22,7 +22,7 @@ const MIN_SWIPE_DISTANCE = 72;
 /** Momentum alone must not turn the page: the finger itself has to pull it this far past its edge. */
 const MIN_SWIPE_OVERSCROLL = 24;
 const DOUBLE_TAP_INTERVAL_MS = 300;
-const DOUBLE_TAP_MAX_DISTANCE = 16;
+const DOUBLE_TAP_MAX_DISTANCE = 20;
 const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 /** Above this multiple of the fit scale, a double tap zooms out. */
 const ZOOMED_IN_FACTOR = 1.1;
@@ -116,54 +116,65 @@ function usePanAndPinch(viewport: Viewport, dragHandler: PageDragHandler | undef
   return Gesture.Simultaneous(pan, pinch);
 }
 
+export interface ViewerGestureOptions {
+  /** Called at once for a single tap, and for the first tap of a double tap. */
+  onTap?: (touch: PageTouch) => void;
+  /** Called once it is clear that no second tap follows: for an action that would prevent a double tap. */
+  onSingleTap?: (touch: PageTouch) => void;
+  dragHandler?: PageDragHandler;
+  /** Turn it off where quick taps on neighboring fields must each count. Only `onTap` is called then. */
+  isDoubleTapEnabled?: boolean;
+}
+
 /** Counts taps itself, because a two-tap gesture would delay every single tap until it had failed. */
-function useTap(
-  viewport: Viewport,
-  onTap: ((touch: PageTouch) => void) | undefined,
-  isDoubleTapEnabled: boolean,
-) {
+function useTap(viewport: Viewport, { onTap, onSingleTap, isDoubleTapEnabled = true }: ViewerGestureOptions) {
   const { layout, pageIndex, transform, setTransform, showPage } = viewport;
-  const previousTap = useSharedValue({ x: 0, y: 0, time: 0 });
+  const pendingTap = useSharedValue<(Point & { time: number }) | null>(null);
+
+  function toggleZoom(viewportPoint: Point) {
+    'worklet';
+    if (transform.get().scale > getFitScale(layout) * ZOOMED_IN_FACTOR) {
+      scheduleOnRN(showPage, pageIndex);
+    } else {
+      scheduleOnRN(
+        setTransform,
+        zoomTransform(layout, transform.get(), DOUBLE_TAP_ZOOM_FACTOR, viewportPoint),
+      );
+    }
+  }
 
   return Gesture.Tap()
     .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onEnd(({ x, y }, isCompleted) => {
       if (!isCompleted) return;
-      const current = transform.get();
-      const previous = previousTap.get();
-      const time = Date.now();
-      const isDoubleTap =
-        isDoubleTapEnabled &&
-        time - previous.time < DOUBLE_TAP_INTERVAL_MS &&
-        Math.hypot(x - previous.x, y - previous.y) < DOUBLE_TAP_MAX_DISTANCE;
-      previousTap.set({ x, y, time: isDoubleTap || !isDoubleTapEnabled ? 0 : time });
-
-      if (!isDoubleTap) {
-        const touch = { point: toPagePoint(current, { x, y }), touchRadius: TOUCH_RADIUS / current.scale };
-        if (onTap) scheduleOnRN(onTap, touch);
-      } else if (current.scale > getFitScale(layout) * ZOOMED_IN_FACTOR) {
-        scheduleOnRN(showPage, pageIndex);
-      } else {
-        scheduleOnRN(setTransform, zoomTransform(layout, current, DOUBLE_TAP_ZOOM_FACTOR, { x, y }));
+      const firstTap = pendingTap.get();
+      if (firstTap && Math.hypot(x - firstTap.x, y - firstTap.y) < DOUBLE_TAP_MAX_DISTANCE) {
+        pendingTap.set(null);
+        toggleZoom({ x, y });
+        return;
       }
-    });
-}
 
-export interface ViewerGestureOptions {
-  /** Called at once for a single tap, and for the first tap of a double tap. */
-  onTap?: (touch: PageTouch) => void;
-  dragHandler?: PageDragHandler;
-  /** Turn it off where quick taps on neighboring fields must each count. */
-  isDoubleTapEnabled?: boolean;
+      const touch = {
+        point: toPagePoint(transform.get(), { x, y }),
+        touchRadius: TOUCH_RADIUS / transform.get().scale,
+      };
+      if (onTap) scheduleOnRN(onTap, touch);
+      if (!isDoubleTapEnabled) return;
+
+      const time = Date.now();
+      pendingTap.set({ x, y, time });
+      setTimeout(() => {
+        if (pendingTap.get()?.time !== time) return;
+        pendingTap.set(null);
+        if (onSingleTap) scheduleOnRN(onSingleTap, touch);
+      }, DOUBLE_TAP_INTERVAL_MS);
+    });
 }
 
 /**
  * One gesture for the whole viewer, which finds its targets by coordinates. Fields need no handlers of
  * their own, so hundreds cost nothing, and Android cannot clip a touch that falls outside a small view.
  */
-export function useViewerGesture(
-  viewport: Viewport,
-  { onTap, dragHandler, isDoubleTapEnabled = true }: ViewerGestureOptions,
-) {
-  return Gesture.Race(usePanAndPinch(viewport, dragHandler), useTap(viewport, onTap, isDoubleTapEnabled));
+export function useViewerGesture(viewport: Viewport, options: ViewerGestureOptions) {
+  return Gesture.Race(usePanAndPinch(viewport, options.dragHandler), useTap(viewport, options));
 }

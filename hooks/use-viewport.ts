@@ -19,6 +19,7 @@ const PAGE_MARGIN = 14;
 const CONTROLS_HEIGHT = 64;
 /** A shorter viewport, as above a keyboard, gives all of its height to the page. */
 const MIN_HEIGHT_WITH_CONTROLS = 200;
+const MIN_CONTENT_LENGTH = 48;
 const PAGE_SLIDE_DISTANCE = 64;
 
 type ViewportTarget = { pageIndex: number } & (
@@ -53,8 +54,8 @@ function createLayout(page: PageGeometry, size: Size | null, hasControls: boolea
     contentArea: {
       x: PAGE_MARGIN,
       y: PAGE_MARGIN,
-      width: Math.max(1, (size?.width ?? 0) - 2 * PAGE_MARGIN),
-      height: Math.max(1, (size?.height ?? 0) - PAGE_MARGIN - bottomMargin),
+      width: Math.max(MIN_CONTENT_LENGTH, (size?.width ?? 0) - 2 * PAGE_MARGIN),
+      height: Math.max(MIN_CONTENT_LENGTH, (size?.height ?? 0) - PAGE_MARGIN - bottomMargin),
     },
   };
 }

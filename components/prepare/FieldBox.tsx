@@ -8,8 +8,8 @@ import { getOverlayFrame } from '@/components/viewer/overlay-frame';
 import type { FormWidget, PageGeometry } from '@/core/pdf/document.type';
 import { type DisplayRect, toDisplayRect } from '@/core/pdf/page-geometry';
 import type { FieldDrag } from '@/hooks/prepare/use-field-drag';
+import type { NamedSigner } from '@/services/prepare/signer-name';
 import type { FieldRecord } from '@/types/package-content.type';
-import type { SignerRecord } from '@/types/package.type';
 
 import { getFieldColors } from './field-colors';
 import { FieldContent } from './FieldContent';
@@ -32,7 +32,7 @@ function MovableFrame({ fieldName, rect, scale, preview, children }: MovableFram
 interface FieldBoxProps {
   field: FieldRecord;
   widget: FormWidget;
-  signer: SignerRecord | undefined;
+  signer: NamedSigner | undefined;
   page: PageGeometry;
   scale: number;
   isSelected: boolean;

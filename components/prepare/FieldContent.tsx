@@ -7,9 +7,8 @@ import { WidgetValue } from '@/components/fields/WidgetValue';
 import { FIXED_COLORS } from '@/constants/colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 import type { Size } from '@/core/pdf/page-geometry';
-import { getShortName } from '@/services/prepare/signer-name';
+import type { NamedSigner } from '@/services/prepare/signer-name';
 import type { FieldRecord } from '@/types/package-content.type';
-import type { SignerRecord } from '@/types/package.type';
 
 import { getFieldColors } from './field-colors';
 
@@ -18,7 +17,7 @@ const MAX_ORDER_FONT_SIZE = 11;
 interface FieldContentProps {
   field: FieldRecord;
   onValue: string | null;
-  signer: SignerRecord | undefined;
+  signer: NamedSigner | undefined;
   size: Size;
   scale: number;
 }
@@ -30,7 +29,7 @@ function FieldCaption({ field, signer, size, scale }: FieldContentProps) {
     if (field.type === 'date') return t('prepare.field.dateCaption');
     if (field.type !== 'signature') return field.label;
     return signer
-      ? t('prepare.field.signatureCaption', { signerName: getShortName(signer.name) })
+      ? t('prepare.field.signatureCaption', { signerName: signer.shortName })
       : t('fields.types.signature');
   }
 

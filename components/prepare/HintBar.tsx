@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import Hand from 'lucide-react-native/icons/hand';
 import Move from 'lucide-react-native/icons/move';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -19,7 +20,6 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import { SELECT_MODE } from '@/services/prepare/editor-store';
 import { assignPageFields, isOpenFormField } from '@/services/prepare/field-assignment';
-import { getShortName } from '@/services/prepare/signer-name';
 import { getRectCenter } from '@/services/viewer/rect-math';
 import { toPagePoint } from '@/services/viewer/viewport-transform';
 
@@ -29,7 +29,7 @@ interface HintProps {
   color: ColorName;
   backgroundColor: string;
   action?: { label: string; accessibleName?: string; onPress: () => void };
-  closeAction?: { label: string; onPress: () => void };
+  closeAction?: { icon: LucideIcon; label: string; onPress: () => void };
 }
 
 function Hint({ icon: Icon, text, color, backgroundColor, action, closeAction }: HintProps) {
@@ -49,7 +49,7 @@ function Hint({ icon: Icon, text, color, backgroundColor, action, closeAction }:
           </AppText>
         </Touchable>
       )}
-      {closeAction && <IconButton {...closeAction} icon={X} iconSize={ICON_SIZES.md} color={color} />}
+      {closeAction && <IconButton {...closeAction} iconSize={ICON_SIZES.md} color={color} />}
     </View>
   );
 }
@@ -71,7 +71,8 @@ function IdleHint({ editor: { content, layout, setMode } }: { editor: PrepareEdi
       />
     );
   }
-  const placementHint = layout.fields.some(({ isNew }) => isNew) ? 'editFields' : 'addFields';
+  const emptyHint = content.permission === 'edit' ? 'addFields' : 'addSignatures';
+  const placementHint = layout.fields.some(({ isNew }) => isNew) ? 'editFields' : emptyHint;
   return (
     <Hint
       icon={Hand}
@@ -105,7 +106,7 @@ export function HintBar({ editor }: { editor: PrepareEditor }) {
           accessibleName: t('prepare.hint.placeInCenterLabel'),
           onPress: () => editor.placeFieldAt(mode.type, center),
         }}
-        closeAction={{ label: t('common.cancel'), onPress: exitMode }}
+        closeAction={{ icon: X, label: t('common.cancel'), onPress: exitMode }}
       />
     );
   }
@@ -113,13 +114,13 @@ export function HintBar({ editor }: { editor: PrepareEditor }) {
     return (
       <Hint
         {...modeProps}
-        text={t('prepare.hint.assign', { signerName: getShortName(activeSigner.name) })}
+        text={t('prepare.hint.assign', { signerName: activeSigner.shortName })}
         action={{
           label: t('prepare.hint.assignPage'),
           onPress: () =>
             editor.applyEdit((layout) => assignPageFields(layout, viewport.pageIndex, activeSigner.id)),
         }}
-        closeAction={{ label: t('prepare.hint.stopAssigning'), onPress: exitMode }}
+        closeAction={{ icon: Check, label: t('prepare.hint.stopAssigning'), onPress: exitMode }}
       />
     );
   }
@@ -129,7 +130,7 @@ export function HintBar({ editor }: { editor: PrepareEditor }) {
         {...modeProps}
         icon={Move}
         text={t('prepare.field.adjust')}
-        closeAction={{ label: t('prepare.adjust.finish'), onPress: exitMode }}
+        closeAction={{ icon: Check, label: t('prepare.adjust.finish'), onPress: exitMode }}
       />
     );
   }

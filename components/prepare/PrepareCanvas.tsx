@@ -25,14 +25,20 @@ export function PrepareCanvas({ uri, editor, drag }: PrepareCanvasProps) {
   const { viewport, pageWidgets, selectedWidget, mode } = editor;
   const { preview, viewerRef, paletteType } = drag;
   const dragHandler = usePageDragHandler(editor, drag);
-  const findSigner = (field: FieldRecord) => editor.layout.signers.find(({ id }) => id === field.signerId);
+  const findSigner = (field: FieldRecord) => editor.signers.find(({ id }) => id === field.signerId);
 
   function handleTap({ point, touchRadius }: PageTouch) {
     Keyboard.dismiss();
-    const tappedWidget = findNearestItem(pageWidgets, point, touchRadius);
+    const field = findNearestItem(pageWidgets, point, touchRadius)?.field;
     if (mode.kind === 'place') editor.placeFieldAt(mode.type, point);
-    else if (tappedWidget) editor.activateField(tappedWidget.field);
-    else if (mode.kind !== 'assign') editor.selectField(null);
+    else if (field && (field.isNew || mode.kind === 'assign')) editor.activateField(field);
+    else if (!field && mode.kind !== 'assign') editor.selectField(null);
+  }
+
+  // A form's own fields can cover the whole page, where a double tap must still zoom.
+  function handleSingleTap({ point, touchRadius }: PageTouch) {
+    const field = findNearestItem(pageWidgets, point, touchRadius)?.field;
+    if (field && !field.isNew) editor.activateField(field);
   }
 
   const fieldBoxes = pageWidgets.map(({ key, field, widget }) => (
@@ -56,6 +62,7 @@ export function PrepareCanvas({ uri, editor, drag }: PrepareCanvasProps) {
         viewport={viewport}
         pageOverlay={fieldBoxes}
         onTap={handleTap}
+        onSingleTap={handleSingleTap}
         dragHandler={dragHandler}
         isDoubleTapEnabled={mode.kind !== 'assign' && mode.kind !== 'place'}
       >

@@ -9,7 +9,6 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/spacing';
 import type { FieldDrag } from '@/hooks/prepare/use-field-drag';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
-import { getShortName } from '@/services/prepare/signer-name';
 
 import { AddSignerButton } from './AddSignerButton';
 import { AdjustControls } from './AdjustControls';
@@ -80,9 +79,7 @@ export function SidePanel({ editor, drag }: { editor: PrepareEditor; drag: Field
           <AddSignerButton editor={editor} />
         </Card>
         <OrderConflictBanner editor={editor} />
-        <SectionTitle
-          title={t('prepare.palette.title', { signerName: getShortName(editor.activeSigner.name) })}
-        />
+        <SectionTitle title={t('prepare.palette.title', { signerName: editor.activeSigner.shortName })} />
         <FieldPalette editor={editor} drag={drag} variant="grid" />
       </View>
       <SectionTitle title={t('prepare.field.selected')} />

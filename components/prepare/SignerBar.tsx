@@ -12,7 +12,6 @@ import { ICON_SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 import { useSignerLabel } from '@/hooks/prepare/use-signer-label';
-import { getShortName } from '@/services/prepare/signer-name';
 
 import { AddSignerButton } from './AddSignerButton';
 import { OrderConflictBanner } from './OrderConflictBanner';
@@ -24,7 +23,7 @@ export function SignerBar({ editor }: { editor: PrepareEditor }) {
   const getSignerLabel = useSignerLabel();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isListOpen, setIsListOpen] = useState(false);
-  const { signers } = editor.layout;
+  const { signers } = editor;
 
   function revealAddedSigner() {
     if (editor.activeSigner.order === signers.length) scrollViewRef.current?.scrollToEnd();
@@ -41,10 +40,10 @@ export function SignerBar({ editor }: { editor: PrepareEditor }) {
         onContentSizeChange={revealAddedSigner}
         contentContainerStyle={styles.chips}
       >
-        {signers.map(({ id, name, email, order }) => (
+        {signers.map(({ id, shortName, email, order }) => (
           <Chip
             key={id}
-            label={`${order} ${getSignerLabel({ name: getShortName(name), email })}`}
+            label={`${order} ${getSignerLabel({ name: shortName, email })}`}
             dotColor={getSignerColor(order)}
             isSelected={id === editor.activeSigner.id}
             onPress={() => editor.selectSigner(id)}
@@ -66,7 +65,7 @@ export function SignerBar({ editor }: { editor: PrepareEditor }) {
         hasContentGestures
       >
         <AppText color="textSecondary">{t('prepare.signers.orderHint')}</AppText>
-        <SignerList editor={editor} />
+        <SignerList editor={editor} hasEmails />
         <OrderConflictBanner editor={editor} />
         <AddSignerButton editor={editor} />
       </Sheet>

@@ -23,14 +23,18 @@ import { SignerMenu } from './SignerMenu';
 
 const ROW_TEXT_HEIGHT = TEXT_STYLES.bodyStrong.lineHeight + TEXT_STYLES.small.lineHeight;
 
-interface SignerRowProps {
+interface SignerListProps {
   editor: PrepareEditor;
+  hasEmails?: boolean;
+}
+
+interface SignerRowProps extends SignerListProps {
   signer: SignerRecord;
   rowHeight: number;
   orderedIds: SharedValue<string[]>;
 }
 
-function SignerRow({ editor, signer, rowHeight, orderedIds }: SignerRowProps) {
+function SignerRow({ editor, hasEmails, signer, rowHeight, orderedIds }: SignerRowProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -58,7 +62,8 @@ function SignerRow({ editor, signer, rowHeight, orderedIds }: SignerRowProps) {
             {getSignerLabel(signer)}
           </AppText>
           <AppText variant="small" color="textSecondary" numberOfLines={1}>
-            {`${t('prepare.fieldCount', { count: countSignerFields(editor.layout, signer.id) })} · ${signer.email}`}
+            {t('prepare.fieldCount', { count: countSignerFields(editor.layout, signer.id) })}
+            {hasEmails && ` · ${signer.email}`}
           </AppText>
         </View>
       </Touchable>
@@ -80,7 +85,7 @@ function SignerRow({ editor, signer, rowHeight, orderedIds }: SignerRowProps) {
 }
 
 /** The signers in signing order. Dragging a row's handle reorders them. */
-export function SignerList({ editor }: { editor: PrepareEditor }) {
+export function SignerList({ editor, hasEmails }: SignerListProps) {
   const { signers } = editor.layout;
   const rowHeight = ROW_TEXT_HEIGHT * Math.max(1, useWindowDimensions().fontScale) + SPACING.md;
   const orderedIds = useSharedValue(signers.map(({ id }) => id));
@@ -92,6 +97,7 @@ export function SignerList({ editor }: { editor: PrepareEditor }) {
         <SignerRow
           key={signer.id}
           editor={editor}
+          hasEmails={hasEmails}
           signer={signer}
           rowHeight={rowHeight}
           orderedIds={orderedIds}

@@ -75,8 +75,8 @@ export function DocumentViewer({
           </View>
         </GestureDetector>
       )}
-      {viewport.hasControls && <ViewerControls uri={uri} viewport={viewport} />}
       {children}
+      {viewport.hasControls && <ViewerControls uri={uri} viewport={viewport} />}
     </View>
   );
 }

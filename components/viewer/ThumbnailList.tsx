@@ -17,6 +17,10 @@ const LIST_PADDING = SPACING.sm;
 const CELL_WIDTH = THUMBNAIL_WIDTH + SPACING.lg;
 const CELL_HEIGHT = THUMBNAIL_HEIGHT + 44;
 
+export function getThumbnailListWidth(columnCount: number): number {
+  return columnCount * CELL_WIDTH + 2 * LIST_PADDING;
+}
+
 interface ThumbnailListProps {
   uri: string;
   pages: readonly PageGeometry[];
@@ -97,7 +101,7 @@ export function ThumbnailList({
 
 const styles = StyleSheet.create({
   row: { height: CELL_HEIGHT },
-  column: { flexGrow: 1, flexBasis: 0, width: CELL_WIDTH + 2 * LIST_PADDING },
+  column: { flexGrow: 1, flexBasis: 0, width: getThumbnailListWidth(1) },
   content: { paddingHorizontal: LIST_PADDING },
   cell: { alignItems: 'center', gap: 6, width: CELL_WIDTH, height: CELL_HEIGHT, paddingTop: 14 },
   frame: { justifyContent: 'center', height: THUMBNAIL_HEIGHT },

@@ -19,7 +19,7 @@ import { getRectCenter } from '@/services/viewer/rect-math';
 import { isSameTransform, type ViewportTransform, zoomTransform } from '@/services/viewer/viewport-transform';
 
 import { ScrollButtons } from './ScrollButtons';
-import { ThumbnailList } from './ThumbnailList';
+import { getThumbnailListWidth, ThumbnailList } from './ThumbnailList';
 
 const ZOOM_STEP = 1.6;
 const ICON_PROPS = { color: 'text', iconSize: ICON_SIZES.md } as const;
@@ -58,7 +58,7 @@ export const ViewerControls = memo(function ViewerControls({
       {hasUsedZoomButtons && <ScrollButtons viewport={viewport} />}
       <View style={styles.controls}>
         {isStripOpen && (
-          <View style={styles.strip}>
+          <View style={[styles.strip, { maxWidth: getThumbnailListWidth(pages.length) }]}>
             <ThumbnailList
               isHorizontal
               uri={uri}
@@ -135,6 +135,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pageLabel: { justifyContent: 'center' },
   strip: {
+    alignSelf: 'center',
+    width: '100%',
     overflow: 'hidden',
     borderRadius: RADII.lg,
     backgroundColor: colors.surface,

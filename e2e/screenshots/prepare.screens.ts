@@ -9,6 +9,7 @@ import {
   getButton,
   launchPrepare,
   prepareSample,
+  selectSigner,
 } from '@/e2e/support/prepare-steps';
 import type { AccountContext } from '@/services/account-context';
 import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
@@ -59,9 +60,12 @@ test('prepare a new draft', async ({ app, page }) => {
   await captureScreen(page, 'prepare-add-signer');
 });
 
-test('prepare for three signers', async ({ app, page }) => {
+test('prepare for three signers', async ({ installApp }) => {
+  const app = await installApp({ name: 'Alex Kim' });
+  const { page } = app;
   await launchPrepare(app, await app.withAccount(storeThreeSignerDraft));
-  await getButton(page, `Signature, ${app.login.name}`).click();
+  await selectSigner(page, 2);
+  await getButton(page, 'Signature, Alex Kim').click();
   await captureScreen(page, 'prepare-field-selected');
 
   await getButton(page, 'Date signed, Sam Lee').click();

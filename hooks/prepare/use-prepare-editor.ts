@@ -5,6 +5,7 @@ import { useViewport } from '@/hooks/use-viewport';
 import { redoEdit, undoEdit } from '@/services/prepare/edit-history';
 import { createEditorStore, getActiveSigner } from '@/services/prepare/editor-store';
 import { findChangedPageIndexes } from '@/services/prepare/field-editing';
+import { withShortName } from '@/services/prepare/signer-name';
 import { listPageWidgets } from '@/services/viewer/page-widgets';
 import type { PackageContent } from '@/types/package-content.type';
 import type { PackageRecord } from '@/types/package.type';
@@ -23,6 +24,10 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
   const activateField = useFieldActivation(editorStore);
 
   const layout = state.history.present;
+  const signers = useMemo(
+    () => layout.signers.map((signer) => withShortName(signer, layout.signers)),
+    [layout.signers],
+  );
   const pageWidgets = useMemo(
     () => listPageWidgets(layout.fields, viewport.pages, viewport.pageIndex),
     [layout.fields, viewport.pages, viewport.pageIndex],
@@ -41,10 +46,11 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
     content,
     viewport,
     layout,
+    signers,
     pageWidgets,
     mode: state.mode,
     restoreCount: state.restoreCount,
-    activeSigner: getActiveSigner(state),
+    activeSigner: withShortName(getActiveSigner(state), layout.signers),
     /** Undefined when no field is selected, or the selected one is not on the page in view. */
     selectedWidget: pageWidgets.find(({ field }) => field.name === state.selectedFieldName),
     canUndo: state.history.past.length > 0,

@@ -24,7 +24,8 @@ export const prepare = {
     },
   },
   hint: {
-    addFields: 'Drag a field onto the page, or tap one.',
+    addFields: 'Drag or tap a field to add it to the page.',
+    addSignatures: 'Only signature fields can be added.',
     editFields: 'Drag a field to move it. Tap it for more.',
     formFields: 'Tap a signer, then the fields they fill.',
     place: 'Tap the page to place: {{fieldType}}',
@@ -40,7 +41,7 @@ export const prepare = {
     formFields: {
       title: 'This form has its own fields',
       description:
-        'Tap a signer, then the fields they fill. Any signer can fill a field that you leave unassigned. To fill one yourself now, stop assigning and tap it.',
+        'Tap a signer, then the fields they fill. A signature field brings along the fields that it locks. Any signer can fill a field that you leave unassigned. To fill one yourself now, stop assigning and tap it.',
     },
     alreadySigned: {
       title: 'Already signed',
@@ -81,8 +82,6 @@ export const prepare = {
     copiedToPages_zero: 'Every page already has these initials',
     copiedToPages_one: 'Initials added to {{count}} more page',
     copiedToPages_other: 'Initials added to {{count}} more pages',
-    sectionAssigned_one: '{{signerName}} also got the field that this signature locks',
-    sectionAssigned_other: '{{signerName}} also got the {{count}} fields that this signature locks',
     label: 'Label',
     required: 'Required',
     signer: 'Signer',

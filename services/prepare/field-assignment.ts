@@ -17,19 +17,19 @@ export function withSigner(field: FieldRecord, signerId: string | null): FieldRe
 
 /**
  * Returns the names of the fields that belong with `signatureField`. Later signatures often lock earlier
- * sections again, so a field belongs to the shortest `/Lock` list that names it. A list that covers the
+ * sections again, so a field belongs to the shortest `/Lock` list that names it. A section that is the
  * whole form says nothing about who fills it.
  */
 function findSectionFieldNames(fields: readonly FieldRecord[], signatureField: FieldRecord): Set<string> {
   const sectionNames = new Set(signatureField.lockedFieldNames);
   const inputFields = fields.filter((field) => isOpenFormField(field) && field.type !== 'signature');
-  if (inputFields.every(({ name }) => sectionNames.has(name))) return new Set();
 
   for (const { lockedFieldNames } of fields) {
     if (lockedFieldNames.length >= signatureField.lockedFieldNames.length) continue;
     for (const name of lockedFieldNames) sectionNames.delete(name);
   }
-  return new Set(inputFields.map(({ name }) => name).filter((name) => sectionNames.has(name)));
+  const inputNames = inputFields.map(({ name }) => name).filter((name) => sectionNames.has(name));
+  return new Set(inputNames.length === inputFields.length ? [] : inputNames);
 }
 
 function assignMatchingFields(
