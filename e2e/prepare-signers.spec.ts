@@ -140,6 +140,7 @@ test.describe('on a form with its own fields', () => {
   });
 
   test('Done corrects an order that the locks of the form forbid', async ({ app, page }) => {
+    await selectSigner(page, 1);
     await getButton(page, 'Employee signature, Unassigned').click();
     await addSigner(page, SAM);
     await getButton(page, 'Supervisor signature, Unassigned').click();
@@ -157,6 +158,14 @@ test.describe('on a form with its own fields', () => {
     await expect(getButton(page, 'Zoom out')).toBeEnabled();
     await getStableBox(getViewerPage(page));
     await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('a signature dropped on a signature field of the form uses that field', async ({ app, page }) => {
+    const target = await getPointIn(getButton(page, 'Employee signature, Unassigned'));
+
+    await dragPointer(page, [await getPointIn(getButton(page, 'Add Signature')), target]);
+
+    await expect(getButton(page, `Employee signature, ${app.login.name}`)).toBeVisible();
   });
 
   test('a value of the sender appears on the page', { tag: '@tablet' }, async ({ page }) => {

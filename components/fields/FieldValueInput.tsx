@@ -12,6 +12,8 @@ import { RadioGroupInput } from './RadioGroupInput';
 interface FieldValueInputProps {
   field: Pick<FieldRecord, 'type' | 'widgets' | 'options' | 'isMultiline' | 'maxLength'>;
   label: string;
+  /** Keeps `label` as the accessible name only. A lone checkbox always shows it. */
+  isLabelHidden?: boolean;
   value: string;
   onValueChange: (value: string) => void;
   error?: string;
@@ -20,15 +22,22 @@ interface FieldValueInputProps {
 }
 
 /** The input for a text, checkbox, radio or dropdown field. An empty value means blank or off. */
-export function FieldValueInput({ field, error, textFieldProps, ...inputProps }: FieldValueInputProps) {
+export function FieldValueInput({
+  field,
+  error,
+  isLabelHidden,
+  textFieldProps,
+  ...inputProps
+}: FieldValueInputProps) {
   const { t } = useTranslation();
   const { label, value, onValueChange } = inputProps;
   const { type, maxLength } = field;
+  const visibleLabel = isLabelHidden ? undefined : label;
   const onValues = [...new Set(field.widgets.map(({ onValue }) => onValue ?? CHECKED_VALUE))];
 
   if (type === 'dropdown') {
     return (
-      <InputFrame label={label} error={error}>
+      <InputFrame label={visibleLabel} error={error}>
         <DropdownInput {...inputProps} options={field.options} />
       </InputFrame>
     );
@@ -38,7 +47,7 @@ export function FieldValueInput({ field, error, textFieldProps, ...inputProps }:
     const options =
       type === 'radio' ? field.options : onValues.map((onValue) => ({ value: onValue, label: onValue }));
     return (
-      <InputFrame label={label} error={error}>
+      <InputFrame label={visibleLabel} error={error}>
         <RadioGroupInput {...inputProps} options={options} />
       </InputFrame>
     );
@@ -59,6 +68,7 @@ export function FieldValueInput({ field, error, textFieldProps, ...inputProps }:
   return (
     <TextField
       label={label}
+      isLabelHidden={isLabelHidden}
       value={value}
       onChangeText={onValueChange}
       error={error}

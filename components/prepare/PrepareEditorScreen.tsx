@@ -7,15 +7,16 @@ import { Banner } from '@/components/ui/Banner';
 import { Dialog } from '@/components/ui/Dialog';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
-import { useDraftAutosave } from '@/hooks/prepare/use-draft-autosave';
 import { useFieldDrag } from '@/hooks/prepare/use-field-drag';
 import { useFinishPreparing } from '@/hooks/prepare/use-finish-preparing';
 import { usePrepareEditor } from '@/hooks/prepare/use-prepare-editor';
-import { useAppContext } from '@/hooks/use-app-context';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAutosave } from '@/hooks/use-autosave';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsTablet } from '@/hooks/use-is-tablet';
+import { saveDraftLayout } from '@/services/packages/draft-layout';
 import type { LoadedPackage } from '@/services/packages/package-content';
 import { SELECT_MODE } from '@/services/prepare/editor-store';
 
@@ -26,13 +27,13 @@ import { TabletLayout } from './TabletLayout';
 
 export function PrepareEditorScreen({ record, content }: LoadedPackage) {
   const { t } = useTranslation();
-  const { fileSystem } = useAppContext();
+  const context = useAccountContext();
   const getErrorText = useErrorText();
   const goBack = useGoBack();
   const isTablet = useIsTablet();
   const editor = usePrepareEditor(record, content);
   const drag = useFieldDrag(editor);
-  const autosave = useDraftAutosave(record.id, editor.layout);
+  const autosave = useAutosave(editor.layout, (layout) => saveDraftLayout(context, record.id, layout));
   const { finishPreparing, isPending, problem, dismissProblem } = useFinishPreparing(
     record.id,
     editor.layout,
@@ -81,7 +82,7 @@ export function PrepareEditorScreen({ record, content }: LoadedPackage) {
         )
       }
     >
-      <Layout uri={fileSystem.getUri(record.pdfPath)} editor={editor} drag={drag} />
+      <Layout uri={context.fileSystem.getUri(record.pdfPath)} editor={editor} drag={drag} />
       <NoticeSheet editor={editor} />
       {problem && <LayoutProblemDialog editor={editor} problem={problem} onClose={dismissProblem} />}
       <Dialog

@@ -1,12 +1,10 @@
-import FileQuestion from 'lucide-react-native/icons/file-question-mark';
-import Lock from 'lucide-react-native/icons/lock';
 import { useRouter } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
+import { PackageFallbackScreen } from '@/components/package/PackageFallbackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { usePackage } from '@/hooks/use-package';
 import { canTakeSignature } from '@/services/prepare/document-restrictions';
 import type { PackageRecord } from '@/types/package.type';
@@ -38,23 +36,16 @@ function LockedState({ record }: { record: PackageRecord }) {
 export function PrepareScreen({ packageId }: { packageId: string }) {
   const { t } = useTranslation();
   const state = usePackage(packageId);
+  const headerProps = { title: t('prepare.title'), leading: 'close' } as const;
+  if (state.status !== 'ready') return <PackageFallbackScreen {...headerProps} state={state} />;
 
-  if (
-    state.status === 'ready' &&
-    !state.record.isPrepared &&
-    !state.record.isModified &&
-    canTakeSignature(state.content)
-  ) {
-    return <PrepareEditorScreen key={packageId} record={state.record} content={state.content} />;
+  const { record, content } = state;
+  if (record.isPrepared || record.isModified || !canTakeSignature(content)) {
+    return (
+      <Screen {...headerProps}>
+        <LockedState record={record} />
+      </Screen>
+    );
   }
-  return (
-    <Screen title={t('prepare.title')} leading="close">
-      {state.status === 'loading' && <SkeletonList rowCount={3} />}
-      {state.status === 'error' && <ErrorState error={state.error} onRetry={state.retry} />}
-      {state.status === 'missing' && (
-        <EmptyState icon={FileQuestion} title={t('prepare.unavailable.missing')} />
-      )}
-      {state.status === 'ready' && <LockedState record={state.record} />}
-    </Screen>
-  );
+  return <PrepareEditorScreen key={packageId} record={record} content={content} />;
 }

@@ -27,7 +27,7 @@ export function ResizeHandles({ rect, color, preview, transform }: ResizeHandles
   });
 
   return (
-    <Animated.View testID="resize-handles" style={[styles.frame, frameStyle]}>
+    <Animated.View style={[styles.frame, frameStyle]}>
       {CORNERS.map(({ x, y }) => (
         <View
           key={`${x},${y}`}

@@ -65,7 +65,7 @@ export function DocumentViewer({
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             {size && (
-              <Animated.View testID="viewer-page" style={[styles.page, layout.pageSize, transformStyle]}>
+              <Animated.View style={[styles.page, layout.pageSize, transformStyle]}>
                 <PageLayers key={pageKey} uri={uri} viewport={viewport} onError={handleError} />
                 <ScaledLayer pageSize={layout.pageSize} scale={targetTransform.scale}>
                   {pageOverlay}

@@ -90,6 +90,7 @@ test('prepare a form with its own fields', async ({ app, page }) => {
   await captureScreen(page, 'prepare-form-field');
   await closePhoneSheet(page);
 
+  await selectSigner(page, 1);
   await getButton(page, 'Employee signature, Unassigned').click();
   await addSigner(page, { name: 'SSgt Maximiliana Wolfeschlegelsteinhausen', email: SAM.email });
   await getButton(page, 'Supervisor signature, Unassigned').click();

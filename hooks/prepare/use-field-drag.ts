@@ -23,6 +23,8 @@ import type { PrepareEditor } from './use-prepare-editor';
 
 /** In screen points, so that zooming in allows finer placement. */
 const SNAP_DISTANCE = 5;
+/** A drag must start closer to a field than a tap, so that the page can be panned between fields. */
+const MOVE_RADIUS_FRACTION = 0.7;
 
 /** What the UI thread needs to know of a field that can move. */
 interface MovableField {
@@ -60,7 +62,7 @@ export function useFieldDrag({ pageWidgets, viewport }: PrepareEditor) {
 
   useEffect(() => {
     if (preview.get()?.isActive === false) preview.set(null);
-  }, [movableFields, preview]);
+  }, [movableFields, paletteType, preview]);
 
   function getDragBounds(draggedFieldName: string | null): DragBounds {
     'worklet';
@@ -92,7 +94,9 @@ export function usePageDragHandler(
       const corner = selectedField
         ? findCornerAt(getHandleRect(selectedField.rect, transform.get().scale), point, touchRadius)
         : null;
-      const field = corner ? selectedField : findNearestItem(movableFields, point, touchRadius * 0.7);
+      const field = corner
+        ? selectedField
+        : findNearestItem(movableFields, point, touchRadius * MOVE_RADIUS_FRACTION);
       if (!field) return false;
       dragOrigin.set({ ...field, corner });
       scheduleOnRN(selectField, field.name);

@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { isSameEmail } from '@/core/email-address';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import type { Autosave } from '@/hooks/use-autosave';
 import type { DraftLayout } from '@/services/packages/draft-layout';
 import { findNextSigner } from '@/services/packages/package-status';
 import { findLayoutProblem, type LayoutProblem } from '@/services/prepare/layout-problems';
 
-import type { DraftAutosave } from './use-draft-autosave';
-
 /** Checks the layout, then leads to Sign if the user signs first, and otherwise to Send. */
-export function useFinishPreparing(packageId: string, layout: DraftLayout, autosave: DraftAutosave) {
+export function useFinishPreparing(packageId: string, layout: DraftLayout, autosave: Autosave) {
   const context = useAccountContext();
   const router = useRouter();
   const [problem, setProblem] = useState<LayoutProblem | null>(null);

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PlaceableFieldType } from '@/core/package/manifest.schema';
-import { type DisplayRect, type Point } from '@/core/pdf/page-geometry';
+import type { DisplayRect, Point } from '@/core/pdf/page-geometry';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useToast } from '@/hooks/use-toast';
 import type { Viewport } from '@/hooks/use-viewport';
 import { type EditorStore, getActiveSigner } from '@/services/prepare/editor-store';
+import { assignFieldAs, canServeAs } from '@/services/prepare/field-assignment';
 import { addFields, removeField, updateField } from '@/services/prepare/field-editing';
 import {
   createCopiesForOtherPages,
@@ -14,7 +15,8 @@ import {
   withPlacement,
 } from '@/services/prepare/field-placement';
 import { getInitialSize } from '@/services/prepare/field-sizes';
-import { createCenteredRect } from '@/services/viewer/rect-math';
+import { listPageWidgets } from '@/services/viewer/page-widgets';
+import { createCenteredRect, findNearestItem, getRectCenter } from '@/services/viewer/rect-math';
 import type { FieldRecord } from '@/types/package-content.type';
 
 /** Commands for the fields that Prepare adds. Points and rectangles are on the page in view. */
@@ -27,19 +29,32 @@ export function usePlacementCommands(
   const showToast = useToast();
   const context = { pages, generateId };
 
-  function addSelectedField(field: FieldRecord) {
-    applyEdit((layout) => addFields(layout, [field]));
+  function confirmPlacement(field: FieldRecord) {
     selectField(field.name);
     haptics.playFeedback('impact');
   }
 
+  function addSelectedField(field: FieldRecord) {
+    applyEdit((layout) => addFields(layout, [field]));
+    confirmPlacement(field);
+  }
+
   function placeField(type: PlaceableFieldType, rect: DisplayRect) {
-    const properties = {
-      type,
-      label: t(`fields.types.${type}`),
-      signerId: getActiveSigner(store.getState()).id,
-    };
-    addSelectedField(createField(context, properties, { pageIndex, rect }));
+    const signerId = getActiveSigner(store.getState()).id;
+    const usableFields = getLayout().fields.filter((field) => canServeAs(field, type, signerId));
+    const formField = findNearestItem(
+      listPageWidgets(usableFields, pages, pageIndex),
+      getRectCenter(rect),
+      0,
+    )?.field;
+    if (formField) {
+      applyEdit((layout) => assignFieldAs(layout, formField.name, type, signerId));
+      confirmPlacement(formField);
+    } else {
+      addSelectedField(
+        createField(context, { type, label: t(`fields.types.${type}`), signerId }, { pageIndex, rect }),
+      );
+    }
   }
 
   function placeFieldAt(type: PlaceableFieldType, center: Point) {

@@ -8,7 +8,6 @@ export const prepare = {
   fieldCount_other: '{{count}} fields',
   unavailable: {
     viewDocument: 'View document',
-    missing: 'This document is no longer on this device',
     final: {
       title: 'The fields are final',
       description: 'This document has been signed or sent. To change its fields or signers, duplicate it.',

@@ -1,7 +1,7 @@
 import { buildField, buildLayout } from '@/dev/testing/layout-builders';
 import type { DraftLayout } from '@/services/packages/draft-layout';
 
-import { assignField, assignPageFields } from './field-assignment';
+import { assignField, assignFieldAs, assignPageFields, canServeAs } from './field-assignment';
 
 const TWO_SECTION_FORM = buildLayout([
   buildField('name'),
@@ -90,5 +90,25 @@ describe('assignPageFields', () => {
 
   it('leaves other pages alone', () => {
     expect(assignPageFields(TWO_SECTION_FORM, 1, 'dana')).toBe(TWO_SECTION_FORM);
+  });
+});
+
+describe('canServeAs', () => {
+  it.each([
+    ['an unassigned text field', {}, true],
+    ['a text field of the same signer', { signerId: 'dana' }, true],
+    ['a text field of another signer', { signerId: 'alex' }, false],
+    ['a multiline field', { isMultiline: true }, false],
+    ['a placed field', { isNew: true }, false],
+  ])('decides whether a Date signed field can use %s', (_description, overrides, expected) => {
+    expect(canServeAs(buildField('field', overrides), 'date', 'dana')).toBe(expected);
+  });
+});
+
+describe('assignFieldAs', () => {
+  it('makes a text field the Date signed field of the signer', () => {
+    const layout = assignFieldAs(buildLayout([buildField('date')]), 'date', 'date', 'dana');
+
+    expect(layout.fields).toMatchObject([{ type: 'date', signerId: 'dana' }]);
   });
 });

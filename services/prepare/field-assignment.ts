@@ -1,7 +1,8 @@
+import type { PlaceableFieldType } from '@/core/package/manifest.schema';
 import type { DraftLayout } from '@/services/packages/draft-layout';
 import type { FieldRecord } from '@/types/package-content.type';
 
-import { withDateSigned } from './field-editing';
+import { updateField, withDateSigned } from './field-editing';
 
 /** Whether `field` is one of the form's own that can still be filled. */
 export function isOpenFormField({ isNew, isLocked }: FieldRecord): boolean {
@@ -69,6 +70,26 @@ export function assignPageFields(layout: DraftLayout, pageIndex: number, signerI
       field.type !== 'signature' &&
       field.widgets.some((widget) => widget.pageIndex === pageIndex),
   );
+}
+
+/** Whether a field of `type` that is dropped on `formField` should use it instead of covering it. */
+export function canServeAs(formField: FieldRecord, type: PlaceableFieldType, signerId: string): boolean {
+  const isFree = isOpenFormField(formField) && (formField.signerId ?? signerId) === signerId;
+  const isCompatible = formField.type === type || (type === 'date' && formField.type === 'text');
+  return isFree && isCompatible && !formField.isMultiline;
+}
+
+/** Assigns a form's own field for which `canServeAs` holds. */
+export function assignFieldAs(
+  layout: DraftLayout,
+  fieldName: string,
+  type: PlaceableFieldType,
+  signerId: string,
+): DraftLayout {
+  const assignedLayout = assignField(layout, fieldName, signerId);
+  return type === 'date'
+    ? updateField(assignedLayout, fieldName, (field) => withDateSigned(field, true))
+    : assignedLayout;
 }
 
 export function countSignerFields({ fields }: DraftLayout, signerId: string): number {
