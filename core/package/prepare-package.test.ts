@@ -48,6 +48,17 @@ describe('appendPrepareRevision', () => {
     expect(findFormField(bytes, 'signature1')?.kind).toBe('pushButton');
   });
 
+  it.each([
+    ['text', true],
+    ['date', false],
+  ] as const)('makes a tall %s field multiline: %s', async (type, expected) => {
+    const placement = { pageIndex: 0, rect: { x: 0, y: 0, width: 200, height: 60 } };
+
+    const bytes = await prepareForm(buildForm([]), [createLayoutField(type, 1, { name: 'a', placement })]);
+
+    expect(findFormField(bytes, 'a')?.isMultiline).toBe(expected);
+  });
+
   it('turns a new field upright on a rotated page', async () => {
     const bytes = await buildPreparedPackage({ original: buildRawPdf({ 3: formatPage('/Rotate 90') }) });
 

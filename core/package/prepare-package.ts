@@ -66,10 +66,18 @@ function selectFieldKind(
 
 function listFieldDefinitions(fields: readonly LayoutField[], canAddButtons: boolean): FieldDefinition[] {
   return fields.flatMap((field) => {
-    const { name, label, required, placement } = field;
+    const { name, type, label, required, placement } = field;
     if (!placement) return [];
     const kind = selectFieldKind(field, fields, canAddButtons);
-    return { name, kind, label, isRequired: required, pageIndex: placement.pageIndex, rect: placement.rect };
+    return {
+      name,
+      kind,
+      label,
+      isRequired: required,
+      canWrap: type === 'text',
+      pageIndex: placement.pageIndex,
+      rect: placement.rect,
+    };
   });
 }
 

@@ -2,7 +2,7 @@ import type { PDFDict } from 'pdf-lib';
 
 import type { PageRotation, PdfRect } from '@/core/pdf/document.type';
 import type { WidgetNode } from '@/core/pdf/form/field-tree';
-import { hasArea, readRect } from '@/core/pdf/pages/page-tree';
+import { hasArea, normalizeRotation, readRect } from '@/core/pdf/pages/page-tree';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 
@@ -34,8 +34,6 @@ export interface WidgetFrame {
   caption: string;
 }
 
-const ROTATIONS: readonly PageRotation[] = [0, 90, 180, 270];
-
 export function getUprightBox({ width, height }: PdfRect, rotation: PageRotation): PdfRect {
   return rotation % 180 === 0 ? { x: 0, y: 0, width, height } : { x: 0, y: 0, width: height, height: width };
 }
@@ -56,9 +54,7 @@ function selectRotation(
   rect: PdfRect,
   pageRotation: PageRotation,
 ): PageRotation {
-  if (declaredDegrees !== undefined) {
-    return ROTATIONS.find((rotation) => (declaredDegrees - rotation) % 360 === 0) ?? 0;
-  }
+  if (declaredDegrees !== undefined) return normalizeRotation(declaredDegrees);
   const isColumn = pageRotation % 180 !== 0 && rect.width > rect.height;
   return isColumn ? 0 : pageRotation;
 }

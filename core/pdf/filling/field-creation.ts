@@ -22,6 +22,8 @@ export interface FieldDefinition {
   kind: keyof typeof FIELD_TYPE_NAMES;
   label: string;
   isRequired: boolean;
+  /** The field is multiline when it is tall enough. */
+  canWrap: boolean;
   pageIndex: number;
   rect: PdfRect;
 }
@@ -35,10 +37,10 @@ const FONT_SIZE = 11;
 export const MIN_MULTILINE_HEIGHT = 36;
 const CHECKBOX_BORDER_COLOR = [0.2];
 
-function getFieldFlags({ kind, isRequired, rect }: FieldDefinition, { geometry }: PageNode): number {
+function getFieldFlags({ kind, isRequired, canWrap, rect }: FieldDefinition, { geometry }: PageNode): number {
   if (kind === 'pushButton') return FIELD_FLAGS.pushButton;
   const height = getUprightBox(rect, geometry.rotation).height * geometry.userUnit;
-  const isMultiline = kind === 'text' && height > MIN_MULTILINE_HEIGHT;
+  const isMultiline = canWrap && height > MIN_MULTILINE_HEIGHT;
   return (isRequired ? FIELD_FLAGS.required : 0) | (isMultiline ? FIELD_FLAGS.multiline : 0);
 }
 

@@ -1,4 +1,4 @@
-import { type FieldNode, hasFieldFlag } from '@/core/pdf/form/field-tree';
+import { hasFieldFlag } from '@/core/pdf/form/field-tree';
 import { readFieldValue } from '@/core/pdf/form/field-value';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 

@@ -1,5 +1,4 @@
 /** Control characters, soft hyphens, zero-width and direction marks, variation selectors and byte order marks. */
-// eslint-disable-next-line no-control-regex, no-misleading-character-class -- these are what it removes
 const INVISIBLE_CHARACTERS =
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g;
 const LINE_BREAKS = /\r\n|[\n\v\f\r\x85\u2028\u2029]/g;

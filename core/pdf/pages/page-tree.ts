@@ -40,6 +40,11 @@ export function hasArea(rect: PdfRect | null): rect is PdfRect {
   return rect !== null && rect.width > 0 && rect.height > 0;
 }
 
+/** Viewers ignore an angle that is not a multiple of 90 degrees. */
+export function normalizeRotation(degrees: number): PageRotation {
+  return ROTATIONS.find((rotation) => (degrees - rotation) % 360 === 0) ?? 0;
+}
+
 function intersectRects(first: PdfRect, second: PdfRect): PdfRect {
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
@@ -57,7 +62,7 @@ function readGeometry(reader: ObjectReader, page: TreeNode): PageGeometry {
   const userUnit = reader.getNumber(page.dictionary, 'UserUnit') ?? 1;
   return {
     cropBox: hasArea(cropBox) ? cropBox : mediaBox,
-    rotation: ROTATIONS.find((rotation) => (degrees - rotation) % 360 === 0) ?? 0,
+    rotation: normalizeRotation(degrees),
     userUnit: userUnit > 0 ? userUnit : 1,
   };
 }
