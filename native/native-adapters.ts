@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import QuickCrypto from 'react-native-quick-crypto';
 
 import { createCryptoProvider } from '@/core/pki/crypto-provider';
-import type { Adapters, CrashReporter } from '@/types/adapters.type';
+import type { CrashReporter, PlatformAdapters } from '@/types/adapters.type';
 
 import { appLifecycle } from './app-lifecycle';
 import { deviceAuthenticator } from './device-authenticator';
@@ -27,7 +27,7 @@ import { deleteTemporaryCopies } from './temporary-copies';
 import { createWiredCardTransport } from './wired-card-transport';
 
 /** Call once, at start-up: it begins to listen for the network state and for incoming files. */
-export function createNativeAdapters(apiBaseUrl: string, crashReporter: CrashReporter): Adapters {
+export function createNativeAdapters(apiBaseUrl: string, crashReporter: CrashReporter): PlatformAdapters {
   const reportError = (error: unknown) => crashReporter.reportError(error);
   try {
     deleteTemporaryCopies();

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { billingRecordSchema } from '@/types/billing.type';
 import { identityRecordSchema } from '@/types/identity.type';
 import { outboxItemSchema } from '@/types/outbox.type';
 import { packageContentSchema } from '@/types/package-content.type';
@@ -27,6 +28,9 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       signatureAppearanceSchema,
       EMPTY_APPEARANCE,
     ),
+    billing: createSingletonRecord(keyValueStore, `${prefix}billing`, billingRecordSchema, {
+      lastCheck: null,
+    }),
     identities: createRecordCollection(keyValueStore, `${prefix}identities/`, identityRecordSchema),
     outboxItems: createRecordCollection(keyValueStore, `${prefix}outbox-items/`, outboxItemSchema),
     packageContents: createRecordCollection(
@@ -62,6 +66,7 @@ export type Stores = ReturnType<typeof createStores>;
 export async function loadStores(stores: Stores, onUnreadable: (error: unknown) => void): Promise<void> {
   await Promise.all([
     stores.appearance.loadValue(onUnreadable),
+    stores.billing.loadValue(onUnreadable),
     stores.identities.loadAllRecords(),
     stores.outboxItems.loadAllRecords(),
     stores.packages.loadAllRecords(),

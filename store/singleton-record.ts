@@ -15,7 +15,8 @@ export interface SingletonRecord<Value> {
    */
   loadValue(onUnreadable: (error: unknown) => void): Promise<void>;
   getValue(): Value;
-  updateValue(changes: Partial<Value>): Promise<void>;
+  /** A function is called with the latest value, after earlier writes. */
+  updateValue(changes: Partial<Value> | ((value: Value) => Partial<Value>)): Promise<void>;
 }
 
 export function createSingletonRecord<Value extends object>(
@@ -44,7 +45,8 @@ export function createSingletonRecord<Value extends object>(
     },
     updateValue: (changes) =>
       mutex.runExclusive(key, async () => {
-        const value = { ...store.getState(), ...changes };
+        const latestValue = store.getState();
+        const value = { ...latestValue, ...(typeof changes === 'function' ? changes(latestValue) : changes) };
         await keyValueStore.setItem(key, codec.encodeRecord(value));
         store.setState(value, true);
       }),

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { CardTransport } from '@/core/card/card-transport.type';
 import type { CryptoProvider } from '@/core/crypto-provider.type';
 
+import type { ApiClient } from './api.type';
+import type { BillingService } from './billing.type';
 import type { ExternalFile, FileSystem } from './file-system.type';
 import type { FileTransfer } from './file-transfer.type';
 import type { PageViewerProps } from './page-viewer.type';
@@ -79,6 +81,7 @@ export interface Adapters {
   cardTransports: readonly CardTransport[];
   clock: Clock;
   crashReporter: CrashReporter;
+  createBillingService: (api: ApiClient) => BillingService;
   crypto: CryptoProvider;
   deviceAuthenticator: DeviceAuthenticator;
   documentPicker: DocumentPicker;
@@ -100,6 +103,9 @@ export interface Adapters {
   secureStore: SecureStore;
   shareSheet: ShareSheet;
 }
+
+/** The adapters that the phone itself provides. */
+export type PlatformAdapters = Omit<Adapters, 'createBillingService'>;
 
 /** `sourceSans` is embedded in PDFs for text outside WinAnsi. The others are the typed signature styles. */
 export type FontName = 'sourceSans' | 'greatVibes' | 'badScript' | 'pacifico';

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { useEntitlementMonitor } from '@/hooks/billing/use-entitlement-monitor';
 import { AccountReactContext } from '@/hooks/use-account-context';
 import { useDeferredDownloadOpener } from '@/hooks/use-deferred-download';
 import { useOpenedAccount } from '@/hooks/use-opened-account';
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MainLayout() {
   const { account, error, retry } = useOpenedAccount(useSession().user?.id);
+  useEntitlementMonitor(account);
   useOutboxRunner(account);
   useDeferredDownloadOpener(account !== null);
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
+import { DIAGONAL_GRADIENT, GradientCard } from '@/components/ui/GradientCard';
 import { FIXED_COLORS } from '@/constants/colors';
-import { SHADOWS } from '@/constants/shadows';
 import { RADII } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useExpiryFormatter } from '@/hooks/use-expiry-formatter';
@@ -14,10 +14,7 @@ import type { IdentityRecord } from '@/types/identity.type';
 
 import { IdentityStatusBadge } from './IdentityStatusBadge';
 
-/** The card is an illustration, so its colors are the same in light and dark mode. */
-const CARD_GRADIENT = ['#11294D', '#1A4480', '#2560AE'] as const;
 const CHIP_GRADIENT = [FIXED_COLORS.accentHighlight, '#D97706'] as const;
-const DIAGONAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 const CHIP_CONTACTS_PATH = 'M14 0v32M28 0v32M0 11h14M0 21h14M28 11h14M28 21h14M14 16h14';
 
 export function SmartCardFace({ identity, isDefault }: { identity: IdentityRecord; isDefault: boolean }) {
@@ -25,7 +22,7 @@ export function SmartCardFace({ identity, isDefault }: { identity: IdentityRecor
   const formatExpiry = useExpiryFormatter();
   const certificate = getStoredCertificate(identity);
   return (
-    <LinearGradient colors={CARD_GRADIENT} {...DIAGONAL} style={styles.card}>
+    <GradientCard>
       <View style={styles.row}>
         <AppText variant="bodyStrong" color="onHeader" style={styles.label}>
           {identity.label}
@@ -39,7 +36,7 @@ export function SmartCardFace({ identity, isDefault }: { identity: IdentityRecor
         )}
       </View>
       <View style={styles.row}>
-        <LinearGradient colors={CHIP_GRADIENT} {...DIAGONAL} style={styles.chip}>
+        <LinearGradient colors={CHIP_GRADIENT} {...DIAGONAL_GRADIENT} style={styles.chip}>
           <Svg width={42} height={32}>
             <Path d={CHIP_CONTACTS_PATH} fill="none" stroke={FIXED_COLORS.onAccent} strokeOpacity={0.25} />
           </Svg>
@@ -54,12 +51,11 @@ export function SmartCardFace({ identity, isDefault }: { identity: IdentityRecor
           {certificate.issuerCommonName} · {formatExpiry(certificate)}
         </AppText>
       </View>
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.xl, boxShadow: SHADOWS.raised },
   row: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: SPACING.md },
   label: { flex: 1 },
   defaultBadge: {

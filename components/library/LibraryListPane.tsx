@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EntitlementBanner } from '@/components/billing/EntitlementBanner';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Screen } from '@/components/ui/Screen';
@@ -31,6 +32,7 @@ export function LibraryListPane(listProps: ComponentProps<typeof PackageList>) {
       banner={
         <>
           <ConnectionStrip />
+          <EntitlementBanner />
           <UnreadableRecordsNotice />
         </>
       }

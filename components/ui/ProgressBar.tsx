@@ -10,8 +10,8 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
-  /** `strip` is the thin amber form for the `banner` of a `Screen`. */
-  variant?: 'rounded' | 'strip';
+  /** `strip` is the thin amber form for the `banner` of a `Screen`. `onGradient` is for a `GradientCard`. */
+  variant?: 'rounded' | 'strip' | 'onGradient';
 }
 
 export function ProgressBar({ label, progress, variant = 'rounded' }: ProgressBarProps) {
@@ -30,7 +30,7 @@ export function ProgressBar({ label, progress, variant = 'rounded' }: ProgressBa
       aria-valuenow={Math.round(progress * 100)}
       style={[styles.track, styles[variant]]}
     >
-      <Animated.View style={[styles.fill, variant === 'strip' && styles.stripFill, fillStyle]} />
+      <Animated.View style={[styles.fill, variant !== 'rounded' && styles.accentFill, fillStyle]} />
     </View>
   );
 }
@@ -39,6 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
   track: { alignSelf: 'stretch', overflow: 'hidden', backgroundColor: colors.track },
   rounded: { height: 6, borderRadius: RADII.pill },
   strip: { height: 4 },
+  onGradient: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.headerControl },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: colors.primary },
-  stripFill: { backgroundColor: colors.accent },
+  accentFill: { backgroundColor: colors.accent },
 }));

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createFakeNetwork } from '@/dev/fakes/fake-network';
-import type { Adapters, NetworkMonitor } from '@/types/adapters.type';
+import type { NetworkMonitor, PlatformAdapters } from '@/types/adapters.type';
 
 import type { DevSettings } from './dev-settings';
 
@@ -15,7 +15,10 @@ function overrideNetwork(deviceNetwork: NetworkMonitor, settings: StoreApi<DevSe
 }
 
 /** Returns `adapters` as they behave under the conditions in `settings`. */
-export function applyDevSettings(adapters: Adapters, settings: StoreApi<DevSettings>): Adapters {
+export function applyDevSettings(
+  adapters: PlatformAdapters,
+  settings: StoreApi<DevSettings>,
+): PlatformAdapters {
   const { mailComposer, photoLibrary } = adapters;
   return {
     ...adapters,

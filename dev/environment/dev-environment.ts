@@ -4,18 +4,19 @@ import type { StoreApi } from 'zustand/vanilla';
 import { type CardSimulator, createCardSimulator } from '@/dev/fakes/card/card-simulator';
 import type { NamedFile } from '@/dev/fakes/named-file.type';
 import { createIncomingFileQueue } from '@/native/incoming-file-queue';
-import type { Adapters, IncomingFileSource } from '@/types/adapters.type';
+import type { Adapters, IncomingFileSource, PlatformAdapters } from '@/types/adapters.type';
 import type { ExternalFile } from '@/types/file-system.type';
 
 import { createApiUrlResolver, routeApiRequests, routeFileTransfers } from './api-routing';
 import { applyDevSettings } from './apply-dev-settings';
 import type { DevAddresses } from './dev-addresses';
 import { createDevSettingsStore, type DevSettings } from './dev-settings';
+import { createSwitchableBilling } from './switchable-billing';
 
 export interface DevEnvironmentOptions {
   addresses: DevAddresses;
   /** The adapters of the phone or the browser. */
-  platformAdapters: Adapters;
+  platformAdapters: PlatformAdapters;
   settingsStorage: StateStorage;
   /** Stores `bytes` outside the app's private directory, as another app would. */
   createExternalFile: (name: string, bytes: Uint8Array) => ExternalFile;
@@ -44,6 +45,7 @@ function mergeFileSources(sources: IncomingFileSource[]): IncomingFileSource {
 export function createDevEnvironment(options: DevEnvironmentOptions): DevEnvironment {
   const { addresses, platformAdapters, createExternalFile } = options;
   const settings = createDevSettingsStore(options.settingsStorage);
+  const simulatedAdapters = applyDevSettings(platformAdapters, settings);
   const cardSimulator = createCardSimulator(platformAdapters.crypto, settings);
   const simulatedFileSource = createIncomingFileQueue();
   const resolveApiUrl = createApiUrlResolver(addresses, settings);
@@ -54,7 +56,8 @@ export function createDevEnvironment(options: DevEnvironmentOptions): DevEnviron
     settings,
     cardSimulator,
     adapters: {
-      ...applyDevSettings(platformAdapters, settings),
+      ...simulatedAdapters,
+      createBillingService: (api) => createSwitchableBilling(api, simulatedAdapters, settings),
       cardTransports: [...platformAdapters.cardTransports, ...Object.values(cardSimulator.transports)],
       fileTransfer: routeFileTransfers(platformAdapters.fileTransfer, resolveApiUrl),
       incomingFileSource: mergeFileSources([platformAdapters.incomingFileSource, simulatedFileSource]),

@@ -2,29 +2,12 @@ import { addHours } from 'date-fns';
 import { Router } from 'express';
 import { z } from 'zod';
 
+import { FAKE_PLANS } from '@/dev/fakes/fake-billing';
+
 import { authenticateAccount, type ApiSchemas, type FakeAccount, type FakeApiContext } from './accounts';
 import { Refusal } from './refusal';
 
 const TRIAL_DURATION_HOURS = 30 * 24;
-
-const PLANS: ApiSchemas['Plan'][] = [
-  {
-    id: 'annual',
-    name: 'Annual',
-    description: 'Sign and send for 12 months, on one purchase order.',
-    priceCents: 9900,
-    currency: 'USD',
-    periodMonths: 12,
-  },
-  {
-    id: 'monthly',
-    name: 'Monthly',
-    description: 'Sign and send for one month.',
-    priceCents: 999,
-    currency: 'USD',
-    periodMonths: 1,
-  },
-];
 
 const orderRequestSchema = z.object({ planId: z.string() });
 
@@ -43,7 +26,7 @@ export function createBillingRouter(context: FakeApiContext): Router {
 
   router.get('/plans', (request, response) => {
     authenticateAccount(context, request);
-    response.json({ plans: PLANS });
+    response.json({ plans: FAKE_PLANS });
   });
 
   router.get('/entitlement', (request, response) => {
@@ -53,7 +36,7 @@ export function createBillingRouter(context: FakeApiContext): Router {
   router.post('/orders', (request, response) => {
     const account = authenticateAccount(context, request);
     const { planId } = orderRequestSchema.parse(request.body);
-    const plan = PLANS.find(({ id }) => id === planId);
+    const plan = FAKE_PLANS.find(({ id }) => id === planId);
     if (!plan) throw new Refusal('notFound');
     if (account.pendingOrder?.planId !== planId) {
       lastOrderNumber += 1;

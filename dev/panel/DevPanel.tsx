@@ -5,6 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { DevEnvironment } from '@/dev/environment/dev-environment';
 
 import { ApiSection } from './ApiSection';
+import { BillingSection } from './BillingSection';
 import { CardSection } from './CardSection';
 import { DeviceSection } from './DeviceSection';
 import { MailInboxSection } from './MailInboxSection';
@@ -26,6 +27,7 @@ function PanelContent(props: PanelSectionProps) {
         <SampleDocumentsSection {...props} />
         <CardSection {...props} />
         <DeviceSection {...props} />
+        <BillingSection {...props} />
         <ApiSection {...props} />
         <MailInboxSection {...props} />
       </ScrollView>

@@ -2,7 +2,7 @@ import { consoleCrashReporter } from '@/dev/fakes/fake-crash-reporter';
 import type { FakeDevice } from '@/dev/fakes/fake-device';
 import { readOutgoingFile } from '@/dev/fakes/fake-share-sheet';
 import { resolveFontUri } from '@/native/font-assets';
-import type { Adapters, FontName } from '@/types/adapters.type';
+import type { FontName, PlatformAdapters } from '@/types/adapters.type';
 
 import { browserCrypto } from './browser-crypto';
 import { createBrowserDocumentPicker, downloadFile } from './browser-files';
@@ -15,7 +15,7 @@ async function readFont(fontName: FontName): Promise<Uint8Array> {
 }
 
 /** Shared files and mail attachments are recorded by `device`, and downloaded. */
-export function createPreviewAdapters(device: FakeDevice, apiBaseUrl: string): Adapters {
+export function createPreviewAdapters(device: FakeDevice, apiBaseUrl: string): PlatformAdapters {
   const { fileSystem } = device;
   return {
     ...device,

@@ -7,6 +7,7 @@ import { createFakeDocumentPicker } from '@/dev/fakes/fake-document-picker';
 import { createFakePhotoLibrary } from '@/dev/fakes/fake-photo-library';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { readNodeFont } from '@/dev/fakes/node-fonts';
+import { createApiBillingService } from '@/services/billing/api-billing-service';
 import type { Adapters } from '@/types/adapters.type';
 
 function createNodeAdapters(storage: DeviceStorage) {
@@ -22,6 +23,7 @@ function createNodeAdapters(storage: DeviceStorage) {
     // fetch refuses port 1 without opening a connection, so every API call fails as it does offline.
     apiBaseUrl: 'http://127.0.0.1:1',
     clock: createFakeClock(),
+    createBillingService: createApiBillingService,
     crypto: nodeCrypto,
     documentPicker: createFakeDocumentPicker(),
     generateId: (): string => randomUUID(),

@@ -2,6 +2,7 @@ import { appearance } from './appearance';
 import { auth } from './auth';
 import { authenticate } from './authenticate';
 import { batch } from './batch';
+import { billing } from './billing';
 import { cards } from './cards';
 import { certificates } from './certificates';
 import { common } from './common';
@@ -28,6 +29,7 @@ export const en = {
   auth,
   authenticate,
   batch,
+  billing,
   cards,
   certificates,
   common,

@@ -1,4 +1,5 @@
 import { normalizeEmail } from '@/core/email-address';
+import { assertEntitled } from '@/services/billing/entitlement';
 import { finalizeLayout } from '@/services/packages/finalize-layout';
 import { type PackageDependencies, withLockedPackage } from '@/services/packages/package-content';
 import { getMailFacts } from '@/services/sending/recipients';
@@ -36,6 +37,7 @@ function createItem(context: PackageDependencies, record: PackageRecord, request
 /** Queues the package's current file. It needs no network, and makes a draft's layout final. */
 export async function queuePackage(context: PackageDependencies, request: QueueRequest): Promise<OutboxItem> {
   const { fileSystem, stores } = context;
+  assertEntitled(context);
   await finalizeLayout(context, request.packageId);
   const queuedItem = await withLockedPackage(context, request.packageId, async ({ record }) => {
     const item = createItem(context, record, request);

@@ -4,6 +4,7 @@ import type { FieldProblem, SignerInput } from '@/core/package/package.type';
 import { createSignerRevisions } from '@/core/package/sign-package';
 import { findFieldProblems } from '@/core/package/signer-input';
 import type { SigningKey } from '@/core/pki/signing-key.type';
+import { assertEntitled } from '@/services/billing/entitlement';
 import type { SignatureMethod } from '@/types/package-content.type';
 import type { PackageRecord } from '@/types/package.type';
 
@@ -56,10 +57,11 @@ function createSignerInput(
 }
 
 /** Runs every check of `signPackage` that needs no key. It throws what is not a problem of one field. */
-export function findSigningProblems(
+export async function findSigningProblems(
   context: PackageDependencies,
   input: SigningInput,
 ): Promise<FieldProblem[]> {
+  assertEntitled(context);
   return withUnmodifiedPackage(context, input.packageId, (loadedPackage) =>
     withPreparedSource(context, loadedPackage, (source) =>
       findFieldProblems(getWriterDependencies(context), source, createSignerInput(context, input)),
@@ -67,7 +69,11 @@ export function findSigningProblems(
   );
 }
 
-export function signPackage(context: PackageDependencies, request: SigningRequest): Promise<PackageRecord> {
+export async function signPackage(
+  context: PackageDependencies,
+  request: SigningRequest,
+): Promise<PackageRecord> {
+  assertEntitled(context);
   const { packageId, signerId, identityId, method, key } = request;
   return endSigningTurn(context, packageId, (loadedPackage) =>
     appendRevisions(context, loadedPackage, {

@@ -1,4 +1,5 @@
 import type { AccountContext } from '@/services/account-context';
+import { assertEntitled } from '@/services/billing/entitlement';
 import { finalizeLayout } from '@/services/packages/finalize-layout';
 import type { PackageDependencies } from '@/services/packages/package-content';
 import { recordEvent } from '@/services/packages/update-package';
@@ -15,6 +16,7 @@ export async function composePackageMail(
   packageId: string,
   draft: Omit<MailDraft, 'attachmentUri'>,
 ): ReturnType<MailComposer['composeMail']> {
+  assertEntitled(context);
   await finalizeLayout(context, packageId);
   const { uri, fileHash } = await createOutgoingCopy(context, packageId);
   const result = await context.mailComposer.composeMail({ ...draft, attachmentUri: uri });

@@ -9,13 +9,17 @@ export function hasValidSession(context: Pick<AccountContext, 'deviceStores' | '
   return user?.id === context.getUser().id && tokenState === 'valid';
 }
 
+export function assertValidSession(context: Pick<AccountContext, 'deviceStores' | 'getUser'>): void {
+  if (!hasValidSession(context)) throw new ApiError('unauthorized', 'The account has no valid session');
+}
+
 /** Returns the session token only when it is this account's, for a task that can outlive a sign-out. */
 export async function requireAccountToken(
   context: Pick<AccountContext, 'deviceStores' | 'getUser' | 'secureStore'>,
 ): Promise<string> {
   const sessionToken = await readSessionToken(context);
   // Checked after the read, during which the session can change.
-  if (!hasValidSession(context)) throw new ApiError('unauthorized', 'The account has no valid session');
+  assertValidSession(context);
   if (sessionToken !== null) return sessionToken;
 
   // The secure store can lose its values when a device is restored.

@@ -1,5 +1,6 @@
 import { apiErrors } from './api';
 import { authenticationErrors } from './authentication';
+import { billingErrors } from './billing';
 import { cardErrors } from './card';
 import { pkiErrors } from './pki';
 import { pdfErrors } from './pdf';
@@ -11,6 +12,7 @@ import { storageErrors } from './storage';
 export const errors = {
   ...apiErrors,
   ...authenticationErrors,
+  ...billingErrors,
   ...cardErrors,
   ...pkiErrors,
   ...pdfErrors,

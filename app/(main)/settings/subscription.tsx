@@ -1,0 +1,5 @@
+import { SubscriptionScreen } from '@/components/billing/SubscriptionScreen';
+
+export default function SubscriptionRoute() {
+  return <SubscriptionScreen />;
+}

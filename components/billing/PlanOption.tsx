@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ChoiceIndicator } from '@/components/ui/ChoiceIndicator';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatPrice } from '@/locales/format-price';
+import type { Plan } from '@/types/billing.type';
+
+interface PlanOptionProps {
+  plan: Plan;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps) {
+  const { t } = useTranslation();
+  return (
+    <Card variant="rows" role="radio" aria-checked={isSelected} isSelected={isSelected} onPress={onSelect}>
+      <ListRow
+        leading={<ChoiceIndicator kind="radio" isChecked={isSelected} />}
+        title={plan.name}
+        subtitle={plan.description}
+        trailing={
+          <View style={styles.price}>
+            <AppText variant="heading">{formatPrice(plan)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('billing.plans.period', { count: plan.periodMonths })}
+            </AppText>
+          </View>
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ price: { alignItems: 'flex-end' } });
