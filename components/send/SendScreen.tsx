@@ -1,13 +1,11 @@
 import { useRouter } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PackageFallbackScreen } from '@/components/package/PackageFallbackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { usePackage } from '@/hooks/use-package';
 import type { SendResult } from '@/hooks/use-send-form';
 import { findSignersWithoutSignatureField } from '@/services/packages/draft-layout';
@@ -49,13 +47,5 @@ export function SendScreen({ packageId }: { packageId: string }) {
 
   if (state.status === 'ready')
     return <SendFlow key={packageId} record={state.record} content={state.content} />;
-  return (
-    <Screen title={t('send.title')}>
-      {state.status === 'loading' && <SkeletonList rowCount={3} />}
-      {state.status === 'error' && <ErrorState error={state.error} onRetry={state.retry} />}
-      {state.status === 'missing' && (
-        <EmptyState icon={FileQuestion} title={t('errors.recordNotFound.title')} />
-      )}
-    </Screen>
-  );
+  return <PackageFallbackScreen title={t('send.title')} state={state} />;
 }

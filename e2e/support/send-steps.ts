@@ -1,5 +1,8 @@
+import { randomInt } from 'node:crypto';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { DevAddresses } from '@/dev/environment/dev-addresses';
 import type { NamedFile } from '@/dev/fakes/named-file.type';
 import {
   fetchAttachment,
@@ -9,6 +12,7 @@ import {
   waitForMail,
 } from '@/dev/mail-inbox/inbox-client';
 import { seedAccessRequest } from '@/dev/testing/seed-signing';
+import { signInTestAccount } from '@/dev/testing/signed-in-account';
 import { signAsNextSigner } from '@/dev/testing/stored-packages';
 import type { AccountContext } from '@/services/account-context';
 import { queuePackage } from '@/services/outbox/queue-package';
@@ -19,6 +23,11 @@ import type { OutboxItem } from '@/types/outbox.type';
 import { getButton } from './prepare-steps';
 
 export const PACKAGE_TITLE = 'System access request';
+
+/** The address is unique, because the tests of a worker share one inbox. */
+export function createRecipient(): Person {
+  return { name: 'Marcus Okafor', email: `m.okafor${randomInt(1_000_000)}@agency.example` };
+}
 
 /** Stores a package that the user has signed, and that `nextSigner` signs next. Returns its id. */
 export async function seedSignedRequest(
@@ -94,6 +103,16 @@ export async function waitForAttachment(
   const [attachment] = attachments;
   if (!attachment) throw new Error(`Mail "${subject}" has no attachment`);
   return { name: attachment.filename, bytes: await fetchAttachment(inboxUrl, attachment) };
+}
+
+/** Sends a package to `recipient` from another account, and returns the mail. */
+export async function mailPackage(backend: DevAddresses, recipient: Person): Promise<InboxMail> {
+  await seedSentItem(await signInTestAccount(backend), recipient);
+  return waitForPackageMail(backend.inboxUrl, recipient.email);
+}
+
+export async function expectPackageOpen(page: Page): Promise<void> {
+  await expect(page).toHaveURL(/\/packages\/[\w-]+$/);
 }
 
 export function getDownloadLink(mail: InboxMail): string {
