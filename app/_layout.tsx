@@ -2,6 +2,7 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { CrashScreen } from '@/components/shell/CrashScreen';
+import { useIncomingFileStorage } from '@/hooks/import/use-incoming-files';
 import { useDownloadLinkDeferral } from '@/hooks/use-deferred-download';
 import { useSession } from '@/hooks/use-session';
 
@@ -16,6 +17,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   const isSignedIn = useSession().status === 'signedIn';
   useDownloadLinkDeferral();
+  useIncomingFileStorage();
 
   return (
     <AppProviders>

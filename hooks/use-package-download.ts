@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
-import type { ImportResult } from '@/services/packages/import-document';
 import { downloadPackage } from '@/services/sending/download-package';
 import type { PackageVersion } from '@/types/api.type';
+import type { ImportResult } from '@/types/import.type';
 
 import { useAccountContext } from './use-account-context';
 import { useAsyncValue } from './use-async-value';

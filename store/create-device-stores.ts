@@ -1,8 +1,12 @@
+import { createStore } from 'zustand/vanilla';
+
 import { deferredDownloadSchema } from '@/types/deferred-download.type';
+import { incomingFileRecordSchema, type PendingFile } from '@/types/incoming-file.type';
 import { introductionRecordSchema } from '@/types/introduction.type';
 import { sessionRecordSchema, SIGNED_OUT_SESSION } from '@/types/session.type';
 import type { KeyValueStore } from '@/types/storage.type';
 
+import { createRecordCollection } from './record-collection';
 import { createSingletonRecord } from './singleton-record';
 
 /** Creates the stores that belong to the device rather than to an account. */
@@ -14,9 +18,12 @@ export function createDeviceStores(keyValueStore: KeyValueStore) {
       deferredDownloadSchema,
       { version: null },
     ),
+    incomingFiles: createRecordCollection(keyValueStore, 'device/incoming-files/', incomingFileRecordSchema),
     introduction: createSingletonRecord(keyValueStore, 'device/introduction', introductionRecordSchema, {
       isCompleted: false,
     }),
+    /** The incoming files that no account has started to import. It is not persisted. */
+    pendingFiles: createStore<{ files: readonly PendingFile[] }>(() => ({ files: [] })),
     session: createSingletonRecord(keyValueStore, 'device/session', sessionRecordSchema, SIGNED_OUT_SESSION),
   };
 }
@@ -29,7 +36,11 @@ export async function loadDeviceStores(
 ): Promise<void> {
   await Promise.all([
     stores.deferredDownload.loadValue(onUnreadable),
+    stores.incomingFiles.loadAllRecords(),
     stores.introduction.loadValue(onUnreadable),
     stores.session.loadValue(onUnreadable),
   ]);
+  const files = stores.incomingFiles.listRecords();
+  files.sort((first, second) => first.receivedAt.localeCompare(second.receivedAt));
+  stores.pendingFiles.setState({ files });
 }

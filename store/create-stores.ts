@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { billingRecordSchema } from '@/types/billing.type';
 import { identityRecordSchema } from '@/types/identity.type';
+import type { ImportItem } from '@/types/import.type';
 import { outboxItemSchema } from '@/types/outbox.type';
 import { packageContentSchema } from '@/types/package-content.type';
 import { packageRecordSchema } from '@/types/package.type';
@@ -32,6 +33,8 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       lastCheck: null,
     }),
     identities: createRecordCollection(keyValueStore, `${prefix}identities/`, identityRecordSchema),
+    /** The files imported since the app started, the newest batch first. It is not persisted. */
+    importQueue: createStore<{ items: readonly ImportItem[] }>(() => ({ items: [] })),
     outboxItems: createRecordCollection(keyValueStore, `${prefix}outbox-items/`, outboxItemSchema),
     packageContents: createRecordCollection(
       keyValueStore,

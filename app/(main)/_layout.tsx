@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { PendingFileImporter } from '@/components/import/PendingFileImporter';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
@@ -27,6 +28,7 @@ export default function MainLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <PendingFileImporter />
       </OverlayProvider>
     </AccountReactContext>
   );

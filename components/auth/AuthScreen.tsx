@@ -10,6 +10,7 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Seal } from '@/components/ui/Seal';
 import { SPACING } from '@/constants/spacing';
+import { usePendingFiles } from '@/hooks/import/use-incoming-files';
 import { useDeferredDownload } from '@/hooks/use-deferred-download';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsTablet } from '@/hooks/use-is-tablet';
@@ -33,7 +34,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const hasDeferredDownload = useDeferredDownload() !== null;
+  const pendingDocumentCount = usePendingFiles().length + (useDeferredDownload() ? 1 : 0);
   const isTablet = useIsTablet();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -53,7 +54,11 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
       title={t('common.appName')}
       leading={onBack ? 'back' : 'none'}
       onLeadingPress={onBack}
-      banner={hasDeferredDownload && <Banner variant="strip" title={t('download.waitingForSignIn')} />}
+      banner={
+        pendingDocumentCount > 0 && (
+          <Banner variant="strip" title={t('import.waitingForSignIn', { count: pendingDocumentCount })} />
+        )
+      }
       isScrollable={false}
       footerVariant="plain"
       footer={!isTablet && actions}

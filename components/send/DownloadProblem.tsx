@@ -31,7 +31,7 @@ export function DownloadProblem({ error, onRetry }: { error: unknown; onRetry: (
         <EmptyState
           icon={LogIn}
           title={t('errors.unauthorized.title')}
-          description={t('download.waitingForSignIn')}
+          description={t('import.waitingForSignIn', { count: 1 })}
           action={{ label: t('outbox.signIn'), onPress: signIn.run }}
         />
       );

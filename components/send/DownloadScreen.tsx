@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { useImportNavigation } from '@/hooks/import/use-import-navigation';
 import { useGoBack } from '@/hooks/use-go-back';
 import { usePackageDownload } from '@/hooks/use-package-download';
 import type { PackageVersion } from '@/types/api.type';
@@ -15,9 +15,9 @@ import { DownloadProblem } from './DownloadProblem';
 
 export function DownloadScreen({ version }: { version: PackageVersion }) {
   const { t } = useTranslation();
-  const router = useRouter();
+  const { showResult } = useImportNavigation();
   const goBack = useGoBack();
-  const download = usePackageDownload(version, ({ packageId }) => router.replace(`/packages/${packageId}`));
+  const download = usePackageDownload(version, (result) => showResult(result, 'replace'));
 
   if (download.status === 'error') {
     return (

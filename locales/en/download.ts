@@ -12,5 +12,4 @@ export const download = {
     description:
       'The link has expired, or it wasn’t sent to {{email}}. Ask the sender to send it again, or sign in with the address that received it.',
   },
-  waitingForSignIn: 'Your document will open once you sign in.',
 } as const;

@@ -13,6 +13,7 @@ import { errors } from './errors';
 import { exportTexts } from './export';
 import { fields } from './fields';
 import { identities } from './identities';
+import { importTexts } from './import';
 import { inspector } from './inspector';
 import { library } from './library';
 import { navigation } from './navigation';
@@ -40,6 +41,7 @@ export const en = {
   export: exportTexts,
   fields,
   identities,
+  import: importTexts,
   inspector,
   library,
   navigation,

@@ -2,19 +2,15 @@ import { checkImport } from '@/core/package/check-import';
 import { assertFileSizeWithinLimit } from '@/core/package/limits';
 import { withOpenFile, withTemporaryPath } from '@/services/files/account-files';
 import type { ExternalFile } from '@/types/file-system.type';
+import type { ImportResult } from '@/types/import.type';
 
 import { createDraft } from './create-draft';
 import { inspectFile } from './inspect-file';
 import type { PackageDependencies } from './package-content';
-import { type ReceiveOutcome, receivePackage } from './receive-package';
-
-export interface ImportResult {
-  packageId: string;
-  outcome: 'draftCreated' | ReceiveOutcome;
-}
+import { receivePackage } from './receive-package';
 
 /** Turns `Leave_request.PDF` into `Leave request`. */
-function convertFileNameToTitle(fileName: string): string {
+export function convertFileNameToTitle(fileName: string): string {
   const title = fileName
     .replace(/\.pdf$/i, '')
     .replace(/[_\s]+/g, ' ')

@@ -1,6 +1,7 @@
 import { compareCopies } from '@/core/package/compare-copies';
 import type { VerifiedPackage } from '@/core/package/verification.type';
 import { withOpenFile } from '@/services/files/account-files';
+import type { ReceiveOutcome } from '@/types/import.type';
 import type { PackageRecord } from '@/types/package.type';
 
 import { commitVersion, type StagedFile } from './commit-version';
@@ -10,8 +11,6 @@ import { verifySource } from './inspect-file';
 import { type LoadedPackage, type PackageDependencies, withLockedPackage } from './package-content';
 import { createEvent } from './package-events';
 import { withPackageFile } from './package-file';
-
-export type ReceiveOutcome = 'received' | 'identical' | 'updated' | 'earlier' | 'diverged' | 'modified';
 
 interface ReceiveResult {
   packageId: string;

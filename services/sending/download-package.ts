@@ -7,10 +7,11 @@ import {
   type TransferDependencies,
 } from '@/services/api/package-transfer';
 import { withOpenFile } from '@/services/files/account-files';
-import { importDocument, type ImportResult } from '@/services/packages/import-document';
+import { importDocument } from '@/services/packages/import-document';
 import type { PackageDependencies } from '@/services/packages/package-content';
 import { requireAccountToken } from '@/services/session/account-token';
 import type { PackageVersion } from '@/types/api.type';
+import type { ImportResult } from '@/types/import.type';
 import type { PackageRecord } from '@/types/package.type';
 
 type DownloadDependencies = PackageDependencies & TransferDependencies;

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { RADII } from '@/constants/sizes';
+import { SPACING } from '@/constants/spacing';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+interface RouteTileProps {
+  title: string;
+  description: string;
+  artwork: ReactNode;
+  onPress: () => void;
+}
+
+export function RouteTile({ title, description, artwork, onPress }: RouteTileProps) {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <View style={[styles.artwork, isTablet && styles.tabletArtwork]}>{artwork}</View>
+      <View style={styles.text}>
+        <AppText variant="subheading">{title}</AppText>
+        <AppText variant="small" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: { flex: 1, gap: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  artwork: { height: 104, borderRadius: RADII.md, backgroundColor: colors.primaryTint },
+  tabletArtwork: { height: 144 },
+  text: { padding: SPACING.sm },
+}));
