@@ -5,6 +5,7 @@ import type { User } from '@/types/user.type';
 import type { AccountContext } from './account-context';
 import type { AppContext } from './app-context';
 import { reconcileFiles } from './packages/reconcile-files';
+import { startVerificationRefresh } from './packages/refresh-verification';
 
 /** Loads the local data of `user`. It needs no network. */
 export async function openAccount(appContext: AppContext, user: User): Promise<AccountContext> {
@@ -19,5 +20,6 @@ export async function openAccount(appContext: AppContext, user: User): Promise<A
 
   const context = { ...appContext, stores, packageMutex: createKeyedMutex(), getUser };
   await reconcileFiles(context);
+  startVerificationRefresh(context);
   return context;
 }

@@ -11,6 +11,7 @@ import { signingDraftRecordSchema } from '@/types/signing-draft.type';
 import type { KeyValueStore } from '@/types/storage.type';
 import { trustedCertificateRecordSchema } from '@/types/trusted-certificate.type';
 import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@/types/user-settings.type';
+import { verificationRefreshSchema } from '@/types/verification-refresh.type';
 
 import { createRecordCollection } from './record-collection';
 import { createSingletonRecord } from './singleton-record';
@@ -60,6 +61,12 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
     ),
     /** From 0 to 1, for the Outbox item that is being sent. It is not persisted. */
     uploadProgress: createStore<number>(() => 0),
+    verificationRefresh: createSingletonRecord(
+      keyValueStore,
+      `${prefix}verification-refresh`,
+      verificationRefreshSchema,
+      { pendingTrustChangeId: null },
+    ),
   };
 }
 
@@ -75,5 +82,6 @@ export async function loadStores(stores: Stores, onUnreadable: (error: unknown) 
     stores.packages.loadAllRecords(),
     stores.settings.loadValue(onUnreadable),
     stores.trustedCertificates.loadAllRecords(),
+    stores.verificationRefresh.loadValue(onUnreadable),
   ]);
 }

@@ -42,6 +42,8 @@ export const packageRecordSchema = z.object({
   isModified: z.boolean(),
   /** Signatures whose result is not `valid`. */
   unverifiedSignatureCount: z.int(),
+  /** When the first of the `valid` signatures becomes `expired`. Absent when none is valid. */
+  nextCertificateExpiry: z.iso.datetime().optional(),
   /** Set on a received copy that conflicts with a stored package of the same `manifestId`. */
   copyKind: z.enum(['diverged', 'modified']).nullable(),
   declineReason: z.string().nullable(),

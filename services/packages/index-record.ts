@@ -18,6 +18,7 @@ export type PackageMetadata = Omit<
   | 'pageCount'
   | 'isModified'
   | 'unverifiedSignatureCount'
+  | 'nextCertificateExpiry'
   | 'declineReason'
   | 'updatedAt'
 >;
@@ -44,6 +45,14 @@ function indexSigner(signer: VerifiedSigner, signatures: readonly SignatureVerif
   };
 }
 
+function findNextCertificateExpiry(signatures: readonly SignatureVerification[]): string | undefined {
+  return signatures
+    .flatMap(({ certificate, verifyResult }) =>
+      certificate && verifyResult === 'valid' ? certificate.notAfter.toISOString() : [],
+    )
+    .sort()[0];
+}
+
 /** Combines `metadata` with what the file says. */
 export function indexRecord(
   metadata: PackageMetadata,
@@ -65,6 +74,7 @@ export function indexRecord(
     status: deriveStatus({ origin: metadata.origin, signers, events }),
     pageCount: info.pages.length,
     unverifiedSignatureCount: signatures.filter(({ verifyResult }) => verifyResult !== 'valid').length,
+    nextCertificateExpiry: findNextCertificateExpiry(signatures),
     declineReason: verifiedPackage?.decline?.reason ?? null,
   };
 }

@@ -1,12 +1,16 @@
 import { isCodedError } from '@/core/coded-error';
 import type { DocumentVerification } from '@/core/package/verification.type';
 import { yieldToEventLoop } from '@/core/yield-to-event-loop';
+import type { AccountContext } from '@/services/account-context';
+import type { PackageRecord } from '@/types/package.type';
 
 import { indexContent } from './index-content';
 import { indexRecord } from './index-record';
 import { inspectFile } from './inspect-file';
 import { type PackageDependencies, withLockedPackage } from './package-content';
 import { withPackageFile } from './package-file';
+
+type RefreshDependencies = PackageDependencies & Pick<AccountContext, 'crashReporter'>;
 
 /** Verifies the stored file with the current time and trusted roots, and updates the records to match. */
 export function verifyPackage(
@@ -24,11 +28,9 @@ export function verifyPackage(
   });
 }
 
-/** Verifies every package again after the trusted roots change, the most recently updated first. */
-export async function refreshVerificationResults(context: PackageDependencies): Promise<void> {
-  const records = context.stores.packages
-    .listRecords()
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+/** Verifies the most recently updated first, as the Library lists them. */
+async function verifyPackages(context: PackageDependencies, records: PackageRecord[]): Promise<void> {
+  records.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
   for (const { id } of records) {
     await yieldToEventLoop();
     try {
@@ -37,5 +39,47 @@ export async function refreshVerificationResults(context: PackageDependencies): 
       // A package that was deleted meanwhile, or that has lost its file, must not stop the others.
       if (!isCodedError(error)) throw error;
     }
+  }
+}
+
+function listNewlyExpiredPackages({ clock, stores }: PackageDependencies): PackageRecord[] {
+  const currentTime = clock.getCurrentTime();
+  return stores.packages
+    .listRecords()
+    .filter(
+      ({ nextCertificateExpiry }) => nextCertificateExpiry && new Date(nextCertificateExpiry) < currentTime,
+    );
+}
+
+async function refreshStaleResults(context: PackageDependencies): Promise<void> {
+  const { packages, verificationRefresh } = context.stores;
+  const { pendingTrustChangeId } = verificationRefresh.getValue();
+  if (pendingTrustChangeId === null) return verifyPackages(context, listNewlyExpiredPackages(context));
+
+  await verifyPackages(context, packages.listRecords());
+  // A change that was made meanwhile stays pending until its own refresh ends.
+  await verificationRefresh.updateValue((latest) =>
+    latest.pendingTrustChangeId === pendingTrustChangeId ? { pendingTrustChangeId: null } : {},
+  );
+}
+
+/**
+ * Verifies again the packages whose stored result predates a trust change or a certificate's expiry.
+ * It runs in the background, because its duration grows with the library.
+ */
+export function startVerificationRefresh(context: RefreshDependencies): void {
+  refreshStaleResults(context).catch((error: unknown) => context.crashReporter.reportError(error));
+}
+
+/** The refresh is recorded before `writeChange` runs, so that the next start repeats an interrupted one. */
+export async function applyTrustChange(
+  context: RefreshDependencies,
+  writeChange: () => Promise<void>,
+): Promise<void> {
+  await context.stores.verificationRefresh.updateValue({ pendingTrustChangeId: context.generateId() });
+  try {
+    await writeChange();
+  } finally {
+    startVerificationRefresh(context);
   }
 }

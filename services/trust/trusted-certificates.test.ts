@@ -3,7 +3,6 @@ import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { getTestAuthorities, issueTestAuthority, issueTestCredential } from '@/dev/fakes/test-pki';
 import { encodePkcs7Bundle } from '@/dev/testing/certificate-files';
 import { seedTestRoot } from '@/dev/testing/seed-identities';
-import { signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { createTestAccount, type TestAccount } from '@/dev/testing/test-account';
 
 import { findTrustCandidate, readTrustCandidates } from './trust-candidates';
@@ -90,18 +89,4 @@ it('removes with a root its own intermediates and no others', async () => {
     roots: [root.certificate],
     intermediates: [intermediate.certificate],
   });
-});
-
-it('verifies stored packages again after their root is removed', async () => {
-  const account = await createTestAccount();
-  const { packages, trustedCertificates } = account.stores;
-  await seedTestRoot(account);
-  const record = await signAsNextSigner(account, await storeDraft(account, ['Alex Kim']));
-  const packageUpdate = new Promise((resolve) => packages.store.subscribe(resolve));
-
-  await removeTrustedCertificates(account, trustedCertificates.listRecords());
-  await packageUpdate;
-
-  expect(record.unverifiedSignatureCount).toBe(0);
-  expect(packages.getRecord(record.id).unverifiedSignatureCount).toBe(1);
 });

@@ -2,7 +2,7 @@ import { uint8ArrayToBase64 } from 'uint8array-extras';
 
 import { listSubordinates } from '@/core/pki/path-building';
 import type { AccountContext } from '@/services/account-context';
-import { refreshVerificationResults } from '@/services/packages/refresh-verification';
+import { applyTrustChange } from '@/services/packages/refresh-verification';
 import type { TrustedCertificateRecord } from '@/types/trusted-certificate.type';
 
 import { getStoredCertificate } from './stored-certificate';
@@ -22,34 +22,25 @@ export async function saveTrustCandidate(
 }
 
 /** Call it only after the user has confirmed the fingerprint of each root and pinned certificate. */
-export async function trustCertificates(
+export function trustCertificates(
   context: AccountContext,
   candidates: readonly TrustCandidate[],
 ): Promise<void> {
-  try {
+  return applyTrustChange(context, async () => {
     for (const candidate of candidates) await saveTrustCandidate(context, candidate);
-  } finally {
-    startVerificationRefresh(context);
-  }
+  });
 }
 
 /** Removing a root also removes the intermediates that lead to no other root. */
-export async function removeTrustedCertificates(
+export function removeTrustedCertificates(
   context: AccountContext,
   records: readonly TrustedCertificateRecord[],
 ): Promise<void> {
-  try {
+  return applyTrustChange(context, async () => {
     for (const { id } of [...records, ...listDependentIntermediates(context, records)]) {
       await context.stores.trustedCertificates.deleteRecord(id);
     }
-  } finally {
-    startVerificationRefresh(context);
-  }
-}
-
-/** Not awaited, because its duration grows with the library. */
-function startVerificationRefresh(context: AccountContext): void {
-  refreshVerificationResults(context).catch((error: unknown) => context.crashReporter.reportError(error));
+  });
 }
 
 function listDependentIntermediates(
