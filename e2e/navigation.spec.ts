@@ -1,3 +1,4 @@
+import { openCrashScreen, RENDER_FAULT_PATTERN, setRenderFault } from './support/account-steps';
 import { expect, test } from './support/fixtures';
 
 test('each tab opens its screen @tablet', async ({ app, page }) => {
@@ -23,4 +24,18 @@ test('an unknown link leads to sign-in when signed out', async ({ signedOutApp, 
   await page.getByRole('button', { name: 'Back to the app' }).click();
 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a rendering error shows the crash screen, and Try again recovers', async ({
+  app,
+  page,
+  allowedErrors,
+}) => {
+  allowedErrors.push(RENDER_FAULT_PATTERN);
+  await openCrashScreen(app);
+
+  await setRenderFault(page, false);
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible();
 });

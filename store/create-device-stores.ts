@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { deferredDownloadSchema } from '@/types/deferred-download.type';
 import { incomingFileRecordSchema, type PendingFile } from '@/types/incoming-file.type';
 import { introductionRecordSchema } from '@/types/introduction.type';
-import { sessionRecordSchema, SIGNED_OUT_SESSION } from '@/types/session.type';
+import { deletedAccountSchema, sessionRecordSchema, SIGNED_OUT_SESSION } from '@/types/session.type';
 import type { KeyValueStore } from '@/types/storage.type';
 
 import { createRecordCollection } from './record-collection';
@@ -19,6 +19,9 @@ export function createDeviceStores(keyValueStore: KeyValueStore) {
       { version: null },
     ),
     incomingFiles: createRecordCollection(keyValueStore, 'device/incoming-files/', incomingFileRecordSchema),
+    deletedAccount: createSingletonRecord(keyValueStore, 'device/deleted-account', deletedAccountSchema, {
+      userId: null,
+    }),
     introduction: createSingletonRecord(keyValueStore, 'device/introduction', introductionRecordSchema, {
       isCompleted: false,
     }),
@@ -37,6 +40,7 @@ export async function loadDeviceStores(
   await Promise.all([
     stores.deferredDownload.loadValue(onUnreadable),
     stores.incomingFiles.loadAllRecords(),
+    stores.deletedAccount.loadValue(onUnreadable),
     stores.introduction.loadValue(onUnreadable),
     stores.session.loadValue(onUnreadable),
   ]);

@@ -23,7 +23,7 @@ export interface NetworkMonitor {
 }
 
 export interface AppLifecycle {
-  /** Reports moves to and from the background. A system sheet over the app is not one. */
+  /** Reports moves to and from the background. A dialog over the app is not one; on Android a picker is. */
   subscribe(listener: (state: 'foreground' | 'background') => void): Unsubscribe;
 }
 
@@ -61,6 +61,8 @@ export interface Haptics {
 export interface ScreenCaptureGuard {
   /** Hides the app from screenshots and recordings until the returned function is called. */
   preventCapture(): Unsubscribe;
+  /** Hides the app's content in the app switcher until the returned function is called. */
+  hideInAppSwitcher(): Unsubscribe;
 }
 
 /** Biometrics, with the device passcode as the fallback. */

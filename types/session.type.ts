@@ -15,3 +15,6 @@ export const sessionRecordSchema = z.object({
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
 export const SIGNED_OUT_SESSION: SessionRecord = { user: null, pendingEmail: null, tokenState: 'valid' };
+
+/** Names an account that the server has deleted, until its local data is deleted too. */
+export const deletedAccountSchema = z.object({ userId: z.uuid().nullable() });

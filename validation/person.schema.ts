@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const MAX_EMAIL_LENGTH = 254;
-const MAX_NAME_LENGTH = 100;
+export const MAX_NAME_LENGTH = 100;
 
 export const emailSchema = z
   .string()

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { AppLockGate } from '@/components/app-lock/AppLockGate';
 import { PendingFileImporter } from '@/components/import/PendingFileImporter';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { LoadingScreen } from '@/components/shell/LoadingScreen';
@@ -24,12 +25,14 @@ export default function MainLayout() {
   if (!account) return <LoadingScreen />;
   return (
     <AccountReactContext value={account}>
-      <OverlayProvider>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
-        <PendingFileImporter />
-      </OverlayProvider>
+      <AppLockGate>
+        <OverlayProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+          <PendingFileImporter />
+        </OverlayProvider>
+      </AppLockGate>
     </AccountReactContext>
   );
 }

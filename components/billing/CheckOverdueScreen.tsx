@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useEntitlement } from '@/hooks/billing/use-entitlement';
 import { useEntitlementRefresh } from '@/hooks/billing/use-entitlement-refresh';
-import { useRetryAction } from '@/hooks/billing/use-retry-action';
 import { useErrorText } from '@/hooks/use-error-text';
+import { useSignInAction } from '@/hooks/use-sign-in-action';
 import { formatDateTime } from '@/locales/format-date';
 import { MAX_CHECK_AGE_DAYS } from '@/services/billing/entitlement-rules';
 
@@ -19,7 +19,7 @@ export function CheckOverdueScreen() {
   const getErrorText = useErrorText();
   const { checkedAt } = useEntitlement();
   const refresh = useEntitlementRefresh();
-  const retryAction = useRetryAction(refresh.retry);
+  const retryAction = useSignInAction() ?? { label: t('common.retry'), onPress: refresh.retry };
   const isChecking = refresh.status === 'loading';
 
   return (

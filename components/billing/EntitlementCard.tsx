@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Seal } from '@/components/ui/Seal';
 import { SPACING } from '@/constants/spacing';
 import { useEntitlement } from '@/hooks/billing/use-entitlement';
+import { usePlanSummary } from '@/hooks/billing/use-plan-summary';
 import { formatDate } from '@/locales/format-date';
 import { TRIAL_DURATION_DAYS } from '@/services/billing/entitlement-rules';
 
@@ -14,13 +15,11 @@ import { TRIAL_DURATION_DAYS } from '@/services/billing/entitlement-rules';
 export function EntitlementCard() {
   const { t } = useTranslation();
   const { entitlement, subscription, trialDaysLeft, trialEndsAt } = useEntitlement();
-  const isTrial = entitlement === 'trial';
-  const planName = subscription
-    ? t('billing.status.planName', { planName: subscription.planName })
-    : t('billing.status.trialName');
-  const stateText = isTrial
-    ? t('billing.status.daysLeft', { count: trialDaysLeft })
-    : t(`billing.status.${entitlement}`);
+  const { planName, stateText } = usePlanSummary();
+  // A subscription's end is unknown between sign-in and the first check.
+  const endTime = entitlement === 'trial' ? trialEndsAt : subscription?.expiresAt;
+  const validityText = endTime ? t('billing.status.validUntil', { date: formatDate(endTime) }) : null;
+  const description = entitlement === 'expired' ? t('billing.status.expiredDescription') : validityText;
 
   return (
     <GradientCard style={styles.card}>
@@ -35,14 +34,14 @@ export function EntitlementCard() {
         </View>
         <Seal size={56} />
       </View>
-      {isTrial && (
+      {entitlement === 'trial' && (
         <ProgressBar variant="onGradient" label={planName} progress={trialDaysLeft / TRIAL_DURATION_DAYS} />
       )}
-      <AppText variant="small" color="onHeaderSecondary">
-        {entitlement === 'expired'
-          ? t('billing.status.expiredDescription')
-          : t('billing.status.validUntil', { date: formatDate(subscription?.expiresAt ?? trialEndsAt) })}
-      </AppText>
+      {description && (
+        <AppText variant="small" color="onHeaderSecondary">
+          {description}
+        </AppText>
+      )}
     </GradientCard>
   );
 }

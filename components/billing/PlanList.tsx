@@ -7,9 +7,9 @@ import { Banner } from '@/components/ui/Banner';
 import { IconText } from '@/components/ui/IconText';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { SPACING } from '@/constants/spacing';
-import { useRetryAction } from '@/hooks/billing/use-retry-action';
 import type { AsyncValue } from '@/hooks/use-async-value';
 import { useErrorText } from '@/hooks/use-error-text';
+import { useSignInAction } from '@/hooks/use-sign-in-action';
 import type { Plan } from '@/types/billing.type';
 
 import { PlanOption } from './PlanOption';
@@ -24,7 +24,7 @@ interface PlanListProps {
 export function PlanList({ plans, selectedPlanId, onSelect }: PlanListProps) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const retryAction = useRetryAction(plans.retry);
+  const retryAction = useSignInAction() ?? { label: t('common.retry'), onPress: plans.retry };
 
   if (plans.status === 'loading') return <SkeletonList rowCount={2} />;
   if (plans.status === 'error')

@@ -17,6 +17,7 @@ interface ButtonColors {
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'primary', background: 'primaryTint' },
+  accent: { foreground: 'onAccent', background: 'accent' },
   text: { foreground: 'primary' },
   destructive: { foreground: 'onPrimary', background: 'error' },
   destructiveSecondary: { foreground: 'error', background: 'errorTint' },

@@ -25,13 +25,13 @@ function createConnectionError(url: URL, cause: unknown): Error {
   );
 }
 
-async function executeStatement(url: URL, statement: string): Promise<void> {
+export async function executeStatement(url: URL, statement: string, values?: unknown[]): Promise<void> {
   const client = new Client({ connectionString: url.href, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   await client.connect().catch((error: unknown) => {
     throw createConnectionError(url, error);
   });
   try {
-    await client.query(statement);
+    await client.query(statement, values);
   } finally {
     await client.end();
   }

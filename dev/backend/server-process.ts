@@ -43,6 +43,14 @@ async function runServerScript(scriptName: string, environment: NodeJS.ProcessEn
   });
 }
 
+/** Runs the operator's `npm run orders` from the TypeScript sources. */
+export async function runOrdersCommand(databaseUrl: string, commandArguments: string[]): Promise<void> {
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/orders-cli.ts', ...commandArguments], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+}
+
 async function waitUntilHealthy(serverProcess: ChildProcess, url: string): Promise<void> {
   await waitUntil(`${url}/health`, () => {
     if (hasExited(serverProcess)) throw new Error('The server exited during start-up');

@@ -6,7 +6,6 @@ export const billing = {
   viewOrder: 'View order',
   changeOrder: 'Change order',
   restore: 'Restore',
-  signIn: 'Sign in',
   trialEnded: 'Your free trial has ended',
   subscriptionEnded: 'Your subscription has ended',
   status: {

@@ -1,3 +1,4 @@
+import { account } from './account';
 import { appearance } from './appearance';
 import { auth } from './auth';
 import { authenticate } from './authenticate';
@@ -20,12 +21,14 @@ import { navigation } from './navigation';
 import { outbox } from './outbox';
 import { prepare } from './prepare';
 import { send } from './send';
+import { settings } from './settings';
 import { sign } from './sign';
 import { trust } from './trust';
 import { validation } from './validation';
 import { viewer } from './viewer';
 
 export const en = {
+  account,
   appearance,
   auth,
   authenticate,
@@ -48,6 +51,7 @@ export const en = {
   outbox,
   prepare,
   send,
+  settings,
   sign,
   trust,
   validation,

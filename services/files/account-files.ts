@@ -4,11 +4,15 @@ import type { FileSystem } from '@/types/file-system.type';
 
 type AccountDirectoryName = 'outbox' | 'packages' | 'temporary';
 
+export function getUserDirectory(userId: string): string {
+  return `users/${userId}`;
+}
+
 export function getAccountDirectory(
   context: Pick<AccountContext, 'getUser'>,
   name: AccountDirectoryName,
 ): string {
-  return `users/${context.getUser().id}/${name}`;
+  return `${getUserDirectory(context.getUser().id)}/${name}`;
 }
 
 /** Runs `task` with the file at `path` open, and closes it afterwards. */

@@ -1,7 +1,9 @@
+import { waitUntil } from '@/dev/backend/wait-until';
 import { setApiFault } from '@/dev/fake-api/fault-client';
 import { type FakeBackend, startFakeBackend } from '@/dev/fake-api/start-fake-backend';
 import { getSignInCode, waitForMail } from '@/dev/mail-inbox/inbox-client';
 import { createTestAdapters } from '@/dev/testing/test-adapters';
+import { formatAuthorization } from '@/services/api/api-client';
 import { type AppContext, createAppContext } from '@/services/app-context';
 
 import { changeDisplayName, continueOffline, signOut } from './account';
@@ -99,6 +101,26 @@ describe('signing out', () => {
     await signOut(context);
 
     expect(await readSessionToken(context)).toBeNull();
+  });
+
+  it('revokes the token on the server', async () => {
+    const headers = { Authorization: formatAuthorization(String(await readSessionToken(context))) };
+
+    await signOut(context);
+
+    const httpStatus = await waitUntil('the revocation', async () => {
+      const { response } = await context.api.GET('/me', { headers });
+      return !response.ok && response.status;
+    });
+    expect(httpStatus).toBe(401);
+  });
+
+  it('does not wait for the server', async () => {
+    const api = { ...context.api, DELETE: () => new Promise<never>(() => undefined) };
+
+    await signOut({ ...context, api });
+
+    expect(getStatus()).toBe('signedOut');
   });
 
   it('succeeds when the server is unreachable', async () => {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/Screen';
+import { PhoneSettings } from '@/components/settings/PhoneSettings';
+import { TabletSettings } from '@/components/settings/TabletSettings';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 
 export default function SettingsRoute() {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.settings')} leading="none" />;
+  return useIsTablet() ? <TabletSettings /> : <PhoneSettings />;
 }

@@ -1,4 +1,5 @@
 import { apiErrors } from './api';
+import { appLockErrors } from './app-lock';
 import { authenticationErrors } from './authentication';
 import { billingErrors } from './billing';
 import { cardErrors } from './card';
@@ -11,6 +12,7 @@ import { storageErrors } from './storage';
 /** Maps every error code to the user's words. */
 export const errors = {
   ...apiErrors,
+  ...appLockErrors,
   ...authenticationErrors,
   ...billingErrors,
   ...cardErrors,

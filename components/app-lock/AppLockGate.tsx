@@ -1,0 +1,24 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppLock } from '@/hooks/use-app-lock';
+
+import { LockScreen } from './LockScreen';
+
+/** Covers `children` while the app is locked. They stay mounted, so that they keep their state. */
+export function AppLockGate({ children }: PropsWithChildren) {
+  const { isLocked, unlock } = useAppLock();
+  return (
+    <>
+      <View aria-hidden={isLocked} collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
+        {children}
+      </View>
+      {isLocked && <LockScreen unlock={unlock} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { returnToSignIn } from '@/services/session/account';
+
+import { useAppContext } from './use-app-context';
+import { useAsyncAction } from './use-async-action';
+import { useSession } from './use-session';
+
+/** Returns the action that leads back to sign-in after a 401. Null while the session is valid. */
+export function useSignInAction(): { label: string; onPress: () => void } | null {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const signIn = useAsyncAction(() => returnToSignIn(context));
+  return useSession().tokenState === 'valid' ? null : { label: t('account.signIn'), onPress: signIn.run };
+}

@@ -1,0 +1,48 @@
+export const account = {
+  title: 'Account',
+  summaryLabel: 'Account: {{displayName}}, {{email}}',
+  memberSince: 'Member since {{date}}',
+  signIn: 'Sign in',
+  sessionEnded: 'Sign in again to change your name or delete your account.',
+  offline: 'Offline. Changing your name and deleting your account need a connection.',
+  name: {
+    action: 'Change name',
+    description: 'Recipients see it on what you send from now on',
+    label: 'Full name',
+    saved: 'Name changed',
+  },
+  signOut: {
+    action: 'Sign out',
+    summary: 'Your documents stay on this device',
+    title: 'Sign out?',
+    description:
+      'Your documents and identities stay on this device. To open them again you’ll need a connection and your email.',
+    unsentDescription:
+      'Unsent work stays on this device, but can’t be opened or sent until you sign in again, which needs a connection.',
+    unsentAction: 'Sign out anyway',
+  },
+  deletion: {
+    action: 'Delete account',
+    summary: 'Erases it from the server and this device',
+    title: 'Delete your account?',
+    description: 'This can’t be undone. It erases:',
+    documents: 'Your documents on this device and on the server',
+    identities: 'The identities and keys on this device',
+    subscription: 'Your subscription and orders',
+    unaffected: 'Your smart card and copies already delivered aren’t affected.',
+    unsentDescription: 'Deleting your account erases unsent work for good. Export what you want to keep.',
+    done: 'Your account was deleted',
+  },
+  unsentWork: {
+    title_one: '{{count}} document isn’t sent',
+    title_other: '{{count}} documents aren’t sent',
+    export: 'Export {{title}}',
+    showMore: 'Show more',
+    reasons: {
+      inOutbox: 'In the Outbox',
+      unsentSignature: 'Signed, not sent',
+      unsentDecline: 'Declined, not sent',
+      draft: 'Draft',
+    },
+  },
+} as const;

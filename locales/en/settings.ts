@@ -1,0 +1,21 @@
+export const settings = {
+  signing: 'Signing',
+  security: 'Security',
+  appearance: { missing: 'Not set up yet', drawn: 'Drawn', typed: 'Typed' },
+  noRoots: 'None yet',
+  rootCount_one: '{{count}} root certificate',
+  rootCount_other: '{{count}} root certificates',
+  version: 'Cachet Sign {{version}}',
+  appLock: {
+    title: 'App lock',
+    description: 'Open with your face, fingerprint or device passcode',
+    enablePrompt: 'Turn on the app lock',
+    disablePrompt: 'Turn off the app lock',
+    unlockPrompt: 'Unlock Cachet Sign',
+    lockedTitle: 'Cachet Sign is locked',
+    lockedDescription: 'Use your face, fingerprint or device passcode to continue.',
+    unlock: 'Unlock',
+    disabledTitle: 'App lock is off',
+    disabledDescription: 'This device no longer has a passcode. Set one, then turn the lock on in Settings.',
+  },
+} as const;
