@@ -9,16 +9,13 @@ import { Banner } from '@/components/ui/Banner';
 import type { ButtonAction } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useDoubleTapGuard } from '@/hooks/sign/use-double-tap-guard';
 import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
 import { type SignablePackage, useSigningForm } from '@/hooks/sign/use-signing-form';
-import { useHasElapsed } from '@/hooks/use-has-elapsed';
 import { useUser } from '@/hooks/use-session';
 import { findNextSigner, isAwaitingUser } from '@/services/packages/package-status';
 import type { AuthenticationSession } from '@/services/signing-keys/authentication-session';
 import type { SignerRecord } from '@/types/package.type';
-
-/** Keeps the second half of a double tap from signing a document that the user has not seen. */
-const MIN_REVIEW_DURATION_MS = 400;
 
 interface BatchItemProps {
   signablePackage: SignablePackage;
@@ -37,7 +34,7 @@ function BatchItemForm(props: BatchItemProps & { signer: SignerRecord }) {
   const { t } = useTranslation();
   const { record } = signablePackage;
   const form = useSigningForm(signablePackage, { signer, isGuest: false }, { isPrefilled: true });
-  const isReviewable = useHasElapsed(MIN_REVIEW_DURATION_MS);
+  const isGuarded = useDoubleTapGuard();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   if (isConfirmed) {
@@ -56,7 +53,7 @@ function BatchItemForm(props: BatchItemProps & { signer: SignerRecord }) {
       form={form}
       title={title}
       finishLabel={t('batch.sign')}
-      isFinishDisabled={!isReviewable}
+      isFinishDisabled={isGuarded}
       banner={
         <Banner
           variant="strip"

@@ -5,6 +5,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIdentityRowProps } from '@/components/authenticate/IdentitySummary';
+import { VerifyResultBadge } from '@/components/inspector/VerifyResultBadge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
@@ -16,7 +18,6 @@ import { useIdentities } from '@/hooks/use-identities';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatDateTime } from '@/locales/format-date';
 import { findNextSigner } from '@/services/packages/package-status';
-import { useIdentityRowProps } from '@/components/authenticate/IdentitySummary';
 
 import { PackageSummaryRow } from './PackageSummaryRow';
 import { ResultActions } from './ResultActions';
@@ -38,6 +39,12 @@ function SignatureRows({ form: { record, content, turn } }: { form: SigningForm 
       />
       {signer.signedAt !== null && (
         <LabelValueRow label={t('sign.result.time')} value={formatDateTime(signer.signedAt)} />
+      )}
+      {signature && (
+        <LabelValueRow
+          label={t('sign.result.signature')}
+          value={<VerifyResultBadge result={signature.verifyResult} />}
+        />
       )}
     </>
   );

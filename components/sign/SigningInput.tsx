@@ -42,6 +42,7 @@ export function SigningInput({ form, markActions, field, inputRef, onSubmit }: S
     <FieldValueInput
       field={field}
       label={field.label}
+      isLabelHidden
       value={getFieldValue(form.draft, field)}
       onValueChange={changeValue}
       error={error}

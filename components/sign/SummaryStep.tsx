@@ -10,6 +10,7 @@ import { IconText } from '@/components/ui/IconText';
 import { LabelValueRow } from '@/components/ui/LabelValueRow';
 import { SPACING } from '@/constants/spacing';
 import { doesCertificateMatchPerson } from '@/core/pki/certificate-match';
+import { useDoubleTapGuard } from '@/hooks/sign/use-double-tap-guard';
 import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
 import type { SigningForm } from '@/hooks/sign/use-signing-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -61,6 +62,7 @@ interface SummaryStepProps {
 
 export function SummaryStep({ form, identitySelection, onContinue, onBack }: SummaryStepProps) {
   const { t } = useTranslation();
+  const isGuarded = useDoubleTapGuard();
   const { signer } = form.turn;
   const { identity } = identitySelection;
   const savedIdentity = identity === 'guestCard' ? null : identity;
@@ -70,7 +72,9 @@ export function SummaryStep({ form, identitySelection, onContinue, onBack }: Sum
     <StepScreen
       title={t('sign.summary.title')}
       onBack={onBack}
-      primaryAction={identity ? { label: t('common.continue'), onPress: onContinue } : undefined}
+      primaryAction={
+        identity ? { label: t('common.continue'), isDisabled: isGuarded, onPress: onContinue } : undefined
+      }
     >
       <EntriesCard form={form} holderName={holderName} />
       {form.content.hasCalculations && form.draft.values.size > 0 && (

@@ -1,6 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { NamedFile } from '@/dev/fakes/named-file.type';
 import { TEST_KEY_PASSWORD } from '@/dev/testing/seed-identities';
+import { loadPackageContent } from '@/services/packages/package-content';
+import type { PackageContent } from '@/types/package-content.type';
 
 import type { AppInstance } from './app-instance';
 import { getButton, getStableBox, getViewerPage, isTabletLayout } from './prepare-steps';
@@ -71,4 +74,16 @@ export async function submitPassword(page: Page, password = TEST_KEY_PASSWORD): 
 
 export async function expectSigned(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'signed it' })).toBeVisible();
+}
+
+/** Stops the app. */
+export function readContent(app: AppInstance, packageId: string): Promise<PackageContent> {
+  return app.withAccount((account) => loadPackageContent(account, packageId));
+}
+
+/** Starts on the result of a completed package. */
+export async function exportSignedFile(app: AppInstance): Promise<NamedFile> {
+  await getButton(app.page, 'Export').click();
+  await app.page.getByRole('button', { name: 'Signed PDF' }).click();
+  return app.waitForSharedFile();
 }

@@ -111,7 +111,6 @@ export const sign = {
   unavailable: {
     viewDocument: 'View document',
     openPrepare: 'Add fields',
-    missing: 'This document is no longer on this device',
     waiting: {
       title: 'Waiting for earlier signers.',
       description: '{{signerName}} signs next. Open the signed copy when it reaches you.',

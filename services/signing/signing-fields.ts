@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { foldText } from '@/core/fold-text';
 import { DEFAULT_DATE_FORMAT } from '@/core/package/date-format';
 import type { FieldType } from '@/core/package/manifest.schema';
 import type { FormWidget, PdfRect } from '@/core/pdf/document.type';
@@ -71,8 +72,8 @@ export function getFocusRect({ widgets }: FieldRecord, widget: FormWidget): PdfR
 
 /** Returns the fields whose label contains every word of `query`. */
 export function searchFields(fields: readonly FieldRecord[], query: string): FieldRecord[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return fields.filter(({ label }) => words.every((word) => label.toLowerCase().includes(word)));
+  const words = foldText(query).match(/\S+/g) ?? [];
+  return fields.filter(({ label }) => words.every((word) => foldText(label).includes(word)));
 }
 
 export function formatDateSigned(

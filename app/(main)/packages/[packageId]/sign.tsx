@@ -1,6 +1,7 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { EntitlementGate } from '@/components/billing/EntitlementGate';
 import { SignablePackageLoader } from '@/components/sign/SignablePackageLoader';
 import { SignScreen } from '@/components/sign/SignScreen';
 
@@ -11,9 +12,11 @@ export default function SignRoute() {
     <>
       {/* On iOS the swipe that goes back would compete with drawing and turning pages. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <SignablePackageLoader key={packageId} packageId={packageId} title={t('sign.title')}>
-        {(signablePackage) => <SignScreen signablePackage={signablePackage} requestedSignerId={signerId} />}
-      </SignablePackageLoader>
+      <EntitlementGate>
+        <SignablePackageLoader key={packageId} packageId={packageId} title={t('sign.title')}>
+          {(signablePackage) => <SignScreen signablePackage={signablePackage} requestedSignerId={signerId} />}
+        </SignablePackageLoader>
+      </EntitlementGate>
     </>
   );
 }
