@@ -6,9 +6,11 @@ import type { ImportItem } from '@/types/import.type';
 import { outboxItemSchema } from '@/types/outbox.type';
 import { packageContentSchema } from '@/types/package-content.type';
 import { packageRecordSchema } from '@/types/package.type';
+import type { PhotoPage } from '@/types/photo.type';
 import { EMPTY_APPEARANCE, signatureAppearanceSchema } from '@/types/signature-appearance.type';
 import { signingDraftRecordSchema } from '@/types/signing-draft.type';
 import type { KeyValueStore } from '@/types/storage.type';
+import { templateRecordSchema } from '@/types/template.type';
 import { trustedCertificateRecordSchema } from '@/types/trusted-certificate.type';
 import { DEFAULT_USER_SETTINGS, userSettingsSchema } from '@/types/user-settings.type';
 import { verificationRefreshSchema } from '@/types/verification-refresh.type';
@@ -43,6 +45,8 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       packageContentSchema,
     ),
     packages: createRecordCollection(keyValueStore, `${prefix}packages/`, packageRecordSchema),
+    /** The photos that are being arranged into a document. It is not persisted: their URIs expire with the app. */
+    photoSelection: createStore<{ pages: readonly PhotoPage[] }>(() => ({ pages: [] })),
     settings: createSingletonRecord(
       keyValueStore,
       `${prefix}settings`,
@@ -54,6 +58,7 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       `${prefix}signing-drafts/`,
       signingDraftRecordSchema,
     ),
+    templates: createRecordCollection(keyValueStore, `${prefix}templates/`, templateRecordSchema),
     trustedCertificates: createRecordCollection(
       keyValueStore,
       `${prefix}trusted-certificates/`,

@@ -7,7 +7,7 @@ import { VERIFY_RESULTS } from '@/core/package/verification.type';
 
 const pdfRectSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
 
-const pageGeometrySchema = z.object({
+export const pageGeometrySchema = z.object({
   cropBox: pdfRectSchema,
   rotation: z.literal([0, 90, 180, 270]),
   userUnit: z.number(),

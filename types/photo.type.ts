@@ -21,3 +21,11 @@ export interface PhotoLibrary {
   /** Returns an upright RGB JPEG, with transparency on white. */
   renderJpeg(photo: PickedPhoto, request: JpegRequest): Promise<Uint8Array>;
 }
+
+/** A photo that is to become a page. */
+export interface PhotoPage {
+  id: string;
+  photo: PickedPhoto;
+  /** Clockwise: 0, 90, 180 or 270. */
+  rotationDegrees: number;
+}

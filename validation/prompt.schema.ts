@@ -1,3 +1,5 @@
 import { z } from 'zod';
 
-export const promptFormSchema = z.object({ text: z.string().trim().min(1, 'validation.required') });
+import { titleSchema } from './title.schema';
+
+export const promptFormSchema = z.object({ text: titleSchema });

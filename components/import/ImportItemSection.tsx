@@ -43,7 +43,7 @@ export function ImportItemSection({ source, emptyContent }: ImportItemSectionPro
         <SectionTitle title={title} />
         {settledCount < items.length ? (
           <AppText variant="small" color="textSecondary">
-            {t('import.progress', { settledCount, fileCount: items.length })}
+            {t('import.progress', { doneCount: settledCount, totalCount: items.length })}
           </AppText>
         ) : (
           <Touchable onPress={() => clearSettledItems(context, source)} style={styles.clearButton}>

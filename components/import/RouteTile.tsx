@@ -1,26 +1,30 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RADII } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useIsTablet } from '@/hooks/use-is-tablet';
-import { createThemedStyles } from '@/hooks/use-theme';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 interface RouteTileProps {
   title: string;
   description: string;
   artwork: ReactNode;
+  isLoading: boolean;
   onPress: () => void;
 }
 
-export function RouteTile({ title, description, artwork, onPress }: RouteTileProps) {
+export function RouteTile({ title, description, artwork, isLoading, onPress }: RouteTileProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const isTablet = useIsTablet();
   return (
-    <Card onPress={onPress} style={styles.tile}>
-      <View style={[styles.artwork, isTablet && styles.tabletArtwork]}>{artwork}</View>
+    <Card aria-busy={isLoading} onPress={onPress} style={styles.tile}>
+      <View style={[styles.artwork, isTablet && styles.tabletArtwork]}>
+        {isLoading ? <ActivityIndicator aria-hidden size="large" color={colors.primary} /> : artwork}
+      </View>
       <View style={styles.text}>
         <AppText variant="subheading">{title}</AppText>
         <AppText variant="small" color="textSecondary">
@@ -33,7 +37,12 @@ export function RouteTile({ title, description, artwork, onPress }: RouteTilePro
 
 const useStyles = createThemedStyles((colors) => ({
   tile: { flex: 1, gap: 0, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
-  artwork: { height: 104, borderRadius: RADII.md, backgroundColor: colors.primaryTint },
+  artwork: {
+    justifyContent: 'center',
+    height: 104,
+    borderRadius: RADII.md,
+    backgroundColor: colors.primaryTint,
+  },
   tabletArtwork: { height: 144 },
   text: { padding: SPACING.sm },
 }));

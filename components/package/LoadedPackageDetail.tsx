@@ -1,8 +1,10 @@
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ExportSheet } from '@/components/send/ExportSheet';
+import type { MenuAction } from '@/components/ui/ActionMenu';
 import { Button } from '@/components/ui/Button';
 import { ProgressOverlay } from '@/components/ui/ProgressOverlay';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +15,7 @@ import { usePackageExport } from '@/hooks/use-package-export';
 import { useUser } from '@/hooks/use-session';
 import { getPrimaryAction, listMenuActions, type PackageAction } from '@/services/library/package-actions';
 import type { LoadedPackage } from '@/services/packages/package-content';
+import { canSaveTemplate } from '@/services/templates/save-template';
 
 import { ACTION_ICONS } from './action-icons';
 import { BlockReasonText } from './BlockReasonText';
@@ -47,6 +50,15 @@ export function LoadedPackageDetail({
 
   function getActionProps(action: PackageAction) {
     return { ...handlers[action], icon: ACTION_ICONS[action], label: t(`detail.actions.${action}`) };
+  }
+
+  const menuActions: MenuAction[] = listMenuActions(loadedPackage, email).map(getActionProps);
+  if (canSaveTemplate(loadedPackage)) {
+    menuActions.push({
+      label: t('templates.save.action'),
+      icon: BookmarkPlus,
+      onPress: () => dialogProps.onDialogChange('saveTemplate'),
+    });
   }
 
   const primaryProps = {
@@ -87,10 +99,7 @@ export function LoadedPackageDetail({
           <HistorySection record={record} />
         </View>
       </View>
-      <PackageDialogs
-        {...dialogProps}
-        extraActions={listMenuActions(loadedPackage, email).map(getActionProps)}
-      />
+      <PackageDialogs {...dialogProps} extraActions={menuActions} />
       <ExportSheet packageExport={packageExport} />
       <ProgressOverlay
         isOpen={handlers.requestSignatures.isLoading === true}

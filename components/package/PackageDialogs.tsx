@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
+import { SaveTemplateSheet } from '@/components/templates/SaveTemplateSheet';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { ProgressOverlay } from '@/components/ui/ProgressOverlay';
 import { PromptDialog } from '@/components/ui/PromptDialog';
@@ -16,7 +17,7 @@ import type { PackageRecord } from '@/types/package.type';
 
 import { DeletePackageDialog } from './DeletePackageDialog';
 
-export type PackageDialog = 'menu' | 'rename' | 'delete' | null;
+export type PackageDialog = 'menu' | 'rename' | 'saveTemplate' | 'delete' | null;
 
 export interface PackageNavigationProps {
   /** Shows the draft that Duplicate created. */
@@ -78,6 +79,7 @@ export function PackageDialogs({
         maxLength={MAX_TITLE_LENGTH}
         onSubmit={(newTitle) => renamePackage(context, id, newTitle)}
       />
+      {dialog === 'saveTemplate' && <SaveTemplateSheet record={record} onClose={closeDialog} />}
       <DeletePackageDialog
         isOpen={dialog === 'delete'}
         onClose={closeDialog}

@@ -3,7 +3,8 @@ import { JpegEmbedder, PageSizes, PDFContext, type PDFRef } from 'pdf-lib';
 import { formatNumbers } from './appearance/content-operators';
 import { serializeDocument } from './writer/document-writer';
 
-export type PaperSize = 'letter' | 'a4';
+export const PAPER_SIZES = ['letter', 'a4'] as const;
+export type PaperSize = (typeof PAPER_SIZES)[number];
 
 const POINTS_PER_INCH = 72;
 const PHOTO_PIXELS_PER_INCH = 150;
@@ -23,6 +24,16 @@ export function getMaxPhotoPixels(paperSize: PaperSize): {
   };
 }
 
+/** Returns the page size in points for an upright photo of `width` by `height` pixels, and the scale that fits it. */
+export function getPhotoPageLayout(
+  { width, height }: { width: number; height: number },
+  paperSize: PaperSize,
+) {
+  const [shortSide, longSide] = PAPER_DIMENSIONS[paperSize];
+  const [pageWidth, pageHeight] = width > height ? [longSide, shortSide] : [shortSide, longSide];
+  return { pageWidth, pageHeight, pointsPerPixel: Math.min(pageWidth / width, pageHeight / height) };
+}
+
 async function registerPhotoPage(
   context: PDFContext,
   pageTreeReference: PDFRef,
@@ -31,10 +42,8 @@ async function registerPhotoPage(
 ): Promise<PDFRef> {
   // pdf-lib reads the header from the start of the underlying buffer, ignoring byteOffset.
   const image = await JpegEmbedder.for(jpeg.byteOffset === 0 ? jpeg : new Uint8Array(jpeg));
-  const [shortSide, longSide] = PAPER_DIMENSIONS[paperSize];
-  const [pageWidth, pageHeight] = image.width > image.height ? [longSide, shortSide] : [shortSide, longSide];
-  const scale = Math.min(pageWidth / image.width, pageHeight / image.height);
-  const [width, height] = [image.width * scale, image.height * scale];
+  const { pageWidth, pageHeight, pointsPerPixel } = getPhotoPageLayout(image, paperSize);
+  const [width, height] = [image.width * pointsPerPixel, image.height * pointsPerPixel];
   const matrix = formatNumbers(width, 0, 0, height, (pageWidth - width) / 2, (pageHeight - height) / 2);
   const page = context.obj({
     Type: 'Page',

@@ -10,6 +10,14 @@ export async function createSampleFile({ title, createPdf }: SampleDocument): Pr
   return { name: `${title}.pdf`, bytes: await createPdf() };
 }
 
+export function getFilesButton(page: Page): Locator {
+  return page.getByRole('button', { name: /^Files/ });
+}
+
+export function getTemplateButton(page: Page, title: string): Locator {
+  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+}
+
 /** Taps "+" on any tab. */
 export async function openImport(page: Page): Promise<void> {
   await getButton(page, 'Import').click();
@@ -19,7 +27,7 @@ export async function openImport(page: Page): Promise<void> {
 /** Starts on any tab. A single file leads to Prepare or Package Detail; several stay listed on Import. */
 export async function importFromFiles(app: AppInstance, files: NamedFile[]): Promise<void> {
   await openImport(app.page);
-  await app.chooseFiles(app.page.getByRole('button', { name: /^Files/ }), files);
+  await app.chooseFiles(getFilesButton(app.page), files);
 }
 
 /** Returns a file's row on the Import screen, which holds its outcome or its error. */

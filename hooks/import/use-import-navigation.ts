@@ -27,6 +27,12 @@ export function useImportNavigation() {
     if (path !== pathname) router[method](path);
   }
 
+  /** Replaces Import, and the step that it led to, with Prepare. */
+  function openNewDraft(packageId: string): void {
+    router.dismissTo('/import');
+    router.replace(`/packages/${packageId}/prepare`);
+  }
+
   /** Like `openPackage`, with a message that says what became of the file. */
   function showResult(result: ImportResult, method: 'push' | 'replace'): void {
     openPackage(result, method);
@@ -58,5 +64,5 @@ export function useImportNavigation() {
     });
   }
 
-  return { openPackage, showResult, showSummary };
+  return { openNewDraft, openPackage, showResult, showSummary };
 }

@@ -19,10 +19,12 @@ import { inspector } from './inspector';
 import { library } from './library';
 import { navigation } from './navigation';
 import { outbox } from './outbox';
+import { photos } from './photos';
 import { prepare } from './prepare';
 import { send } from './send';
 import { settings } from './settings';
 import { sign } from './sign';
+import { templates } from './templates';
 import { trust } from './trust';
 import { validation } from './validation';
 import { viewer } from './viewer';
@@ -49,10 +51,12 @@ export const en = {
   library,
   navigation,
   outbox,
+  photos,
   prepare,
   send,
   settings,
   sign,
+  templates,
   trust,
   validation,
   viewer,

@@ -2,7 +2,7 @@ import { type ByteSource, readChunks } from '@/core/byte-source';
 import type { AccountContext } from '@/services/account-context';
 import type { FileSystem } from '@/types/file-system.type';
 
-type AccountDirectoryName = 'outbox' | 'packages' | 'temporary';
+type AccountDirectoryName = 'outbox' | 'packages' | 'templates' | 'temporary';
 
 export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
@@ -13,6 +13,17 @@ export function getAccountDirectory(
   name: AccountDirectoryName,
 ): string {
   return `${getUserDirectory(context.getUser().id)}/${name}`;
+}
+
+export async function deleteUnreferencedFiles(
+  context: Pick<AccountContext, 'fileSystem' | 'getUser'>,
+  directoryName: AccountDirectoryName,
+  referencedPaths: readonly string[],
+): Promise<void> {
+  const referencedPathSet = new Set(referencedPaths);
+  for (const path of await context.fileSystem.listFiles(getAccountDirectory(context, directoryName))) {
+    if (!referencedPathSet.has(path)) await context.fileSystem.deletePath(path);
+  }
 }
 
 /** Runs `task` with the file at `path` open, and closes it afterwards. */

@@ -70,10 +70,11 @@ export function isSettledItem({ state }: ImportItem): boolean {
   return state.status === 'imported' || state.status === 'failed';
 }
 
+/** Does nothing while an item from `source` is in progress, because a batch is reported as a whole. */
 export function clearSettledItems({ stores }: Pick<AccountContext, 'stores'>, source: ImportSource): void {
-  stores.importQueue.setState(({ items }) => ({
-    items: items.filter((item) => item.source !== source || !isSettledItem(item)),
-  }));
+  const { items } = stores.importQueue.getState();
+  if (items.some((item) => item.source === source && !isSettledItem(item))) return;
+  stores.importQueue.setState({ items: items.filter((item) => item.source !== source) });
 }
 
 /** Returns the result when `items` is exactly one file that was imported. */

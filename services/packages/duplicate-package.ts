@@ -28,7 +28,7 @@ export function createDraftFromSource(
 }
 
 /** Returns a prepared package's fields as they were in its draft, without the values entered since. */
-function restoreDraftFields(
+export function restoreDraftFields(
   preparedFields: readonly FieldRecord[],
   formFields: readonly FieldRecord[],
 ): FieldRecord[] {

@@ -1,17 +1,16 @@
 import type { AccountContext } from '@/services/account-context';
-import { getAccountDirectory } from '@/services/files/account-files';
+import { deleteUnreferencedFiles, getAccountDirectory } from '@/services/files/account-files';
 import { reconcileOutbox } from '@/services/outbox/reconcile-outbox';
+import { reconcileTemplates } from '@/services/templates/template-storage';
 
 type ReconcileDependencies = Pick<AccountContext, 'fileSystem' | 'getUser' | 'stores'>;
 
 async function deleteOrphanedFiles(context: ReconcileDependencies): Promise<void> {
-  const { fileSystem, stores } = context;
+  const { stores } = context;
   // An unreadable record may refer to any file.
   if (stores.packages.store.getState().unreadableIds.size > 0) return;
-  const referencedPaths = new Set(stores.packages.listRecords().map(({ pdfPath }) => pdfPath));
-  for (const path of await fileSystem.listFiles(getAccountDirectory(context, 'packages'))) {
-    if (!referencedPaths.has(path)) await fileSystem.deletePath(path);
-  }
+  const referencedPaths = stores.packages.listRecords().map(({ pdfPath }) => pdfPath);
+  await deleteUnreferencedFiles(context, 'packages', referencedPaths);
 }
 
 async function deleteOrphanedRecords({ stores }: ReconcileDependencies): Promise<void> {
@@ -29,4 +28,5 @@ export async function reconcileFiles(context: ReconcileDependencies): Promise<vo
   await deleteOrphanedFiles(context);
   await deleteOrphanedRecords(context);
   await reconcileOutbox(context);
+  await reconcileTemplates(context);
 }

@@ -10,6 +10,8 @@ import {
 import { createTestAccount, restartTestAccount, type TestAccount } from '@/dev/testing/test-account';
 import { injectWriteFault, type WriteFault } from '@/dev/testing/write-faults';
 import type { AccountContext } from '@/services/account-context';
+import { saveTemplate } from '@/services/templates/save-template';
+import { deleteTemplate } from '@/services/templates/template-storage';
 import { createStores, loadStores } from '@/store/create-stores';
 
 import { deletePackage } from './delete-package';
@@ -17,6 +19,8 @@ import { importFile } from './import-document';
 import { loadPackageContent } from './package-content';
 import { verifyPackage } from './refresh-verification';
 import { signPackage } from './sign-package';
+
+const TEMPLATE_REQUEST = { title: 'Access request', roleNames: ['Requester'] };
 
 type Operation = (context: AccountContext, account: TestAccount) => Promise<unknown>;
 
@@ -42,6 +46,14 @@ const OPERATION_SETUPS: Record<string, (account: TestAccount) => Promise<Operati
   async delete(account) {
     const packageId = await storeDraft(account);
     return (context) => deletePackage(context, packageId);
+  },
+  async saveTemplate(account) {
+    const packageId = await storeDraft(account);
+    return (context) => saveTemplate(context, packageId, TEMPLATE_REQUEST);
+  },
+  async deleteTemplate(account) {
+    const { id } = await saveTemplate(account, await storeDraft(account), TEMPLATE_REQUEST);
+    return (context) => deleteTemplate(context, id);
   },
 };
 

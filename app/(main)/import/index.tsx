@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ImportItemSection } from '@/components/import/ImportItemSection';
 import { OpenInGuide } from '@/components/import/OpenInGuide';
 import { PickerRoutes } from '@/components/import/PickerRoutes';
+import { TemplateSection } from '@/components/templates/TemplateSection';
 import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 
@@ -14,6 +15,7 @@ export default function ImportRoute() {
       <PickerRoutes />
       <ImportItemSection source="picker" />
       <ImportItemSection source="otherApp" emptyContent={<OpenInGuide />} />
+      <TemplateSection />
       <IconText icon={ShieldCheck} text={t('import.footnote')} isCentered />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { billingErrors } from './billing';
 import { cardErrors } from './card';
 import { pkiErrors } from './pki';
 import { pdfErrors } from './pdf';
+import { importErrors } from './import';
 import { libraryErrors } from './library';
 import { packageErrors } from './package';
 import { storageErrors } from './storage';
@@ -18,6 +19,7 @@ export const errors = {
   ...cardErrors,
   ...pkiErrors,
   ...pdfErrors,
+  ...importErrors,
   ...libraryErrors,
   ...packageErrors,
   ...storageErrors,

@@ -1,0 +1,5 @@
+import { PhotoDocumentScreen } from '@/components/photos/PhotoDocumentScreen';
+
+export default function PhotosRoute() {
+  return <PhotoDocumentScreen />;
+}

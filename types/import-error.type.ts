@@ -1,0 +1,6 @@
+export type ImportErrorCode =
+  | 'photoUnreadable'
+  | 'photosTooLarge'
+  | 'templateSourceSigned'
+  | 'templateSourceFilled'
+  | 'templateFileMissing';
