@@ -29,16 +29,19 @@ export function appendRevisions(
   const { fileSystem } = context;
   const { record, content } = loadedPackage;
   return withTemporaryPath(context, async (temporaryPath) => {
-    // Copying first finds a full disk before a card is asked to sign.
-    await fileSystem.copyFile(record.pdfPath, temporaryPath);
-    const appendedBytes = await withPreparedSource(context, loadedPackage, async (preparedSource) => {
+    // The copy runs on a native thread while this one hashes the file.
+    const pendingCopy = fileSystem.copyFile(record.pdfPath, temporaryPath);
+    const pendingBytes = withPreparedSource(context, loadedPackage, async (preparedSource) => {
       const prepareRevision = preparedSource.readRange(
         record.fileSize,
         preparedSource.size - record.fileSize,
       );
       return concatUint8Arrays([prepareRevision, await createRevisions(preparedSource)]);
     });
-    await fileSystem.appendToFile(temporaryPath, appendedBytes);
+    // A failure of one must not delete the temporary file while the other still runs.
+    await Promise.allSettled([pendingCopy, pendingBytes]);
+    await pendingCopy;
+    await fileSystem.appendToFile(temporaryPath, await pendingBytes);
 
     const inspection = await withOpenFile(fileSystem, temporaryPath, (source) =>
       inspectFile(context, source),
