@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import type { SignatureReport } from '@/services/library/signature-report';
+import { needsReview, type SignatureReport } from '@/services/library/signature-report';
 
 import { ModificationList } from './ModificationList';
 import { RESULT_STYLES } from './VerifyResultBadge';
 
-function getSummaryTitle(t: TFunction, signatureCount: number, unverifiedCount: number): string {
-  if (unverifiedCount === 0) return t('inspector.summary.valid', { count: signatureCount });
+function getSummaryTitle(t: TFunction, signatureCount: number, reviewCount: number): string {
+  if (reviewCount === 0) return t('inspector.summary.valid', { count: signatureCount });
   if (signatureCount === 1) return t('inspector.summary.onlySignatureUnverified');
-  return t('inspector.summary.unverified', { count: unverifiedCount, signatureCount });
+  return t('inspector.summary.unverified', { count: reviewCount, signatureCount });
 }
 
 function ModifiedSummary({ report: { signatures, modifications } }: { report: SignatureReport }) {
@@ -39,11 +39,11 @@ export function ReportSummary({ report }: { report: SignatureReport }) {
   const { signatures, modifications, hasNotableFieldChanges } = report;
   if (modifications.length > 0) return <ModifiedSummary report={report} />;
 
-  const unverifiedCount = signatures.filter(({ verifyResult }) => verifyResult !== 'valid').length;
+  const reviewCount = signatures.filter(needsReview).length;
   return (
     <Banner
-      {...RESULT_STYLES[unverifiedCount > 0 || hasNotableFieldChanges ? 'untrusted' : 'valid']}
-      title={getSummaryTitle(t, signatures.length, unverifiedCount)}
+      {...RESULT_STYLES[reviewCount > 0 || hasNotableFieldChanges ? 'untrusted' : 'valid']}
+      title={getSummaryTitle(t, signatures.length, reviewCount)}
       description={t(
         hasNotableFieldChanges ? 'inspector.summary.fieldsChanged' : 'inspector.summary.unchanged',
       )}

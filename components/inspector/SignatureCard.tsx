@@ -46,7 +46,8 @@ function CertificateRows({ certificate }: { certificate: Certificate }) {
 function SignatureRows({ signature, onOpenSheet, onViewSignedVersion }: SignatureCardProps) {
   const { t } = useTranslation();
   const { certificate, signingTime } = signature;
-  const changeCount = signature.modifications.length + signature.laterFieldChanges.length;
+  const isModified = signature.modifications.length > 0;
+  const count = signature.laterFieldChanges.length;
   return (
     <View style={styles.rows}>
       {certificate && <CertificateRows certificate={certificate} />}
@@ -61,10 +62,10 @@ function SignatureRows({ signature, onOpenSheet, onViewSignedVersion }: Signatur
       {certificate && (
         <LinkRow icon={Link} label={t('inspector.chain.title')} onPress={() => onOpenSheet('chain')} />
       )}
-      {changeCount > 0 && (
+      {(isModified || count > 0) && (
         <LinkRow
           icon={FileDiff}
-          label={t('inspector.changes.count', { count: changeCount })}
+          label={isModified ? t('inspector.changes.title') : t('inspector.changes.count', { count })}
           onPress={() => onOpenSheet('changes')}
         />
       )}

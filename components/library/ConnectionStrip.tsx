@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useEntitlement } from '@/hooks/billing/use-entitlement';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -15,13 +16,17 @@ export function ConnectionStrip() {
   const context = useAppContext();
   const isOnline = useIsOnline();
   const count = useUnsentItemCount();
+  const canSign = useEntitlement().blockReason === null;
   const { tokenState } = useSession();
   const signIn = useAsyncAction(() => returnToSignIn(context));
 
   if (!isOnline) {
-    const title =
-      count > 0 ? t('library.notices.offlineWithOutbox', { count }) : t('library.notices.offline');
-    return <Banner variant="strip" icon={CloudOff} title={title} />;
+    const sentences = [
+      t('library.notices.offline'),
+      canSign && t('library.notices.canSign'),
+      count > 0 && t('library.notices.unsentCount', { count }),
+    ];
+    return <Banner variant="strip" icon={CloudOff} title={sentences.filter(Boolean).join(' ')} />;
   }
   if (tokenState !== 'rejectedContinuingOffline') return null;
   return (

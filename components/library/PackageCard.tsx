@@ -30,9 +30,6 @@ function describePackage(t: TFunction, record: PackageRecord, status: DisplaySta
   const name = record.signers.find(({ state }) => state !== 'signed')?.name ?? '';
   if (record.copyKind !== null) return t('library.secondCopy');
   switch (status) {
-    case 'draft':
-    case 'completed':
-      return t('library.pageCount', { count: record.pageCount });
     case 'declined':
       return t('library.declinedBy', { name });
     case 'sent':
@@ -43,7 +40,9 @@ function describePackage(t: TFunction, record: PackageRecord, status: DisplaySta
     case 'sendFailed':
       return t('library.signsNext', { name });
     default:
-      return t('library.from', { name: record.ownerName });
+      return record.origin === 'received'
+        ? t('library.from', { name: record.ownerName })
+        : t('library.pageCount', { count: record.pageCount });
   }
 }
 

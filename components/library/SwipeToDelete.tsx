@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -36,6 +36,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const { haptics } = useAppContext();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isDisplaced, setIsDisplaced] = useState(false);
 
   function handleSwipe() {
     haptics.playFeedback('selection');
@@ -48,16 +49,20 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={() => <DeleteAction />}
+      onSwipeableOpenStartDrag={() => setIsDisplaced(true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableClose={() => setIsDisplaced(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {/* Releasing a swipe must not press the row. */}
+      <View style={isDisplaced && styles.untouchable}>{children}</View>
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { overflow: 'visible' },
+  untouchable: { pointerEvents: 'none' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,19 +13,24 @@ import { SPACING } from '@/constants/spacing';
 import { usePackageActions } from '@/hooks/library/use-package-actions';
 import { usePackageExport } from '@/hooks/use-package-export';
 import { useUser } from '@/hooks/use-session';
-import { getPrimaryAction, listMenuActions, type PackageAction } from '@/services/library/package-actions';
+import {
+  getPrimaryAction,
+  isViewOnly,
+  listCommonActions,
+  listMenuActions,
+  type PackageAction,
+} from '@/services/library/package-actions';
 import type { LoadedPackage } from '@/services/packages/package-content';
 import { canSaveTemplate } from '@/services/templates/save-template';
 
 import { ACTION_ICONS } from './action-icons';
 import { BlockReasonText } from './BlockReasonText';
+import { ExternalSignatureSection } from './ExternalSignatureSection';
 import { HistorySection } from './HistorySection';
 import { PackageDialogs } from './PackageDialogs';
 import { PackageNotices } from './PackageNotices';
 import { PagePreview } from './PagePreview';
 import { SignerSection } from './SignerSection';
-
-const BAR_ACTIONS = ['verify', 'send', 'export'] as const;
 
 interface LoadedPackageDetailProps {
   loadedPackage: LoadedPackage;
@@ -47,6 +52,7 @@ export function LoadedPackageDetail({
   const packageExport = usePackageExport();
   const handlers = usePackageActions(record, packageExport);
   const { action: primaryAction, blockReason } = getPrimaryAction(loadedPackage, email);
+  const secondaryActions = listCommonActions(loadedPackage).filter((action) => action !== primaryAction);
 
   function getActionProps(action: PackageAction) {
     return { ...handlers[action], icon: ACTION_ICONS[action], label: t(`detail.actions.${action}`) };
@@ -79,7 +85,7 @@ export function LoadedPackageDetail({
       <PackageNotices record={record} isReadOnly={blockReason === 'readOnly'} />
       <PagePreview record={record} pages={content.pages} isLarge={isWide} />
       <View style={styles.actions}>
-        {BAR_ACTIONS.filter((action) => action !== primaryAction).map((action) => (
+        {secondaryActions.map((action) => (
           <Button
             key={action}
             {...getActionProps(action)}
@@ -91,10 +97,13 @@ export function LoadedPackageDetail({
         {isWide && <Button {...primaryProps} size="medium" style={styles.primaryAction} />}
       </View>
       {isWide && blockText}
+      <ExternalSignatureSection record={record} content={content} />
       <View style={[styles.sections, isWide && styles.columns]}>
-        <View style={isWide && styles.signerColumn}>
-          <SignerSection record={record} content={content} />
-        </View>
+        {!isViewOnly(loadedPackage) && (
+          <View style={isWide && styles.signerColumn}>
+            <SignerSection record={record} content={content} />
+          </View>
+        )}
         <View style={isWide && styles.historyColumn}>
           <HistorySection record={record} />
         </View>

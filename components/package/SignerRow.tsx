@@ -45,6 +45,11 @@ export function SignerRow({ signer, state, content, currentTime }: SignerRowProp
     state === 'declined' && t('detail.signers.declineUnsigned'),
   ].filter(Boolean);
 
+  function getBadgeStyle() {
+    if (failedResult) return RESULT_STYLES[failedResult];
+    return certificateWarning === 'nameMismatch' ? RESULT_STYLES.untrusted : STATE_STYLES[state];
+  }
+
   function getSubtitle(): string {
     if (signedAt !== null) return formatCalendarTime(signedAt, currentTime);
     if (state !== 'ownTurn' || !content) return signer.email;
@@ -56,14 +61,11 @@ export function SignerRow({ signer, state, content, currentTime }: SignerRowProp
       role="listitem"
       leading={<SignerAvatar order={signer.order} />}
       title={getSignerLabel(signer)}
-      subtitle={getSubtitle()}
-      trailing={
-        <Badge
-          label={t(`detail.signers.states.${state}`)}
-          {...(failedResult ? RESULT_STYLES[failedResult] : STATE_STYLES[state])}
-        />
-      }
+      trailing={<Badge label={t(`detail.signers.states.${state}`)} {...getBadgeStyle()} />}
     >
+      <AppText variant="small" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+        {getSubtitle()}
+      </AppText>
       {certificateName !== null && (
         <AppText variant="small" color="textSecondary">
           {t('detail.signers.certificate', { name: certificateName })}
@@ -71,7 +73,7 @@ export function SignerRow({ signer, state, content, currentTime }: SignerRowProp
       )}
       {warnings.length > 0 && (
         <AppText variant="smallStrong" color={failedResult === 'modified' ? 'error' : 'warning'}>
-          {warnings.join(' · ')}
+          {warnings.join('\n')}
         </AppText>
       )}
     </ListRow>

@@ -20,7 +20,7 @@ export function SignerSection({ record, content }: SignerSectionProps) {
   const { t } = useTranslation();
   const { email } = useUser();
   const currentTime = useCurrentTime();
-  const access = content && getSigningAccess(record, content.fields, email);
+  const access = content && getSigningAccess(record, content, email);
   const nextSigner = access?.kind === 'refused' ? undefined : access?.nextSigner;
   const nextSignerState = access?.kind === 'ownTurn' ? 'ownTurn' : 'next';
   const counts = { signedCount: countSignedSigners(record), signerCount: record.signers.length };

@@ -34,7 +34,7 @@ export function ReaderScreen({
   banner,
 }: ReaderScreenProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: useSafeAreaInsets().bottom };
   const hasThumbnails = useIsTablet() && pages.length > 1;
   const uri = useAppContext().fileSystem.getUri(path);
   const viewport = useViewport(pages, initialPageIndex);
@@ -51,9 +51,9 @@ export function ReaderScreen({
 
   return (
     <Screen title={title} leading="close" banner={banner} isScrollable={false}>
-      <View style={[styles.body, { paddingBottom: insets.bottom }]}>
+      <View style={styles.body}>
         {hasThumbnails && (
-          <View style={styles.thumbnails}>
+          <View style={[styles.thumbnails, bottomInset]}>
             <ThumbnailList
               uri={uri}
               pages={pages}
@@ -62,13 +62,16 @@ export function ReaderScreen({
             />
           </View>
         )}
-        <DocumentViewer uri={uri} viewport={viewport} pageOverlay={pageOverlay} />
+        <View style={[styles.viewer, bottomInset]}>
+          <DocumentViewer uri={uri} viewport={viewport} pageOverlay={pageOverlay} />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  body: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
+  body: { flex: 1, flexDirection: 'row' },
+  viewer: { flex: 1, backgroundColor: colors.canvas },
   thumbnails: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
 }));

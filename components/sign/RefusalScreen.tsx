@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import Lock from 'lucide-react-native/icons/lock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Signature from 'lucide-react-native/icons/signature';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ const REFUSAL_STYLES = {
   declined: { icon: Ban, tone: 'error' },
   completed: { icon: FileCheck, tone: 'success' },
   conflictingCopy: { icon: Copy, tone: 'warning' },
+  readOnly: { icon: Lock, tone: 'primary' },
   layoutIncomplete: { icon: Signature, tone: 'primary' },
 } as const;
 

@@ -18,7 +18,7 @@ interface SignScreenProps {
 /** Decides who signs, or explains why nobody can. */
 export function SignScreen({ signablePackage, requestedSignerId }: SignScreenProps) {
   const { record, content } = signablePackage;
-  const access = getSigningAccess(record, content.fields, useUser().email);
+  const access = getSigningAccess(record, content, useUser().email);
   const ownTurn = access.kind === 'ownTurn' ? { signer: access.nextSigner, isGuest: false } : null;
   // Signing changes `access`, so the turn is state: it lasts through the result.
   const [turn, setTurn] = useState<SigningTurn | null>(ownTurn);

@@ -1,10 +1,9 @@
 import { isSameEmail } from '@/core/email-address';
+import { foldText } from '@/core/fold-text';
 
 import type { Certificate } from './certificate.type';
 
 const NAME_SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
-/** Letters that have no Unicode decomposition, as ASCII-only personnel records spell them. */
-const ASCII_SPELLINGS: Readonly<Record<string, string>> = { ł: 'l', ø: 'o', đ: 'd', ß: 'ss', æ: 'ae' };
 
 /** True when the certificate holds the person's email address or name. */
 export function doesCertificateMatchPerson(
@@ -23,11 +22,8 @@ export function doesCertificateMatchPerson(
 
 /** Ignores case, accents, punctuation, suffixes and remarks such as "(Affiliate)". */
 function getNameWords(name: string): string[] {
-  return name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}|['’]|\([^()]*\)/gu, '')
-    .replace(/[łøđßæ]/g, (letter) => ASCII_SPELLINGS[letter] ?? letter)
+  return foldText(name)
+    .replace(/\([^()]*\)/g, '')
     .split(/[\s\d.,-]+/)
     .filter((word) => word !== '' && !NAME_SUFFIXES.has(word));
 }

@@ -14,3 +14,8 @@ export function buildSignedForm(
   const bytes = buildRawPdf({ ...createFormObjects(SIGNED_FORM_FIELDS), ...objects });
   return appendSignedEdit(bytes, 'approval', { lockedFieldNames });
 }
+
+/** Returns a signed form whose signature forbids every later change. */
+export function buildReadOnlyForm(): Promise<Uint8Array> {
+  return buildSignedForm({ 10: formatWidget('/FT /Sig /T (approval) /Lock << /Action /All /P 1 >>') });
+}

@@ -73,11 +73,11 @@ for (const { name, expectedText, buildFile } of STATES) {
 test('inspector with valid signatures', async ({ app, page }) => {
   const { completed } = await app.withAccount(seedLibrary);
   await app.launch(`/packages/${completed}/signatures`);
-  await expect(page.getByText('All 2 signatures are valid')).toBeVisible();
+  await expect(page.getByText('All signatures are valid')).toBeVisible();
   await captureScreen(page, 'inspector');
 
   const card = getSignatureCard(page, 'Alex J. Kim');
-  for (const sheetName of ['chain', 'changes']) {
+  for (const sheetName of ['chain', 'entries']) {
     await card.getByRole('button', { name: sheetName }).click();
     await expect(page.getByRole('dialog')).toBeVisible();
     await captureScreen(page, `inspector-${sheetName}`);

@@ -7,8 +7,7 @@ import {
   seedReceivedPackage,
 } from '@/dev/testing/seed-library';
 import { REQUESTER, SECURITY_MANAGER } from '@/dev/testing/seed-signing';
-import { buildSignedForm } from '@/dev/testing/signed-form';
-import { formatWidget } from '@/dev/testing/raw-pdf';
+import { buildReadOnlyForm } from '@/dev/testing/signed-form';
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import { getHistory } from '@/e2e/support/library-steps';
@@ -37,12 +36,7 @@ const STATE_SEEDS: Record<string, (account: AccountContext) => Promise<string>> 
     }),
   modified: async (account) => (await receiveBytes(account, await buildTamperedPackage(account))).packageId,
   copy: async (account) => (await seedDivergedCopy(account)).copyId,
-  async 'read-only'(account) {
-    const bytes = await buildSignedForm({
-      10: formatWidget('/FT /Sig /T (approval) /Lock << /Action /All /P 1 >>'),
-    });
-    return (await receiveBytes(account, bytes)).packageId;
-  },
+  'read-only': async (account) => (await receiveBytes(account, await buildReadOnlyForm())).packageId,
   async 'missing-file'(account) {
     const { awaitingMe } = await seedLibrary(account);
     await account.fileSystem.deletePath(account.stores.packages.getRecord(awaitingMe).pdfPath);

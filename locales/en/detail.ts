@@ -3,6 +3,7 @@ export const detail = {
   missing: 'This document is no longer on this device',
   openPage: 'Open page {{pageNumber}}',
   pagesUnreadable: 'The pages are too damaged to show',
+  externalSignatures: 'Existing signatures',
   actions: {
     sign: 'Sign',
     signAs: 'Sign as…',
@@ -29,9 +30,8 @@ export const detail = {
       description: 'This copy was altered after it was prepared or signed. Your other copy is untouched.',
     },
     conflictingCopy: {
-      title: 'This copy differs from your other one',
-      description:
-        'Both verify and both are kept. Compare their signers, then choose the one to continue with.',
+      title: 'You have two different copies',
+      description: 'Both are kept. Compare them, then choose the one to continue with.',
     },
     readOnly: {
       title: 'Read-only document',

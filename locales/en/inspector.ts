@@ -13,12 +13,13 @@ export const inspector = {
   },
   summary: {
     valid_one: 'The signature is valid',
-    valid_other: 'All {{count}} signatures are valid',
+    valid_other: 'All signatures are valid',
     onlySignatureUnverified: 'The signature needs a look',
     unverified_one: '{{count}} of {{signatureCount}} signatures needs a look',
     unverified_other: '{{count}} of {{signatureCount}} signatures need a look',
     unchanged: 'Nothing that was signed has changed.',
-    fieldsChanged: 'Fields were changed after signing, which this form permits. Check the changes below.',
+    fieldsChanged:
+      'Fields were changed after signing, which this form permits. Check the later form entries.',
     modified: 'Don’t rely on this copy. It can’t be signed, so ask the sender for the original.',
     modifiedUnsigned:
       'Nobody has signed it, but it was altered after it was prepared. Ask the sender for the original.',
@@ -62,8 +63,8 @@ export const inspector = {
   },
   changes: {
     title: 'Changes after signing',
-    count_one: '{{count}} change after signing',
-    count_other: '{{count}} changes after signing',
+    count_one: '{{count}} later form entry',
+    count_other: '{{count}} later form entries',
     forbidden: 'Not permitted',
     fields: 'Form entries',
     signed: 'Signed',

@@ -24,10 +24,11 @@ export const library = {
   secondCopy: 'Second copy',
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
-  batch: { title: '{{count}} await your signature', description: 'Sign them with one PIN or password' },
+  batch: { title: '{{count}} await your signature', description: 'Review and sign them in one go' },
   notices: {
-    offline: 'Offline. You can still sign.',
-    offlineWithOutbox: 'Offline. You can still sign. {{count}} waiting to send.',
+    offline: 'Offline.',
+    canSign: 'You can still sign.',
+    unsentCount: '{{count}} waiting to send.',
     sessionEnded: 'Your session ended. Sending is paused.',
     signIn: 'Sign in',
     unreadable_one: '{{count}} document can’t be shown',
@@ -41,7 +42,7 @@ export const library = {
       title: 'No documents yet – import a PDF or photo.',
       description: 'You can also open an attachment in Cachet Sign from your mail or files app.',
     },
-    draft: { title: 'No drafts', description: 'Documents stay here until they are signed or sent.' },
+    draft: { title: 'No drafts', description: 'A document is a draft until you sign it or send it.' },
     awaitingMe: { title: 'You’re all caught up', description: 'Nothing is waiting for your signature.' },
     sent: {
       title: 'Nothing is out for signature',

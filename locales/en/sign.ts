@@ -136,6 +136,10 @@ export const sign = {
       title: 'This is a second copy',
       description: 'It differs from the one you already had. To sign it, open it and choose “Use this copy”.',
     },
+    readOnly: {
+      title: 'This document permits no more signatures',
+      description: 'Its publisher or an earlier signer locked it.',
+    },
     layoutIncomplete: {
       title: 'This draft isn’t ready to sign',
       description: 'Every signer needs a signature field first.',

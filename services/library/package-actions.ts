@@ -39,16 +39,17 @@ function needsSending(record: PackageRecord, userEmail: string): boolean {
 export function getPrimaryAction({ record, content }: LoadedPackage, userEmail: string): PrimaryAction {
   if (record.copyKind === 'diverged' && !record.isModified) return { action: 'promoteCopy' };
 
-  const access = getSigningAccess(record, content.fields, userEmail);
+  const access = getSigningAccess(record, content, userEmail);
   const state = access.kind === 'refused' ? access.reason : access.kind;
   switch (state) {
     case 'ownTurn':
       return { action: 'sign' };
     case 'waiting':
     case 'modified':
+    case 'readOnly':
       return { action: 'sign', blockReason: state };
     case 'layoutIncomplete':
-      return canTakeSignature(content) ? { action: 'prepare' } : { action: 'sign', blockReason: 'readOnly' };
+      return { action: 'prepare' };
     case 'otherSigner':
       return { action: needsSending(record, userEmail) ? 'send' : 'signAs' };
     default:
@@ -56,9 +57,18 @@ export function getPrimaryAction({ record, content }: LoadedPackage, userEmail: 
   }
 }
 
+/** True for an imported file that can never become a package, and so has no signers or recipients. */
+export function isViewOnly({ record, content }: LoadedPackage): boolean {
+  return !record.isPrepared && !canTakeSignature(content);
+}
+
+export function listCommonActions(loadedPackage: LoadedPackage): PackageAction[] {
+  return isViewOnly(loadedPackage) ? ['verify', 'export'] : ['verify', 'send', 'export'];
+}
+
 /** Lists the less frequent actions that the package's state permits. */
 export function listMenuActions({ record, content }: LoadedPackage, userEmail: string): PackageAction[] {
-  const { kind } = getSigningAccess(record, content.fields, userEmail);
+  const { kind } = getSigningAccess(record, content, userEmail);
   const actions: PackageAction[] = [];
   if (!record.isPrepared && canTakeSignature(content)) actions.push('editFields');
   if (kind === 'waiting' || kind === 'otherSigner') actions.push('signAs');

@@ -20,6 +20,13 @@ export interface SignatureReport {
   hasNotableFieldChanges: boolean;
 }
 
+/** Facts that leave `verifyResult` valid, yet cast doubt on who signed or when. */
+const REVIEW_FACTS = new Set<SignatureFact>(['nameMismatch', 'timeOutOfOrder', 'invalidAtSigning']);
+
+export function needsReview({ verifyResult, facts }: ReportedSignature): boolean {
+  return verifyResult !== 'valid' || facts.some((fact) => REVIEW_FACTS.has(fact));
+}
+
 /** Verifies the stored file again, and explains each signature's result. */
 export async function createSignatureReport(
   context: PackageDependencies,

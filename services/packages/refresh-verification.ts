@@ -2,6 +2,7 @@ import { isCodedError } from '@/core/coded-error';
 import type { DocumentVerification } from '@/core/package/verification.type';
 import { yieldToEventLoop } from '@/core/yield-to-event-loop';
 import type { AccountContext } from '@/services/account-context';
+import { sortNewestFirst } from '@/services/library/package-query';
 import type { PackageRecord } from '@/types/package.type';
 
 import { indexContent } from './index-content';
@@ -30,8 +31,7 @@ export function verifyPackage(
 
 /** Verifies the most recently updated first, as the Library lists them. */
 async function verifyPackages(context: PackageDependencies, records: PackageRecord[]): Promise<void> {
-  records.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-  for (const { id } of records) {
+  for (const { id } of sortNewestFirst(records)) {
     await yieldToEventLoop();
     try {
       await verifyPackage(context, id);

@@ -1,7 +1,7 @@
 import { isSameEmail } from '@/core/email-address';
 import { findSignersWithoutSignatureField } from '@/services/packages/draft-layout';
 import { findNextSigner } from '@/services/packages/package-status';
-import type { FieldRecord } from '@/types/package-content.type';
+import { canTakeSignature, type DocumentFacts } from '@/services/prepare/document-restrictions';
 import type { PackageRecord, SignerRecord } from '@/types/package.type';
 
 /** Who is signing on this device. */
@@ -11,7 +11,8 @@ export interface SigningTurn {
   isGuest: boolean;
 }
 
-export type SigningRefusal = 'modified' | 'declined' | 'completed' | 'conflictingCopy' | 'layoutIncomplete';
+export type SigningRefusal =
+  'modified' | 'declined' | 'completed' | 'conflictingCopy' | 'readOnly' | 'layoutIncomplete';
 
 export type SigningAccess =
   | { kind: 'refused'; reason: SigningRefusal }
@@ -20,7 +21,7 @@ export type SigningAccess =
 
 export function getSigningAccess(
   record: Pick<PackageRecord, 'copyKind' | 'isModified' | 'isPrepared' | 'signers' | 'status'>,
-  fields: readonly FieldRecord[],
+  content: DocumentFacts,
   userEmail: string,
 ): SigningAccess {
   const nextSigner = findNextSigner(record);
@@ -28,7 +29,8 @@ export function getSigningAccess(
   if (!nextSigner)
     return { kind: 'refused', reason: record.status === 'declined' ? 'declined' : 'completed' };
   if (record.copyKind !== null) return { kind: 'refused', reason: 'conflictingCopy' };
-  if (!record.isPrepared && findSignersWithoutSignatureField(record.signers, fields).length > 0) {
+  if (!canTakeSignature(content)) return { kind: 'refused', reason: 'readOnly' };
+  if (!record.isPrepared && findSignersWithoutSignatureField(record.signers, content.fields).length > 0) {
     return { kind: 'refused', reason: 'layoutIncomplete' };
   }
 
