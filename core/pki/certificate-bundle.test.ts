@@ -5,18 +5,21 @@ import { issueTestCredential } from '@/dev/fakes/test-pki';
 import { encodePkcs7Bundle } from '@/dev/testing/certificate-files';
 
 import { readCertificateBundle } from './certificate-bundle';
+import { encodeOctetString, encodeOid, encodeSequence } from './der-writer';
+import { ContentTypeOid } from './oids';
 import { encodePem } from './pem';
 
 type FileBuilder = (bundle: Awaited<ReturnType<typeof createBundle>>) => Uint8Array | string;
 
 async function createBundle() {
-  const { issuerCertificates, privateKeyDer } = await issueTestCredential(nodeCrypto);
+  const { certificate, issuerCertificates, privateKeyDer } = await issueTestCredential(nodeCrypto);
   const ders = issuerCertificates.map(({ der }) => der);
   const pem = ders.map((der) => encodePem('CERTIFICATE', der)).join('');
   return {
     ders,
     pem,
     pkcs7: encodePkcs7Bundle(issuerCertificates),
+    publicKeyDer: certificate.publicKeyDer,
     keyPem: encodePem('PRIVATE KEY', privateKeyDer),
   };
 }
@@ -39,6 +42,7 @@ it.each<[string, FileBuilder]>([
   ['PKCS#7 in PEM', ({ pkcs7 }) => encodePem('PKCS7', pkcs7)],
   ['PKCS#7 labeled as a certificate', ({ pkcs7 }) => encodePem('CERTIFICATE', pkcs7)],
   ['Base64 without boundary lines', ({ pkcs7 }) => uint8ArrayToBase64(pkcs7)],
+  ['Base64 after a byte order mark', ({ pkcs7 }) => `\ufeff${uint8ArrayToBase64(pkcs7)}`],
 ])('reads %s', async (_description, buildFile) => {
   expect(await readCertificateNames(buildFile)).toEqual(['Example Agency CA-1', 'Example Agency Root CA']);
 });
@@ -46,6 +50,12 @@ it.each<[string, FileBuilder]>([
 it.each<[string, string, FileBuilder]>([
   ['an empty file', 'noCertificatesFound', () => ''],
   ['a private key', 'noCertificatesFound', ({ keyPem }) => keyPem],
+  ['a public key in DER', 'noCertificatesFound', ({ publicKeyDer }) => publicKeyDer],
+  [
+    'an encrypted message',
+    'noCertificatesFound',
+    () => encodeSequence(encodeOid(ContentTypeOid.encryptedData), encodeOctetString(new Uint8Array(200))),
+  ],
   ['truncated PEM', 'malformedAsn1', ({ pem }) => pem.slice(0, -100)],
   ['truncated DER', 'malformedAsn1', ({ pkcs7 }) => pkcs7.subarray(0, -100)],
 ])('reports %s as %s', async (_description, code, buildFile) => {

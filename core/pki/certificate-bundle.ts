@@ -1,9 +1,10 @@
 import { strFromU8 } from 'fflate';
 
-import { readChildren, readElement } from './asn1-reader';
+import { readChildren, readElement, readOid } from './asn1-reader';
 import { Tag } from './asn1-tag';
 import { parseCertificate } from './certificate';
 import type { Certificate } from './certificate.type';
+import { ContentTypeOid } from './oids';
 import { decodePemBlocks, decodePemBody } from './pem';
 import { PkiError } from './pki-error';
 import { readSignedData } from './signed-data';
@@ -16,9 +17,11 @@ const PEM_LABELS = [
   'PKCS #7 SIGNED DATA',
   'CMS',
 ];
-/** Base64 of a SEQUENCE with a long-form length starts with "MI". */
-const BARE_BASE64_PATTERN = /^\s*MI[A-Za-z0-9+/]{62}/;
+/** Base64 of a SEQUENCE with a long-form length starts with "MI". The bytes of a byte order mark may precede it. */
+const BARE_BASE64_PATTERN = /^[\s\x80-\xff]*MI[A-Za-z0-9+/]{62}/;
 const MIN_LONG_FORM_LENGTH_BYTE = 0x80;
+/** The signature algorithm, issuer, validity, subject and public key. A key, a request or a CRL has fewer. */
+const CERTIFICATE_SEQUENCE_COUNT = 5;
 
 /** Reads X.509 certificates and PKCS#7 bundles, in DER or PEM. Throws `noCertificatesFound` or `malformedAsn1`. */
 export function readCertificateBundle(fileBytes: Uint8Array): Certificate[] {
@@ -53,6 +56,10 @@ function splitConcatenatedDer(fileBytes: Uint8Array): Uint8Array[] {
 /** The content decides, because Windows labels PKCS#7 bundles CERTIFICATE. */
 function readCertificates(der: Uint8Array): Certificate[] {
   const [firstMember] = readChildren(readElement(der));
-  if (firstMember?.tag === Tag.oid) return readSignedData(der).certificates;
-  return firstMember?.tag === Tag.sequence ? [parseCertificate(der)] : [];
+  if (firstMember?.tag === Tag.oid) {
+    return readOid(firstMember) === ContentTypeOid.signedData ? readSignedData(der).certificates : [];
+  }
+  if (firstMember?.tag !== Tag.sequence) return [];
+  const sequenceCount = readChildren(firstMember).filter(({ tag }) => tag === Tag.sequence).length;
+  return sequenceCount === CERTIFICATE_SEQUENCE_COUNT ? [parseCertificate(der)] : [];
 }

@@ -46,20 +46,24 @@ export function hasWeakKey({ publicKeyAlgorithm }: Certificate): boolean {
   );
 }
 
-export function assertCertificateCanSign(certificate: Certificate, time: Date): void {
+/** Returns the reason why `certificate` cannot sign at `time`, or null when it can. */
+export function findCertificateProblem(certificate: Certificate, time: Date): PkiError | null {
+  const { notAfter, notBefore, publicKeyAlgorithm } = certificate;
   const validity = getCertificateValidity(certificate, time);
-  if (validity === 'expired') throw createValidityError('certificateExpired', certificate.notAfter, time);
-  if (validity === 'notYetValid')
-    throw createValidityError('certificateNotYetValid', certificate.notBefore, time);
+  if (validity === 'expired') return createValidityError('certificateExpired', notAfter, time);
+  if (validity === 'notYetValid') return createValidityError('certificateNotYetValid', notBefore, time);
   if (!permitsDocumentSigning(certificate)) {
-    throw new PkiError('certificateCannotSign', 'keyUsage or extendedKeyUsage excludes document signing');
+    return new PkiError('certificateCannotSign', 'keyUsage or extendedKeyUsage excludes document signing');
   }
-  if (certificate.publicKeyAlgorithm.name === 'other' || hasWeakKey(certificate)) {
-    throw new PkiError(
-      'unsupportedKey',
-      `cannot sign with ${JSON.stringify(certificate.publicKeyAlgorithm)}`,
-    );
+  if (publicKeyAlgorithm.name === 'other' || hasWeakKey(certificate)) {
+    return new PkiError('unsupportedKey', `cannot sign with ${JSON.stringify(publicKeyAlgorithm)}`);
   }
+  return null;
+}
+
+export function assertCertificateCanSign(certificate: Certificate, time: Date): void {
+  const problem = findCertificateProblem(certificate, time);
+  if (problem) throw problem;
 }
 
 function createValidityError(

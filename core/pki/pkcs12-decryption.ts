@@ -19,6 +19,7 @@ import {
   getSupportedAlgorithm,
   readIterationCount,
   readPbkdf2Parameters,
+  repeatBytes,
 } from './pkcs12-key-derivation';
 
 interface Cipher {
@@ -33,6 +34,7 @@ interface CipherKey {
 }
 
 const BLOCK_LENGTHS = { aes: 16, tripleDes: 8, rc2: 8 };
+const TRIPLE_DES_KEY_LENGTH = 24;
 const PBES2_OID = '1.2.840.113549.1.5.13';
 
 /** RFC 8018 appendix B.2. All are in CBC mode. */
@@ -46,6 +48,7 @@ const PBES2_CIPHERS: Readonly<Record<string, Cipher>> = {
 /** RFC 7292 appendix C. All are in CBC mode. */
 const PKCS12_CIPHERS: Readonly<Record<string, Cipher>> = {
   '1.2.840.113549.1.12.1.3': { name: 'tripleDes', keyLength: 24 },
+  '1.2.840.113549.1.12.1.4': { name: 'tripleDes', keyLength: 16 },
   '1.2.840.113549.1.12.1.5': { name: 'rc2', keyLength: 16 },
   '1.2.840.113549.1.12.1.6': { name: 'rc2', keyLength: 5 },
 };
@@ -134,7 +137,11 @@ function decryptRc2({ key, iv }: CipherKey, ciphertext: Uint8Array): Uint8Array 
 }
 
 function decryptTripleDes({ key, iv }: CipherKey, ciphertext: Uint8Array): Uint8Array {
-  const decipher = forge.cipher.createDecipher('3DES-CBC', toForgeBuffer(key));
+  // Two-key 3DES repeats its first key as the third.
+  const decipher = forge.cipher.createDecipher(
+    '3DES-CBC',
+    toForgeBuffer(repeatBytes(key, TRIPLE_DES_KEY_LENGTH)),
+  );
   decipher.start({ iv: toForgeBuffer(iv) });
   decipher.update(toForgeBuffer(ciphertext));
   return strToU8(decipher.output.getBytes(), true);

@@ -128,7 +128,7 @@ async function iterateDigest(
   return hash;
 }
 
-function repeatBytes(bytes: Uint8Array, length: number): Uint8Array {
+export function repeatBytes(bytes: Uint8Array, length: number): Uint8Array {
   return Uint8Array.from({ length }, (_value, index) => bytes[index % bytes.length] ?? 0);
 }
 

@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -5,11 +6,21 @@ import fc from 'fast-check';
 import { stringToUint8Array } from 'uint8array-extras';
 
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
-import { issueTestCredential } from '@/dev/fakes/test-pki';
+import { issueTestCredential, type TestCredentialOptions } from '@/dev/fakes/test-pki';
 
 import { selectCredential } from './credential-selection';
 import { readPkcs12 } from './pkcs12';
 import { PkiError } from './pki-error';
+
+const CURRENT_TIME = new Date('2030-01-01');
+
+function readCredential(bytes: Uint8Array, password: string) {
+  return readPkcs12(nodeCrypto, bytes, password, CURRENT_TIME);
+}
+
+function generateEd25519Key(): Uint8Array {
+  return generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'der' });
+}
 
 function readFixture(name: string): Uint8Array {
   return new Uint8Array(readFileSync(path.join(__dirname, 'fixtures', `${name}.p12`)));
@@ -23,28 +34,29 @@ describe.each([
   ['ec-no-mac', 'secret'],
   ['ec-pbmac1', 'secret'],
   ['ec-rc2-128', 'secret'],
+  ['ec-2des', 'secret'],
 ])('%s', (name, password) => {
   it('opens with its password', async () => {
-    const { certificate } = await readPkcs12(nodeCrypto, readFixture(name), password);
+    const { certificate } = await readCredential(readFixture(name), password);
 
     expect(certificate.displayName).toBe('Alex J. Kim');
   });
 
   it('reports a wrong password', async () => {
-    await expect(readPkcs12(nodeCrypto, readFixture(name), 'wrong')).rejects.toMatchObject({
+    await expect(readCredential(readFixture(name), 'wrong')).rejects.toMatchObject({
       code: 'passwordIncorrect',
     });
   });
 });
 
 it('accepts a password typed with decomposed accents', async () => {
-  const credential = readPkcs12(nodeCrypto, readFixture('ec-aes-unicode'), 'pässwörd 世界'.normalize('NFD'));
+  const credential = readCredential(readFixture('ec-aes-unicode'), 'pässwörd 世界'.normalize('NFD'));
 
   await expect(credential).resolves.toHaveProperty('privateKeyDer');
 });
 
 it('orders the chain from the nearest issuer', async () => {
-  const { issuerCertificates } = await readPkcs12(nodeCrypto, readFixture('rsa-aes-chain'), 'secret');
+  const { issuerCertificates } = await readCredential(readFixture('rsa-aes-chain'), 'secret');
 
   expect(issuerCertificates.map(({ displayName }) => displayName)).toEqual([
     'Example Agency CA-1',
@@ -65,21 +77,51 @@ describe('with the correct password', () => {
     ['a PDF', 'notPkcs12', stringToUint8Array('%PDF-1.7')],
     ['an empty file', 'notPkcs12', new Uint8Array()],
   ])('reports %s as %s', async (_description, code, bytes) => {
-    await expect(readPkcs12(nodeCrypto, bytes, 'secret')).rejects.toMatchObject({ code });
+    await expect(readCredential(bytes, 'secret')).rejects.toMatchObject({ code });
   });
 });
 
-it('prefers the signing key to an encryption key in the same file', async () => {
-  const encryption = await issueTestCredential(nodeCrypto, { keyUsages: ['keyEncipherment'] });
-  const signing = await issueTestCredential(nodeCrypto, { keyType: 'p256' });
+describe('a file with several keys', () => {
+  it.each<[string, TestCredentialOptions]>([
+    ['an encryption key', { keyUsages: ['keyEncipherment'] }],
+    ['a weak key', { keyType: 'rsa1024' }],
+    ['an expired key', { notAfter: new Date('2021-01-01') }],
+    ['a key that is not yet valid', { notBefore: new Date('2035-01-01') }],
+  ])('yields the key that can sign rather than %s', async (_description, options) => {
+    const unusable = await issueTestCredential(nodeCrypto, options);
+    const expected = await issueTestCredential(nodeCrypto, {
+      keyType: 'p256',
+      keyUsages: ['digitalSignature'],
+    });
 
-  const credential = await selectCredential(
-    nodeCrypto,
-    [encryption.privateKeyDer, signing.privateKeyDer],
-    [signing.certificate, encryption.certificate],
-  );
+    const credential = await selectCredential(
+      nodeCrypto,
+      [unusable.privateKeyDer, expected.privateKeyDer],
+      [expected.certificate, unusable.certificate],
+      CURRENT_TIME,
+    );
 
-  expect(credential).toEqual({ ...signing, issuerCertificates: [] });
+    expect(credential).toEqual({ ...expected, issuerCertificates: [] });
+  });
+
+  it('ignores a key of an unsupported type', async () => {
+    const { privateKeyDer, certificate } = await issueTestCredential(nodeCrypto);
+
+    const credential = await selectCredential(
+      nodeCrypto,
+      [generateEd25519Key(), privateKeyDer],
+      [certificate],
+      CURRENT_TIME,
+    );
+
+    expect(credential.certificate).toBe(certificate);
+  });
+});
+
+it('reports a file whose only key has an unsupported type', async () => {
+  await expect(selectCredential(nodeCrypto, [generateEd25519Key()], [], CURRENT_TIME)).rejects.toMatchObject({
+    code: 'unsupportedKey',
+  });
 });
 
 it('throws only PkiError for corrupted input', async () => {
@@ -87,7 +129,7 @@ it('throws only PkiError for corrupted input', async () => {
 
   await fc.assert(
     fc.asyncProperty(fc.nat(file.length - 1), fc.nat(255), (offset, value) =>
-      readPkcs12(nodeCrypto, file.slice().fill(value, offset, offset + 1), 'secret').then(
+      readCredential(file.slice().fill(value, offset, offset + 1), 'secret').then(
         () => true,
         (error: unknown) => error instanceof PkiError,
       ),

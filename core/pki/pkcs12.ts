@@ -48,11 +48,12 @@ export function parsePkcs12Envelope(bytes: Uint8Array): {
   return { authenticatedSafe: readOctetString(readTypedValue(contentInfo).value), macData };
 }
 
-/** Returns the file's signing key with its certificate and chain. It does not check validity or usage. */
+/** Returns the file's signing key with its certificate and chain. Throws unless it can sign at `time`. */
 export async function readPkcs12(
   crypto: CryptoProvider,
   bytes: Uint8Array,
   password: string,
+  time: Date,
 ): Promise<SoftwareCredential> {
   const { authenticatedSafe, macData } = parsePkcs12Envelope(bytes);
   const passwords = listPasswordEncodings(password);
@@ -73,7 +74,7 @@ export async function readPkcs12(
   const privateKeyDers = await readPrivateKeys(bags, decrypt);
   if (passwordChecks.includes(false)) throw diagnoseFailure(passwordChecks, isMacValid);
 
-  return selectCredential(crypto, privateKeyDers, readCertificates(bags));
+  return selectCredential(crypto, privateKeyDers, readCertificates(bags), time);
 }
 
 /** A MAC mismatch alone cannot tell a wrong password from a damaged file; a part that decrypts can. */

@@ -10,7 +10,6 @@ import { appendPrepareRevision } from '@/core/package/prepare-package';
 import { createSignerRevisions } from '@/core/package/sign-package';
 import type { DocumentVerification } from '@/core/package/verification.type';
 import { verifyDocument } from '@/core/package/verify-document';
-import { assertCertificateCanSign } from '@/core/pki/certificate-usage';
 import { readPkcs12 } from '@/core/pki/pkcs12';
 import type { SigningKey } from '@/core/pki/signing-key.type';
 import { createSoftwareSigningKey } from '@/core/pki/software-key';
@@ -79,8 +78,8 @@ export function runSignCommand(command: SignCommand, currentTime: Date): Promise
       nodeCrypto,
       await readFileBytes(command.pkcs12Path),
       command.password,
+      currentTime,
     );
-    assertCertificateCanSign(credential.certificate, currentTime);
     const key = createSoftwareSigningKey(nodeCrypto, credential);
     await verifyUnmodified(original, key, currentTime);
 

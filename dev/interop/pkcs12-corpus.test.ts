@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
 import { isCodedError } from '@/core/coded-error';
-import { assertCertificateCanSign } from '@/core/pki/certificate-usage';
 import { readPkcs12 } from '@/core/pki/pkcs12';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 
@@ -16,8 +15,7 @@ const ERROR_CODES_BY_FILE_NAME: Record<string, string> = {
 
 async function getImportResult(fileName: string, password: string, time: Date): Promise<string> {
   try {
-    const { certificate } = await readPkcs12(nodeCrypto, readCorpusFile('pki', fileName), password);
-    assertCertificateCanSign(certificate, time);
+    await readPkcs12(nodeCrypto, readCorpusFile('pki', fileName), password, time);
     return 'imported';
   } catch (error) {
     if (isCodedError(error)) return error.code;

@@ -1,4 +1,3 @@
-import { assertCertificateCanSign } from '@/core/pki/certificate-usage';
 import { parsePkcs12Envelope, readPkcs12 } from '@/core/pki/pkcs12';
 import type { SoftwareCredential } from '@/core/pki/software-key';
 import type { AccountContext } from '@/services/account-context';
@@ -21,12 +20,10 @@ export async function pickPkcs12File(
 }
 
 /** Returns the file's credential if it can sign now. `saveSoftwareIdentity` stores it. */
-export async function openPkcs12File(
+export function openPkcs12File(
   { clock, crypto }: Pick<AccountContext, 'clock' | 'crypto'>,
   file: Pkcs12File,
   password: string,
 ): Promise<SoftwareCredential> {
-  const credential = await readPkcs12(crypto, file.bytes, password);
-  assertCertificateCanSign(credential.certificate, clock.getCurrentTime());
-  return credential;
+  return readPkcs12(crypto, file.bytes, password, clock.getCurrentTime());
 }
