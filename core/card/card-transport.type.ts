@@ -6,6 +6,7 @@ export type CardTransportStatus =
   /** NFC is switched off. */
   | 'disabled'
   | 'readerMissing'
+  | 'readerUnsupported'
   | 'permissionDenied'
   | 'cardMissing'
   /** Wired: a card is in the reader. NFC: a scan can start. */

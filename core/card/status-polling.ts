@@ -18,7 +18,8 @@ export function pollStatus(
   }
 
   async function reportStatus(): Promise<void> {
-    const status = await getStatus();
+    // A held PIN is dropped on any status but `ready`, so a failed query must be reported too.
+    const status = await getStatus().catch(() => 'readerMissing' as const);
     if (!isPolling) return;
     pollTimer = schedulePoll();
     listener(status);

@@ -12,6 +12,7 @@ const STATUS_ORDER: readonly CardTransportStatus[] = [
   'cardMissing',
   'permissionDenied',
   'disabled',
+  'readerUnsupported',
   'readerMissing',
   'unsupported',
 ];
@@ -21,6 +22,7 @@ const ERROR_CODE_BY_STATUS = {
   permissionDenied: 'usbPermissionDenied',
   disabled: 'nfcDisabled',
   readerMissing: 'readerMissing',
+  readerUnsupported: 'readerUnsupported',
 } as const;
 const UNSUPPORTED_ERROR_CODE: Record<CardTransportKind, CardErrorCode> = {
   wired: 'usbUnsupported',

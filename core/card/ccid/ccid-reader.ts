@@ -24,6 +24,8 @@ const EXPLICIT_VOLTAGES = [1, 2, 3];
 const MAX_IFSD = 254;
 const MAX_SHORT_APDU_LENGTH = 261;
 const REDUCED_COMMAND_DATA_LENGTH = 240;
+/** bError 0 means an unsupported request, and 1 to 127 the offset of a refused byte (USB CCID 1.1 table 6.2-2). */
+const MAX_REFUSAL_ERROR_CODE = 127;
 
 function listVoltages(descriptor: CcidDescriptor): number[] {
   const voltages = EXPLICIT_VOLTAGES.filter(
@@ -71,11 +73,16 @@ export function createCcidReader(pipe: UsbBulkPipe, descriptor: CcidDescriptor):
     return protocol.transmitApdu;
   }
 
+  async function setParameters(atr: Atr): Promise<void> {
+    const parameters = encodeProtocolParameters(atr, descriptor);
+    const reply = await channel.sendRequest(CCID_REQUEST.setParameters, [atr.protocol], parameters);
+    // A reader that cannot change a parameter refuses the request, and keeps the values from the ATR.
+    const isRefused = reply.errorCode !== null && reply.errorCode <= MAX_REFUSAL_ERROR_CODE;
+    if (!isRefused) getReplyPayload(reply);
+  }
+
   async function startProtocol(atr: Atr): Promise<ApduTransmitter> {
-    if (!hasFeature(descriptor, 'automaticParameters')) {
-      const parameters = encodeProtocolParameters(atr, descriptor);
-      getReplyPayload(await channel.sendRequest(CCID_REQUEST.setParameters, [atr.protocol], parameters));
-    }
+    if (!hasFeature(descriptor, 'automaticParameters')) await setParameters(atr);
     if (!hasFeature(descriptor, 'tpduExchange')) return transferBlock;
     return atr.protocol === 0 ? (command) => transferBlock(encodeT0Command(command)) : startT1Protocol(atr);
   }

@@ -1,14 +1,25 @@
+import { readCardContents } from '@/core/card/card-contents';
+import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { createTestCard } from '@/dev/testing/test-card';
 
 it.each([
   [{ isReaderAttached: false }, 'readerMissing', 'readerMissing'],
   [{ hasUsbPermission: false }, 'permissionDenied', 'usbPermissionDenied'],
   [{ isCardInserted: false }, 'cardMissing', 'cardMissing'],
-])('reports %j as %s', async (settings, expectedStatus, code) => {
+  [{ readerModelName: 'characterLevel' }, 'readerUnsupported', 'readerUnsupported'],
+] as const)('reports %j as %s', async (settings, expectedStatus, code) => {
   const { access } = createTestCard(settings);
 
   expect(await access.transport.getStatus()).toBe(expectedStatus);
   await expect(access.transport.connect(access)).rejects.toMatchObject({ code });
+});
+
+it('reads a card in a reader that refuses to change its protocol parameters', async () => {
+  const { access } = createTestCard({ readerModelName: 'fixedParameters' });
+
+  const { certificates } = await readCardContents(nodeCrypto, access);
+
+  expect(certificates).toHaveLength(3);
 });
 
 it('asks again for a denied USB permission only on request', async () => {

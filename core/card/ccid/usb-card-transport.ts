@@ -1,4 +1,4 @@
-import { CardError, isCardError } from '@/core/card/card-error';
+import { CardError } from '@/core/card/card-error';
 import type { CardConnection, CardTransport, CardTransportStatus } from '@/core/card/card-transport.type';
 import { createExclusiveLock } from '@/core/card/exclusive-lock';
 import { pollStatus } from '@/core/card/status-polling';
@@ -58,7 +58,8 @@ export function createUsbCardTransport(host: UsbHost): CardTransport {
       return (await (await getReader()).isCardPresent()) ? 'ready' : 'cardMissing';
     } catch (error) {
       if (!(error instanceof CardError)) throw error;
-      return isCardError(error, 'usbPermissionDenied') ? 'permissionDenied' : 'readerMissing';
+      if (error.code === 'readerUnsupported') return 'readerUnsupported';
+      return error.code === 'usbPermissionDenied' ? 'permissionDenied' : 'readerMissing';
     } finally {
       await unlockReader();
     }

@@ -5,13 +5,22 @@ export interface ReaderModel {
   features: number;
   maxMessageLength: number;
   requiresExplicitVoltage: boolean;
+  /** The reader keeps the parameters of the ATR, and reports SetParameters as failed. */
+  hasFixedParameters?: boolean;
 }
 
-/** Modelled on the descriptors of real readers. The SCR3310 exchanges TPDUs, and the CardMan whole APDUs. */
+/** The SCR3310, which exchanges TPDUs, and the CardMan, which exchanges APDUs, have their real descriptors. */
 export const READER_MODELS = {
   scr3310: { features: 0x0001_00ba, maxMessageLength: 271, requiresExplicitVoltage: false },
   scr3310v2: { features: 0x0001_00ba, maxMessageLength: 263, requiresExplicitVoltage: true },
   cardMan3121: { features: 0x0002_07b2, maxMessageLength: 271, requiresExplicitVoltage: true },
+  fixedParameters: {
+    features: 0x0002_07b2,
+    maxMessageLength: 271,
+    requiresExplicitVoltage: false,
+    hasFixedParameters: true,
+  },
+  characterLevel: { features: 0x0000_00ba, maxMessageLength: 271, requiresExplicitVoltage: false },
 } satisfies Record<string, ReaderModel>;
 
 export type ReaderModelName = keyof typeof READER_MODELS;

@@ -21,7 +21,13 @@ const REPLY_TYPE_BY_REQUEST: Partial<Record<number, number>> = {
   [CCID_REQUEST.setParameters]: 0x82,
 };
 const CARD_STATUS = { active: 0x00, unpowered: 0x01 };
-const SLOT_ERROR = { unsupportedCommand: 0x00, badLength: 0x01, badParameter: 0x07, cardMute: 0xfe };
+const SLOT_ERROR = {
+  unsupportedCommand: 0x00,
+  badLength: 0x01,
+  badParameter: 0x07,
+  fixedParameter: 0x0a,
+  cardMute: 0xfe,
+};
 const PARAMETERS_LENGTH_BY_PROTOCOL = { 0: 5, 1: 7 };
 
 /** A reply's payload, or the name of the error that the request failed with. */
@@ -52,7 +58,7 @@ export function createSimulatedCcidReader(model: ReaderModel, slot: CardSlot): U
     if (payload.length !== PARAMETERS_LENGTH_BY_PROTOCOL[protocol]) return 'badLength';
     const exchangesTpdus = (model.features & CCID_FEATURE.tpduExchange) !== 0;
     exchangeBlock = exchangesTpdus ? createTpduExchange(poweredCard) : poweredCard.exchangeApdu;
-    return payload;
+    return model.hasFixedParameters ? 'fixedParameter' : payload;
   }
 
   async function executeRequest(request: CcidMessage): Promise<RequestResult> {
