@@ -78,6 +78,8 @@ export function useCardAccess(contactless?: { pairingCode: string | null }): Car
     requestAccess: accessRequest.run,
     beginScan() {
       if (!access) throw new Error('beginScan was called while access is null');
+      // Otherwise attaching a reader would replace the screen from which the scan is cancelled.
+      if (access.transport.kind === 'nfc') chooseTransportKind('nfc');
       scanControllerRef.current = new AbortController();
       return { ...access, signal: scanControllerRef.current.signal };
     },

@@ -1,10 +1,12 @@
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
-import { createTestCard, type TestCardOptions } from '@/dev/testing/test-card';
+import { createTestCard, replaceCertificateObject, type TestCardOptions } from '@/dev/testing/test-card';
 
 import { readCardContents } from './card-contents';
-import { CERTIFICATE_TAG, OBJECT_TAG } from './piv-objects';
+import { CERTIFICATE_TAG, KEY_SLOTS, OBJECT_TAG } from './piv-objects';
 
 const PIV_OVER_NFC: TestCardOptions = { cardProfileName: 'piv', transportKind: 'nfc' };
+
+const TRUNCATED_CERTIFICATE = Uint8Array.of(0x30, 0x82, 0x01);
 
 const readTestCard = (options: TestCardOptions) =>
   readCardContents(nodeCrypto, createTestCard(options).access);
@@ -38,6 +40,23 @@ it('reports a card without certificates', async () => {
   await expect(readCardContents(nodeCrypto, access)).rejects.toMatchObject({
     code: 'cardCertificateMissing',
   });
+});
+
+it('reads the other certificates when one is damaged', async () => {
+  const { card, access } = createTestCard();
+  await replaceCertificateObject(card, CERTIFICATE_TAG['9D'], TRUNCATED_CERTIFICATE);
+
+  const { certificates } = await readCardContents(nodeCrypto, access);
+
+  expect(certificates.map(({ slot }) => slot)).toEqual(['9C', '9A']);
+});
+
+it('reports the damage when no certificate is readable', async () => {
+  const { card, access } = createTestCard();
+  for (const slot of KEY_SLOTS)
+    await replaceCertificateObject(card, CERTIFICATE_TAG[slot], TRUNCATED_CERTIFICATE);
+
+  await expect(readCardContents(nodeCrypto, access)).rejects.toMatchObject({ code: 'malformedAsn1' });
 });
 
 it('asks for a reader when a CAC is tapped', async () => {
@@ -84,6 +103,13 @@ it('refuses a CVC whose signature is invalid', async () => {
 
 it('enrols a card with an invalid CVC in a reader, without pinning it', async () => {
   const access = await createAlteredCard({ cardProfileName: 'piv' }, OBJECT_TAG.chuid);
+
+  expect(await readCardContents(nodeCrypto, access)).toMatchObject({ cvcHash: null });
+});
+
+it('enrols a card with a damaged content signer in a reader, without pinning it', async () => {
+  const { card, access } = createTestCard({ cardProfileName: 'piv' });
+  await replaceCertificateObject(card, OBJECT_TAG.secureMessagingSigner, TRUNCATED_CERTIFICATE);
 
   expect(await readCardContents(nodeCrypto, access)).toMatchObject({ cvcHash: null });
 });

@@ -1,3 +1,4 @@
+import { type CodedError, hasErrorCode, isCodedError } from '@/core/coded-error';
 import type { CryptoProvider } from '@/core/crypto-provider.type';
 import { parseCertificate } from '@/core/pki/certificate';
 import type { Certificate } from '@/core/pki/certificate.type';
@@ -20,17 +21,25 @@ export interface CardContents {
   cvcHash: string | null;
 }
 
+/** A damaged certificate is reported only when no other is readable. */
 async function readSlotCertificates({
   channel,
   transportKind,
   cvcHash,
 }: PivSession): Promise<SlotCertificate[]> {
   const certificates: SlotCertificate[] = [];
+  let damageError: CodedError | undefined;
   for (const slot of KEY_SLOTS) {
-    const der = await readCertificateDer(channel, slot);
-    if (der) certificates.push({ slot, certificate: parseCertificate(der) });
+    try {
+      const der = await readCertificateDer(channel, slot);
+      if (der) certificates.push({ slot, certificate: parseCertificate(der) });
+    } catch (error) {
+      if (!hasErrorCode(error, 'cardResponseMalformed') && !hasErrorCode(error, 'malformedAsn1')) throw error;
+      damageError = error;
+    }
   }
   if (certificates.length > 0) return certificates;
+  if (damageError) throw damageError;
   // Some cards report their contact-only objects as absent over NFC.
   const code =
     transportKind === 'nfc' && cvcHash === null ? 'contactReaderRequired' : 'cardCertificateMissing';
@@ -50,7 +59,7 @@ async function readCvcHash(crypto: CryptoProvider, session: PivSession): Promise
     return cvcHash;
   } catch (error) {
     // A card whose secure messaging is faulty still signs in a wired reader.
-    if (error instanceof CardError && error.code !== 'cardRemoved') return null;
+    if (isCodedError(error) && error.code !== 'cardRemoved') return null;
     throw error;
   }
 }

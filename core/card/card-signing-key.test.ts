@@ -4,10 +4,11 @@ import { getSigningDigestAlgorithm } from '@/core/pki/certificate';
 import { CARD_KEY_TYPES, TEST_PIN, WRONG_PIN } from '@/dev/fakes/card/card-profiles';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { issueTestCredential } from '@/dev/fakes/test-pki';
-import { CARD_CONNECTIONS, enrolTestCard } from '@/dev/testing/test-card';
+import { CARD_CONNECTIONS, enrolTestCard, replaceCertificateObject } from '@/dev/testing/test-card';
 
 import { INSTRUCTION } from './apdu';
 import { checkEnrolledCard } from './card-signing-key';
+import { CERTIFICATE_TAG } from './piv-objects';
 
 const MESSAGE = stringToUint8Array('signed attributes');
 const WRONG_PIN_SOURCE = { getPin: () => WRONG_PIN };
@@ -110,6 +111,18 @@ describe('contactless rules', () => {
     expect(card.pinState.attempts).toEqual([]);
   });
 
+  it('sends no PIN when the scan is cancelled after the tap', async () => {
+    const { card, access, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
+    const abortController = new AbortController();
+    access.signal = abortController.signal;
+
+    const signing = createKey().signMessage(MESSAGE);
+    abortController.abort();
+
+    await expect(signing).rejects.toMatchObject({ code: 'cardScanCancelled' });
+    expect(card.pinState.attempts).toEqual([]);
+  });
+
   it('encrypts the PIN over the virtual contact interface', async () => {
     const { simulator, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
 
@@ -127,6 +140,17 @@ describe('contactless rules', () => {
     await expect(createKey().signMessage(MESSAGE)).rejects.toMatchObject({ code: 'cardMismatch' });
     expect(simulator.getCard().pinState.attempts).toEqual([]);
   });
+});
+
+it('recognizes a card that pads its certificate', async () => {
+  const { card, credential, access } = await enrolTestCard();
+  await replaceCertificateObject(
+    card,
+    CERTIFICATE_TAG['9C'],
+    Uint8Array.of(...credential.certificate.der, 0, 0),
+  );
+
+  expect(await checkEnrolledCard(nodeCrypto, credential, access)).toBe(3);
 });
 
 it('rejects a signature that does not match the certificate', async () => {

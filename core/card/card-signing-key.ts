@@ -39,7 +39,8 @@ function runOnEnrolledCard<Result>(
 ): Promise<Result> {
   return runPivSession(crypto, access, { kind: 'pinned', cvcHash }, async (session) => {
     const der = await readCertificateDer(session.channel, slot);
-    if (!der || !areUint8ArraysEqual(der, certificate.der)) {
+    // The container may hold padding after the certificate.
+    if (!der || !areUint8ArraysEqual(der.subarray(0, certificate.der.length), certificate.der)) {
       throw new CardError('cardMismatch', `Slot ${slot} does not hold the enrolled certificate`);
     }
     return operation(session, await readPinRetryCount(session));
@@ -94,6 +95,8 @@ export function createCardSigningKey(
       computeDigest(crypto, digestAlgorithm, message),
     );
     const signature = await runOnEnrolledCard(crypto, credential, access, async (session, retryCount) => {
+      if (access.signal?.aborted)
+        throw new CardError('cardScanCancelled', 'signal was aborted before VERIFY');
       // Slot 9C is "PIN always": no command may come between these two.
       await presentPin(session, retryCount, pinSource);
       return sendGeneralAuthenticate(session.channel, request);

@@ -1,4 +1,4 @@
-import { gzipSync } from 'fflate';
+import { gzipSync, zlibSync } from 'fflate';
 import { concatUint8Arrays } from 'uint8array-extras';
 
 import { createScriptedExchange } from '@/dev/testing/scripted-exchange';
@@ -38,7 +38,7 @@ it.each([
   },
 );
 
-it.each(['6a82', '53009000', '530570007101009000'])(
+it.each(['6a82', '6a88', '9000', '53009000', '530570007101009000'])(
   'reads the response %s as an empty slot',
   async (response) => {
     expect(await readCertificateDer(createScriptedExchange([response]).channel, '9C')).toBeNull();
@@ -49,6 +49,12 @@ it.each([0x01, 0x80])('decompresses a certificate whose info byte is %d', (certi
   const der = Uint8Array.of(0x30, 0x01, 0x00);
 
   expect(extractCertificateDer(encodeContainer(gzipSync(der), certificateInfo))).toEqual(der);
+});
+
+it('decompresses a certificate in the zlib format', () => {
+  const der = Uint8Array.of(0x30, 0x01, 0x00);
+
+  expect(extractCertificateDer(encodeContainer(zlibSync(der), 0x01))).toEqual(der);
 });
 
 it('rejects a compressed certificate that is not gzip data', () => {

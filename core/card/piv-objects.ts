@@ -1,4 +1,4 @@
-import { gunzipSync } from 'fflate';
+import { decompressSync } from 'fflate';
 import { hexToUint8Array } from 'uint8array-extras';
 
 import { ANY_LENGTH, type ApduChannel, getResponseData, INSTRUCTION, type ResponseApdu } from './apdu';
@@ -49,6 +49,7 @@ export interface PinPolicy {
 /** Bit 01 by the standard, and bit 80 on old cards. */
 const GZIP_INFO_MASK = 0x81;
 const MAX_CERTIFICATE_LENGTH = 16_384;
+const ABSENT_OBJECT_STATUS_WORDS: number[] = [STATUS_WORD.objectNotFound, STATUS_WORD.referenceNotFound];
 
 /** For optional content, which some cards encode incorrectly: absent and malformed both give no elements. */
 function parseOptionalElements(bytes: Uint8Array, ...tagPath: number[]): Tlv[] {
@@ -106,8 +107,9 @@ export async function readPinPolicy(channel: ApduChannel): Promise<PinPolicy> {
 /** Returns the elements of the data object, or no bytes when the card does not have it. */
 export async function readDataObject(channel: ApduChannel, objectTag: number): Promise<Uint8Array> {
   const response = await sendGetData(channel, objectTag);
-  if (response.statusWord === STATUS_WORD.objectNotFound) return new Uint8Array();
-  return getTlvValue(getResponseData('GET DATA', response), ELEMENT_TAG.objectData);
+  if (ABSENT_OBJECT_STATUS_WORDS.includes(response.statusWord)) return new Uint8Array();
+  const data = getResponseData('GET DATA', response);
+  return data.length === 0 ? data : getTlvValue(data, ELEMENT_TAG.objectData);
 }
 
 /** Returns the DER certificate in a container's elements, or null when the container is empty. */
@@ -117,9 +119,10 @@ export function extractCertificateDer(container: Uint8Array): Uint8Array | null 
   const [certificateInfo = 0] = findTlv(container, ELEMENT_TAG.certificateInfo)?.value ?? [];
   if ((certificateInfo & GZIP_INFO_MASK) === 0) return content;
   try {
-    return gunzipSync(content, { out: new Uint8Array(MAX_CERTIFICATE_LENGTH) });
+    // The standard prescribes gzip. Desktop middleware such as OpenSC also accepts the zlib format.
+    return decompressSync(content, { out: new Uint8Array(MAX_CERTIFICATE_LENGTH) });
   } catch (cause) {
-    throw new CardError('cardResponseMalformed', 'The certificate is not valid gzip data', { cause });
+    throw new CardError('cardResponseMalformed', 'The certificate fails to decompress', { cause });
   }
 }
 

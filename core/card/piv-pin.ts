@@ -66,9 +66,13 @@ export async function verifyPin(
   { channel, pinPolicy, transportKind }: PinContext,
   pin: string,
 ): Promise<void> {
-  const statusWord = await sendVerify(channel, KEY_REFERENCE[pinPolicy.pinKind], encodePin(pin));
+  const keyReference = KEY_REFERENCE[pinPolicy.pinKind];
+  const statusWord = await sendVerify(channel, keyReference, encodePin(pin));
   if (statusWord === STATUS_WORD.success) return;
-  const retryCount = getRemainingAttempts(statusWord, transportKind);
+  // 6300 rejects the PIN without a count, so an empty VERIFY reads it.
+  const countStatusWord =
+    statusWord === STATUS_WORD.verificationFailed ? await sendVerify(channel, keyReference) : statusWord;
+  const retryCount = getRemainingAttempts(countStatusWord, transportKind);
   throw new CardError('pinIncorrect', `VERIFY rejected the PIN; retryCount is ${retryCount}`, {
     details: { retryCount },
   });

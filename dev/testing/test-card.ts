@@ -3,10 +3,13 @@ import { createStore } from 'zustand/vanilla';
 import { readCardContents } from '@/core/card/card-contents';
 import { type CardCredential, createCardSigningKey, type PinSource } from '@/core/card/card-signing-key';
 import type { CardTransportKind } from '@/core/card/card-transport.type';
+import { ELEMENT_TAG } from '@/core/card/piv-objects';
 import type { CardAccess } from '@/core/card/piv-session';
+import { encodeTlv } from '@/core/card/tlv';
 import { type CardProfile, TEST_PAIRING_CODE, TEST_PIN } from '@/dev/fakes/card/card-profiles';
 import { type CardSettings, DEFAULT_CARD_SETTINGS } from '@/dev/fakes/card/card-settings';
 import { createCardSimulator } from '@/dev/fakes/card/card-simulator';
+import type { SimulatedCard } from '@/dev/fakes/card/simulated-card';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { cards } from '@/locales/en/cards';
 import type { AccountContext } from '@/services/account-context';
@@ -54,6 +57,15 @@ export function createTestCard({
     pairingCode,
   };
   return { simulator, card: simulator.getCard(), access };
+}
+
+export async function replaceCertificateObject(
+  card: SimulatedCard,
+  objectTag: number,
+  content: Uint8Array,
+): Promise<void> {
+  const { dataObjects } = await card.loadPersonalization();
+  dataObjects.set(objectTag, encodeTlv(ELEMENT_TAG.objectData, encodeTlv(ELEMENT_TAG.certificate, content)));
 }
 
 /** Enrols the signature key of a test card in the wired reader. */

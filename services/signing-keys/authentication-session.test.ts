@@ -26,7 +26,7 @@ async function startCardSession(scope: SessionScope, options: TestCardOptions = 
   const signDocument = (operation = signMessage) =>
     session.signWithCard({ identity, access, isLastAttemptConfirmed: false }, operation);
   enterPin(pin);
-  return { account, identity, session, card, simulator, enterPin, signDocument };
+  return { account, identity, access, session, card, simulator, enterPin, signDocument };
 }
 
 async function startPasswordSession(password: string) {
@@ -132,6 +132,15 @@ describe('a PIN that is not yet accepted', () => {
     expect(hasSecret(session)).toBe(false);
   });
 
+  it('is dropped when the scan is cancelled', async () => {
+    const { access, session, signDocument } = await startCardSession('batch', PIV_OVER_NFC);
+    access.signal = AbortSignal.abort();
+
+    await expect(signDocument()).rejects.toMatchObject({ code: 'cardScanCancelled' });
+
+    expect(hasSecret(session)).toBe(false);
+  });
+
   it('is not sent for another identity', async () => {
     const { session, card, signDocument } = await startCardSession('batch');
     session.holdSecret('another-identity', TEST_PIN);
@@ -153,6 +162,20 @@ it('stops after three wrong PINs although the card allows six', async () => {
   const limitError = { code: 'pinEntryLimitReached', details: { retryCount: 3 } };
   expect(errors).toMatchObject([{ code: 'pinIncorrect' }, { code: 'pinIncorrect' }, limitError, limitError]);
   expect(card.pinState.attempts).toHaveLength(3);
+});
+
+it('keeps counting wrong PINs when the card of a guest is read again', async () => {
+  const { identity, session, enterPin, signDocument } = await startCardSession('single', {
+    cardProfileName: 'piv',
+  });
+  for (let entryIndex = 0; entryIndex < 3; entryIndex++) {
+    enterPin(WRONG_PIN);
+    await expect(signDocument()).rejects.toThrow();
+  }
+
+  const precheck = session.assertIdentityCanSign({ ...identity, id: 'same-card-read-again' });
+
+  await expect(precheck).rejects.toMatchObject({ code: 'pinEntryLimitReached' });
 });
 
 it('sends no PIN once the certificate has expired', async () => {

@@ -46,7 +46,7 @@ export function createAuthenticationSession(
 
   async function assertIdentityCanSign(identity: IdentityRecord): Promise<void> {
     assertCertificateCanSign(getStoredCertificate(identity), context.clock.getCurrentTime());
-    if (identity.type === 'card') pinEntryLimit.assertBelowLimit(identity.id);
+    if (identity.type === 'card') pinEntryLimit.assertBelowLimit(identity);
     else await requireEncryptedKey(context, identity);
   }
 
@@ -67,16 +67,16 @@ export function createAuthenticationSession(
     endSigning();
   }
 
-  const createPinSource = (identityId: string, isLastAttemptConfirmed: boolean): PinSource => ({
+  const createPinSource = (identity: IdentityRecord, isLastAttemptConfirmed: boolean): PinSource => ({
     isLastAttemptConfirmed,
-    getPin: () => getSecret(identityId).text,
+    getPin: () => getSecret(identity.id).text,
     onPinAccepted() {
-      pinEntryLimit.recordAcceptance(identityId);
-      getSecret(identityId).isAccepted = true;
+      pinEntryLimit.recordAcceptance(identity);
+      getSecret(identity.id).isAccepted = true;
     },
     onPinFailed(error) {
       dropSecret();
-      if (isCardError(error, 'pinIncorrect')) pinEntryLimit.recordRejection(identityId, error);
+      if (isCardError(error, 'pinIncorrect')) pinEntryLimit.recordRejection(identity, error);
     },
   });
 
@@ -86,13 +86,15 @@ export function createAuthenticationSession(
     if (isWired) watchReader(access.transport);
     await assertIdentityCanSign(identity);
     const credential = await loadCardCredential(context, identity);
-    const pinSource = createPinSource(identity.id, isLastAttemptConfirmed);
+    const pinSource = createPinSource(identity, isLastAttemptConfirmed);
     try {
       await operation(createCardSigningKey(context.crypto, credential, access, pinSource));
     } catch (error) {
       if (isWired && isCardError(error, 'cardRemoved', 'cardMissing', 'readerMissing', 'cardMismatch'))
         dropSecret();
-      pinEntryLimit.assertBelowLimit(identity.id);
+      // The user may have cancelled because the PIN was mistyped.
+      if (isCardError(error, 'cardScanCancelled')) endSigning();
+      pinEntryLimit.assertBelowLimit(identity);
       throw error;
     }
     endSigning();

@@ -1,21 +1,23 @@
 import { CardError } from '@/core/card/card-error';
+import type { IdentityRecord } from '@/types/identity.type';
 
 const MAX_WRONG_ENTRY_COUNT = 3;
 
 /** Stops after three consecutive wrong PINs, even when the card would allow more. */
 export function createPinEntryLimit() {
-  const rejectionsByIdentityId = new Map<string, CardError[]>();
-  const listRejections = (identityId: string) => rejectionsByIdentityId.get(identityId) ?? [];
+  // The certificate is the key, because a guest's identity gets a new id each time the card is read.
+  const rejectionsByCertificate = new Map<string, CardError[]>();
+  const listRejections = (certDer: string) => rejectionsByCertificate.get(certDer) ?? [];
 
   return {
-    recordRejection(identityId: string, pinIncorrectError: CardError): void {
-      rejectionsByIdentityId.set(identityId, [...listRejections(identityId), pinIncorrectError]);
+    recordRejection({ certDer }: IdentityRecord, pinIncorrectError: CardError): void {
+      rejectionsByCertificate.set(certDer, [...listRejections(certDer), pinIncorrectError]);
     },
-    recordAcceptance(identityId: string): void {
-      rejectionsByIdentityId.delete(identityId);
+    recordAcceptance({ certDer }: IdentityRecord): void {
+      rejectionsByCertificate.delete(certDer);
     },
-    assertBelowLimit(identityId: string): void {
-      const finalRejection = listRejections(identityId)[MAX_WRONG_ENTRY_COUNT - 1];
+    assertBelowLimit({ certDer }: IdentityRecord): void {
+      const finalRejection = listRejections(certDer)[MAX_WRONG_ENTRY_COUNT - 1];
       if (!finalRejection) return;
       throw new CardError(
         'pinEntryLimitReached',
