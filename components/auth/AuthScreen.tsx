@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { usePendingFiles } from '@/hooks/import/use-incoming-files';
 import { useDeferredDownload } from '@/hooks/use-deferred-download';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsTablet } from '@/hooks/use-is-tablet';
+import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const SEAL_SIZE = 88;
@@ -36,13 +37,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
   const isOnline = useIsOnline();
   const pendingDocumentCount = usePendingFiles().length + (useDeferredDownload() ? 1 : 0);
   const isTablet = useIsTablet();
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  // The input is at the end of the content, which the keyboard would otherwise cover.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
-    return () => subscription.remove();
-  }, []);
+  const scrollViewRef = useKeyboardScroll();
 
   // On a small phone the keyboard leaves no room for the error.
   useEffect(() => {

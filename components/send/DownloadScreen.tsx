@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useImportNavigation } from '@/hooks/import/use-import-navigation';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -12,6 +11,7 @@ import { usePackageDownload } from '@/hooks/use-package-download';
 import type { PackageVersion } from '@/types/api.type';
 
 import { DownloadProblem } from './DownloadProblem';
+import { TransferProgressBar } from './TransferProgressBar';
 
 export function DownloadScreen({ version }: { version: PackageVersion }) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function DownloadScreen({ version }: { version: PackageVersion }) {
           />
         </View>
         <View style={styles.progress}>
-          <ProgressBar label={t('download.progressTitle')} progress={download.progress} />
+          <TransferProgressBar label={t('download.progressTitle')} progress={download.progress} />
         </View>
       </View>
     </Screen>

@@ -1,30 +1,30 @@
 import { Stack } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
-import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PackageSummaryRow } from '@/components/sign/PackageSummaryRow';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
+import { usePackageExport } from '@/hooks/use-package-export';
 import { type SendResult, useSendForm } from '@/hooks/use-send-form';
 import type { PackageRecord } from '@/types/package.type';
 import { MAX_MESSAGE_LENGTH } from '@/validation/send.schema';
 
+import { ExportSheet } from './ExportSheet';
 import { RecipientList } from './RecipientList';
 import { RouteOptions } from './RouteOptions';
+import { SendFooter } from './SendFooter';
 
 interface SendFormScreenProps {
   record: PackageRecord;
@@ -40,28 +40,29 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
     name: 'selectedEmails',
     rules: { deps: 'otherAddresses' },
   }).field;
+  const packageExport = usePackageExport();
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const scrollViewRef = useKeyboardScroll(isNoteFocused);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const hasTypedText =
     Boolean(formState.dirtyFields.message) || Boolean(formState.dirtyFields.otherAddresses);
-  const isOffline = routeSelection.mailAppState === 'offline';
   const leaveScreen = hasTypedText ? () => setIsDiscardDialogOpen(true) : goBack;
   useHardwareBack(leaveScreen, hasTypedText);
 
-  const footer = (
-    <>
-      <ErrorBanner error={submission.error} />
-      {isOffline && <IconText isCentered icon={CloudOff} text={t('send.offlineNotice')} />}
-      <Button
-        icon={routeSelection.route === 'mailApp' ? Mail : Send}
-        label={t(`send.submit.${isOffline ? 'offline' : routeSelection.route}`)}
-        isLoading={submission.isPending}
-        onPress={submission.run}
-      />
-    </>
-  );
-
   return (
-    <Screen title={t('send.title')} onLeadingPress={leaveScreen} footer={footer}>
+    <Screen
+      title={t('send.title')}
+      onLeadingPress={leaveScreen}
+      actions={
+        <HeaderButton
+          label={t('export.title')}
+          isDisabled={packageExport.isPending}
+          onPress={() => packageExport.start(record.id)}
+        />
+      }
+      footer={<SendFooter routeSelection={routeSelection} submission={submission} />}
+      scrollViewRef={scrollViewRef}
+    >
       <Stack.Screen options={{ gestureEnabled: !hasTypedText }} />
       {record.isModified && (
         <Banner tone="error" title={t('send.modified.title')} description={t('send.modified.description')} />
@@ -76,8 +77,6 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
         selectedEmails={selection.value}
         onSelectionChange={selection.onChange}
       />
-      <SectionTitle title={t('send.routeTitle')} />
-      <RouteOptions {...routeSelection} />
       <FormTextField
         control={control}
         name="otherAddresses"
@@ -87,6 +86,8 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <SectionTitle title={t('send.routeTitle')} />
+      <RouteOptions {...routeSelection} />
       <FormTextField
         control={control}
         name="message"
@@ -94,7 +95,10 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
         placeholder={t('send.notePlaceholder')}
         maxLength={MAX_MESSAGE_LENGTH}
         multiline
+        onFocus={() => setIsNoteFocused(true)}
+        onEndEditing={() => setIsNoteFocused(false)}
       />
+      <ExportSheet packageExport={packageExport} />
       <Dialog
         isOpen={isDiscardDialogOpen}
         isDestructive

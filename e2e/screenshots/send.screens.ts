@@ -1,5 +1,6 @@
 import { setApiFault } from '@/dev/fake-api/fault-client';
 import { createLeaveRequest } from '@/dev/samples/leave-request';
+import { buildTamperedPackage } from '@/dev/testing/seed-library';
 import { SECURITY_MANAGER, seedAccessRequest, seedReceivedRequest } from '@/dev/testing/seed-signing';
 import { receiveBytes, signAsNextSigner } from '@/dev/testing/stored-packages';
 import { expectHeading } from '@/e2e/support/card-steps';
@@ -62,6 +63,36 @@ test('send an incomplete draft', async ({ app, page }) => {
   await app.launch(`/packages/${packageId}/send`);
   await expectHeading(page, 'It isn’t ready to send');
   await captureScreen(page, 'send-not-ready');
+});
+
+test('send a modified package', async ({ app, page }) => {
+  const { packageId } = await app.withAccount(async (account) =>
+    receiveBytes(account, await buildTamperedPackage(account)),
+  );
+  await app.updateSettings({ hasMailAccount: false });
+  await app.launch(`/packages/${packageId}/send`);
+  await expect(page.getByRole('alert')).toContainText('Document changed');
+  await captureScreen(page, 'send-modified-without-mail-account');
+});
+
+test('export', async ({ app, page }) => {
+  const packageIds = await app.withAccount(async (account) => ({
+    draft: await seedAccessRequest(account),
+    completed: (await signAsNextSigner(account, await seedAccessRequest(account))).id,
+  }));
+  for (const [status, packageId] of Object.entries(packageIds)) {
+    await app.launch(`/packages/${packageId}`);
+    await getButton(page, 'Export').click();
+    await expect(page.getByRole('dialog', { name: 'Export' })).toBeVisible();
+    await captureScreen(page, `export-${status}`);
+  }
+});
+
+test('download before sign-in', async ({ signedOutApp, page }) => {
+  await signedOutApp.launch(UNKNOWN_LINK);
+  await getButton(page, 'Skip').click();
+  await expect(page.getByText('once you sign in')).toBeVisible();
+  await captureScreen(page, 'download-before-sign-in');
 });
 
 test('download', async ({ app, page, fakeBackend }) => {

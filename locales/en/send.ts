@@ -16,7 +16,10 @@ export const send = {
   },
   outbox: 'Outbox',
   serverNotice: 'Uploaded to the Cachet Sign server, which emails it for you.',
-  offlineNotice: 'You’re offline. It will send when you reconnect.',
+  footerNotices: {
+    outbox: 'It goes through the Cachet Sign server.',
+    offline: 'You’re offline. It will go through the Cachet Sign server when you reconnect.',
+  },
   draftNotice: 'Once you send it, its fields and signers can’t be changed.',
   modified: {
     title: 'Document changed',
@@ -36,7 +39,7 @@ export const send = {
     sent: { title: 'Sent', description: 'Your mail app is delivering it.' },
     opened: {
       title: 'Opened in mail app',
-      description: 'If you haven’t sent it from there yet, it is still a draft.',
+      description: 'It goes out once you send it from there.',
     },
   },
   viewOutbox: 'View Outbox',

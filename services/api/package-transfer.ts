@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { PDF_MIME_TYPE } from '@/constants/mime-types';
 import type { AppContext } from '@/services/app-context';
 import { markTokenRejected } from '@/services/session/session-token';
@@ -28,6 +30,12 @@ interface PackageTransfer extends TransferControls {
 
 const HTTP_OK = 200;
 
+/** A code that only a newer server knows is accepted, and shown as an unexpected error. */
+const errorBodySchema = z.object({
+  code: z.custom<ApiSchemas['ErrorCode']>((code) => typeof code === 'string'),
+});
+
+/** A refused download has no body to read a code from. */
 const DOWNLOAD_ERROR_CODES: Partial<Record<number, ApiErrorCode>> = {
   401: 'unauthorized',
   404: 'notFound',
@@ -60,7 +68,7 @@ async function runTransfer<Result extends { status: number }>(
 /** A proxy answers with text instead of the API's error body. */
 function parseErrorBody(body: string): Partial<ApiSchemas['ErrorBody']> | string {
   try {
-    return { ...(JSON.parse(body) as object) };
+    return errorBodySchema.parse(JSON.parse(body));
   } catch {
     return body;
   }

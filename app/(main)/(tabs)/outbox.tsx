@@ -15,7 +15,7 @@ export default function OutboxRoute() {
   const items = useOutboxItems();
   const sections = groupItems(items);
   const [selectedId, setSelectedId] = useState<string>();
-  const [cancelledId, setCancelledId] = useState<string>();
+  const [itemIdToCancel, setItemIdToCancel] = useState<string>();
   const selectedItem = items.find(({ id }) => id === selectedId) ?? sections[0]?.items[0];
   // The pane keeps following an item that moves to another section.
   if (selectedItem && selectedItem.id !== selectedId) setSelectedId(selectedItem.id);
@@ -31,18 +31,18 @@ export default function OutboxRoute() {
               onSelect={({ id }) => setSelectedId(id)}
             />
           }
-          detail={<ItemPane item={selectedItem} onCancel={setCancelledId} />}
+          detail={<ItemPane item={selectedItem} onCancel={setItemIdToCancel} />}
         />
       ) : (
         <OutboxListScreen
           sections={sections}
           onSelect={({ packageId }) => router.push(`/packages/${packageId}`)}
-          onCancel={setCancelledId}
+          onCancel={setItemIdToCancel}
         />
       )}
       <CancelItemDialog
-        item={items.find(({ id }) => id === cancelledId)}
-        onClose={() => setCancelledId(undefined)}
+        item={items.find(({ id }) => id === itemIdToCancel)}
+        onClose={() => setItemIdToCancel(undefined)}
       />
     </>
   );
