@@ -1,0 +1,114 @@
+import { buildTamperedPackage, seedReceivedPackage } from '@/dev/testing/seed-library';
+import { REQUESTER, SECURITY_MANAGER, seedAppearance, seedReceivedRequest } from '@/dev/testing/seed-signing';
+import { receiveBytes } from '@/dev/testing/stored-packages';
+import { addTestCardIdentity } from '@/dev/testing/test-card';
+import { EMPTY_APPEARANCE } from '@/types/signature-appearance.type';
+
+import type { AppInstance } from './support/app-instance';
+import { expectHeading, submitPin } from './support/card-steps';
+import { expect, test } from './support/fixtures';
+import { chooseMenuAction, getSignerRow, openPackage } from './support/library-steps';
+import { getButton } from './support/prepare-steps';
+import { drawSignature, finishFields, launchSign, tapToSign } from './support/sign-steps';
+
+const TITLE = 'System access request';
+
+test.beforeEach(({ app }) => app.setOnline(false));
+
+test('acceptance check 7: signing order', { tag: '@tablet' }, async ({ app, page }) => {
+  const packageId = await app.withAccount((account) =>
+    seedReceivedPackage(account, { title: TITLE, signers: [REQUESTER, 'me'] }),
+  );
+  await app.launch();
+
+  await openPackage(page, TITLE);
+
+  await expect(getButton(page, 'Sign')).toBeDisabled();
+  await expect(page.getByText('Waiting for earlier signers.')).toBeVisible();
+  await app.openDeepLink(`/packages/${packageId}/sign`);
+  await expectHeading(page, 'Waiting for earlier signers.');
+});
+
+test('a modified package cannot be signed', async ({ app, page }) => {
+  const { packageId } = await app.withAccount(async (account) =>
+    receiveBytes(account, await buildTamperedPackage(account)),
+  );
+
+  await app.launch(`/packages/${packageId}/sign`);
+
+  await expectHeading(page, 'Document changed');
+});
+
+test.describe('declining', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await launchSign(app, await app.withAccount(seedReceivedRequest));
+    await chooseMenuAction(page, 'Decline to sign');
+  });
+
+  test('needs a reason', async ({ page }) => {
+    await getButton(page, 'Decline').click();
+
+    await expect(page.getByText('This can’t be empty.')).toBeVisible();
+  });
+
+  test('records the reason', async ({ app, page }) => {
+    await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong system.');
+
+    await getButton(page, 'Decline').click();
+
+    await expectHeading(page, 'You declined it');
+    expect(await app.withAccount(({ stores }) => stores.packages.listRecords())).toMatchObject([
+      { status: 'declined', declineReason: 'Wrong system.' },
+    ]);
+  });
+});
+
+test.describe('Sign as…', () => {
+  async function signAs(app: AppInstance, choice: 'Someone else, in person' | 'That’s me') {
+    await app.withAccount((account) => seedReceivedRequest(account, { signers: [SECURITY_MANAGER] }));
+    await app.launch();
+    await openPackage(app.page, TITLE);
+    await getButton(app.page, 'Sign as…').click();
+    await app.page.getByRole('button', { name: choice }).click();
+  }
+
+  test(
+    'a second person signs with their own card and drawing, and neither is saved',
+    { tag: '@tablet' },
+    async ({ app, page }) => {
+      await app.updateSettings({ cardProfileName: 'piv' });
+      await signAs(app, 'Someone else, in person');
+
+      await drawSignature(page);
+      await finishFields(page);
+      await submitPin(page);
+      await getButton(page, 'Done').click();
+
+      await expect(getSignerRow(page, SECURITY_MANAGER.name)).toContainText('Certificate: Marcus Okafor');
+      const storedData = await app.withAccount(async ({ stores }) => ({
+        identities: stores.identities.listRecords(),
+        appearance: stores.appearance.getValue(),
+        draftIds: await stores.signingDrafts.listStoredIds(),
+      }));
+      expect(storedData).toEqual({ identities: [], appearance: EMPTY_APPEARANCE, draftIds: [] });
+    },
+  );
+
+  test('a second person is not offered the signature of the user', async ({ app, page }) => {
+    await app.withAccount(seedAppearance);
+
+    await signAs(app, 'Someone else, in person');
+
+    await expect(getButton(page, 'Create your signature')).toBeVisible();
+  });
+
+  test('the summary warns when the identity is in another name', async ({ app, page }) => {
+    await app.withAccount((account) => Promise.all([seedAppearance(account), addTestCardIdentity(account)]));
+    await signAs(app, 'That’s me');
+
+    await tapToSign(page);
+    await getButton(page, 'Finish').click();
+
+    await expect(page.getByText('This identity isn’t in Marcus Okafor’s name')).toBeVisible();
+  });
+});
