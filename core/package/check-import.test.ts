@@ -58,6 +58,11 @@ describe('checkImport', () => {
   it.each([
     ['an empty file', 'unsupportedFileType', new Uint8Array()],
     ['a web page', 'unsupportedFileType', stringToUint8Array('<html>Sign in to download</html>')],
+    [
+      'a damaged file with too many objects to repair',
+      'malformedPdf',
+      editPdfText(buildRawPdf(), (text) => text.replace('\n', `\n${'9 0 obj 1 endobj\n'.repeat(150_000)}`)),
+    ],
     ['a header alone', 'malformedPdf', stringToUint8Array('%PDF-1.7\n')],
     [
       'a truncated file',

@@ -8,7 +8,6 @@ import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
 import { findEntry } from '@/core/pdf/reader/revision-layout';
 
 import type { RevisionPair } from './revision-pair';
-import { listRewrittenObjectNumbers } from './structure-rules';
 
 /** XMP, validation data, and the version and extensions that a signature declares. */
 const UNRESTRICTED_KEYS = ['Metadata', 'DSS', 'Version', 'Extensions'];
@@ -29,9 +28,14 @@ function listRoutinelyOverwrittenReferences({ revision, pages }: DocumentSnapsho
 }
 
 /** Reading the navigation entries is slow, and needless when every overwritten object has another role. */
-function listSkippableNavigationKeys({ earlier, later, ruledReferences }: RevisionPair): string[] {
+function listSkippableNavigationKeys({
+  earlier,
+  later,
+  ruledReferences,
+  rewrittenObjectNumbers,
+}: RevisionPair): string[] {
   const routineReferences = new Set(listRoutinelyOverwrittenReferences(earlier));
-  const overwritesUnknownObject = listRewrittenObjectNumbers(earlier.revision, later.revision)
+  const overwritesUnknownObject = [...rewrittenObjectNumbers]
     .filter((objectNumber) => findEntry(earlier.revision.layout, objectNumber).entry.type !== 'free')
     .map((objectNumber) => PDFRef.of(objectNumber))
     .some((reference) => !ruledReferences.has(reference) && !routineReferences.has(reference));

@@ -1,6 +1,7 @@
 import { PDFArray, PDFDict, PDFNumber, type PDFObject, PDFRef } from 'pdf-lib';
 import { areUint8ArraysEqual } from 'uint8array-extras';
 
+import { collectReferences } from '@/core/pdf/reader/object-references';
 import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
 import { decodeTextString, getStringBytes, isPdfString, type PdfString } from '@/core/pdf/reader/pdf-string';
 import { findEntry } from '@/core/pdf/reader/revision-layout';
@@ -19,19 +20,11 @@ type ValuePair = [earlier: OptionalObject, later: OptionalObject];
 
 const referencesByObject = new WeakMap<PDFObject, ValuePair[]>();
 
-function collectReferences(object: PDFObject, pairs: ValuePair[]): ValuePair[] {
-  if (object instanceof PDFRef) pairs.push([object, object]);
-  else if (object instanceof PDFDict) object.values().forEach((value) => collectReferences(value, pairs));
-  else if (object instanceof PDFArray) object.asArray().forEach((value) => collectReferences(value, pairs));
-  else if (object instanceof StoredStream) collectReferences(object.dict, pairs);
-  return pairs;
-}
-
 /** An object that both revisions share can differ only through the objects that it refers to. */
 function pairReferences(object: PDFObject): ValuePair[] {
   let pairs = referencesByObject.get(object);
   if (!pairs) {
-    pairs = collectReferences(object, []);
+    pairs = collectReferences(object).map((reference) => [reference, reference]);
     referencesByObject.set(object, pairs);
   }
   return pairs;

@@ -6,6 +6,7 @@ import type { IndirectDictionary, ObjectReader } from '@/core/pdf/reader/object-
 import { toName } from '@/core/pdf/reader/pdf-name';
 import { isPdfString } from '@/core/pdf/reader/pdf-string';
 
+import { areAnnotationsUntouched } from './annotation-dependencies';
 import type { RevisionPair } from './revision-pair';
 
 const INHERITABLE_KEYS = ['MediaBox', 'CropBox', 'Rotate', 'Resources'];
@@ -75,7 +76,10 @@ export function checkPages(pair: RevisionPair): Modification[] {
     if (!laterPage || !isContentUnchanged(pair, earlierPage, laterPage)) {
       modifications.push({ kind: 'pageContentChanged', pageIndex });
     }
-    if (!pair.isListUnchanged(earlierPage.dictionary, laterPage?.dictionary, 'Annots')) {
+    if (
+      !areAnnotationsUntouched(pair, earlierPage.dictionary, laterPage?.dictionary) &&
+      !pair.isListUnchanged(earlierPage.dictionary, laterPage?.dictionary, 'Annots')
+    ) {
       modifications.push({ kind: 'annotationChanged', pageIndex });
     }
   });

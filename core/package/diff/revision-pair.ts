@@ -5,7 +5,8 @@ import type { FieldNode } from '@/core/pdf/form/field-tree';
 import type { TreeNode } from '@/core/pdf/pages/page-tree';
 import { getReference } from '@/core/pdf/reader/object-reader';
 import { getNameText, toName } from '@/core/pdf/reader/pdf-name';
-import type { RevisionLayout } from '@/core/pdf/reader/revision-layout';
+import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
+import { findEntry, listOwnObjectNumbers, type RevisionLayout } from '@/core/pdf/reader/revision-layout';
 
 import { GraphComparer } from './graph-comparer';
 
@@ -31,6 +32,15 @@ function listCatalogReferences(layout: RevisionLayout | null): PDFRef[] {
   );
 }
 
+/** Returns the objects whose entry `later` changes. Some writers repeat every entry in each revision. */
+function listRewrittenObjectNumbers(earlier: PdfRevision, later: PdfRevision): number[] {
+  const describeEntry = ({ layout }: PdfRevision, objectNumber: number) =>
+    JSON.stringify(findEntry(layout, objectNumber).entry);
+  return listOwnObjectNumbers(later.layout).filter(
+    (objectNumber) => describeEntry(earlier, objectNumber) !== describeEntry(later, objectNumber),
+  );
+}
+
 function canHoldReferences(value: PDFObject | undefined): boolean {
   return value instanceof PDFRef || value instanceof PDFDict || value instanceof PDFArray;
 }
@@ -39,6 +49,8 @@ function canHoldReferences(value: PDFObject | undefined): boolean {
 export class RevisionPair {
   /** The catalog, pages, fields and widgets of the earlier revision. A rule checks each of them directly. */
   readonly ruledReferences: ReadonlySet<PDFObject>;
+  readonly pageReferences: ReadonlySet<PDFObject>;
+  readonly rewrittenObjectNumbers: ReadonlySet<number>;
   readonly addedFields: FieldNode[];
   /** Compares what is drawn. It enters fields, so a field that doubles as a font or an image cannot change. */
   readonly drawingComparer: GraphComparer;
@@ -55,7 +67,9 @@ export class RevisionPair {
     this.ruledReferences = new Set(
       pageReferences.concat(catalogReferences, listFieldReferences(earlier.fields)),
     );
-    this.drawingComparer = new GraphComparer(earlier.revision, later.revision, new Set(pageReferences));
+    this.pageReferences = new Set(pageReferences);
+    this.rewrittenObjectNumbers = new Set(listRewrittenObjectNumbers(earlier.revision, later.revision));
+    this.drawingComparer = new GraphComparer(earlier.revision, later.revision, this.pageReferences);
     this.linkComparer = new GraphComparer(earlier.revision, later.revision, this.ruledReferences);
 
     const earlierFieldReferences = new Set(earlier.fields.map(({ reference }) => reference));
@@ -86,9 +100,14 @@ export class RevisionPair {
   /** Compares `/Annots`, `/Fields` or `/Kids`, which may gain the added fields and their widgets. */
   isListUnchanged(earlier: PDFDict | undefined, later: PDFDict | undefined, key: string): boolean {
     const earlierElements = this.earlier.revision.resolveList(earlier?.get(toName(key)));
-    const laterElements = this.later.revision
-      .resolveList(later?.get(toName(key)))
-      .filter((element) => !this.addedReferences.has(element));
+    const laterList = this.later.revision.get(later, key);
+    // Viewers ignore a list that is not an array, so replacing `[a]` with `a` would hide the element.
+    if (laterList && !(laterList instanceof PDFArray)) {
+      return this.drawingComparer.isEqual(this.earlier.revision.get(earlier, key), laterList);
+    }
+    const laterElements = (laterList?.asArray() ?? []).filter(
+      (element) => !this.addedReferences.has(element),
+    );
     return (
       earlierElements.length === laterElements.length &&
       earlierElements.every((element, index) => this.isElementUnchanged(element, laterElements[index]))

@@ -4,21 +4,12 @@ import { truncateSource } from '@/core/byte-source';
 import type { Modification } from '@/core/package/verification.type';
 import { readObjectHeader } from '@/core/pdf/reader/indirect-object';
 import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
-import { findEntry, listOwnObjectNumbers } from '@/core/pdf/reader/revision-layout';
+import { findEntry } from '@/core/pdf/reader/revision-layout';
 import { StoredStream } from '@/core/pdf/reader/stored-stream';
 import { getGenerationNumber } from '@/core/pdf/reader/xref-index';
 import { type ObjectHeader, scanObjectHeaders, scanObjects } from '@/core/pdf/recovery/object-scan';
 
 import type { RevisionPair } from './revision-pair';
-
-/** Returns the objects whose entry `later` changes. Some writers repeat every entry in each revision. */
-export function listRewrittenObjectNumbers(earlier: PdfRevision, later: PdfRevision): number[] {
-  const describeEntry = ({ layout }: PdfRevision, objectNumber: number) =>
-    JSON.stringify(findEntry(layout, objectNumber).entry);
-  return listOwnObjectNumbers(later.layout).filter(
-    (objectNumber) => describeEntry(earlier, objectNumber) !== describeEntry(later, objectNumber),
-  );
-}
 
 function isObjectUnambiguous(earlier: PdfRevision, later: PdfRevision, objectNumber: number): boolean {
   const { entry } = findEntry(later.layout, objectNumber);
@@ -75,7 +66,7 @@ function hasUnlistedReplacement(earlier: PdfRevision, later: PdfRevision): boole
   };
   // The first scan is fast, but also finds a header that a user typed into a field.
   return (
-    [...scanObjectHeaders(source, startOffset)].some(followsListedCopy) &&
+    scanObjectHeaders(source, startOffset).some(followsListedCopy) &&
     scanObjects({ ...later.store.input, source }, startOffset).some(followsListedCopy)
   );
 }
@@ -94,13 +85,12 @@ function hidesObjectsBySize(earlier: PdfRevision, later: PdfRevision): boolean {
 export function checkStructure({
   earlier: { revision: earlier },
   later: { revision: later },
+  rewrittenObjectNumbers,
 }: RevisionPair): Modification[] {
   const isAmbiguous =
     hidesObjectsBySize(earlier, later) ||
     hasConflictingEntries(later) ||
     hasUnlistedReplacement(earlier, later) ||
-    !listRewrittenObjectNumbers(earlier, later).every((objectNumber) =>
-      isObjectUnambiguous(earlier, later, objectNumber),
-    );
+    ![...rewrittenObjectNumbers].every((objectNumber) => isObjectUnambiguous(earlier, later, objectNumber));
   return isAmbiguous ? [{ kind: 'structureDamaged' }] : [];
 }

@@ -47,14 +47,24 @@ export class ObjectStream {
   getMember(objectNumber: number): Member {
     const cachedMember = this.members.get(objectNumber);
     if (cachedMember) return cachedMember;
-    const offset = this.memberOffsets.get(objectNumber);
-    if (offset === undefined) {
-      throw new PdfError('malformedPdf', `object ${objectNumber} is missing from its object stream`);
-    }
-    const parser = new ObjectParser(this.text, this.stream.dict.context, offset);
+    const parser = new ObjectParser(this.text, this.stream.dict.context, this.getMemberOffset(objectNumber));
     const member = { object: parser.parseObject(), isConforming: parser.isConforming };
     this.reader.budget.consume(parser.costBytes);
     this.members.set(objectNumber, member);
     return member;
+  }
+
+  /** Returns `length` bytes from the start of a member, which may end earlier or later. */
+  readText(objectNumber: number, length: number): string {
+    const offset = this.getMemberOffset(objectNumber);
+    return this.text.slice(offset, offset + length);
+  }
+
+  private getMemberOffset(objectNumber: number): number {
+    const offset = this.memberOffsets.get(objectNumber);
+    if (offset === undefined) {
+      throw new PdfError('malformedPdf', `object ${objectNumber} is missing from its object stream`);
+    }
+    return offset;
   }
 }

@@ -9,7 +9,7 @@ import type { RevisionLayout } from './revision-layout';
 import type { XrefSection } from './xref-section';
 
 /** The cost of one lookup in the work budget, which bounds a file with many objects in many revisions. */
-const LOOKUP_COST_BYTES = 32;
+export const LOOKUP_COST_BYTES = 32;
 
 function createObjectLoader(store: ObjectStore, layout: RevisionLayout): (reference: PDFRef) => PDFObject {
   const objects = new Map<PDFRef, PDFObject>();

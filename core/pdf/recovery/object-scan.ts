@@ -1,4 +1,5 @@
 import type { ByteSource } from '@/core/byte-source';
+import { PdfError } from '@/core/pdf/pdf-error';
 import {
   type IndirectObject,
   parseIndirectObject,
@@ -9,35 +10,42 @@ import { findMatches } from '@/core/pdf/reader/source-search';
 import { StoredStream } from '@/core/pdf/reader/stored-stream';
 
 const HEADER_SEARCH_PATTERN = /(?:[\r\n]|endobj|%%EOF)[ \t\0]{0,32}((\d{1,10})\s{1,32}\d{1,5}\s{0,32}obj)/g;
-/** The cost of one object in the work budget, in addition to its size. */
-const SCANNED_OBJECT_COST_BYTES = 512;
+const MAX_SCANNED_OBJECT_COUNT = 150_000;
 
 export interface ObjectHeader {
   objectNumber: number;
   offset: number;
 }
 
-/** Yields everything that looks like an object header, also inside strings and streams. */
-export function* scanObjectHeaders(source: ByteSource, startOffset: number): Generator<ObjectHeader> {
+/** Returns everything that looks like an object header, also inside strings and streams. */
+export function scanObjectHeaders(source: ByteSource, startOffset: number): ObjectHeader[] {
+  const headers: ObjectHeader[] = [];
   for (const { groups, endOffset } of findMatches(source, HEADER_SEARCH_PATTERN, startOffset)) {
+    if (headers.length === MAX_SCANNED_OBJECT_COUNT) {
+      throw new PdfError(
+        'malformedPdf',
+        `more than ${MAX_SCANNED_OBJECT_COUNT} objects follow offset ${startOffset}`,
+      );
+    }
     const [header = '', objectNumber] = groups;
-    yield { objectNumber: Number(objectNumber), offset: endOffset - header.length };
+    headers.push({ objectNumber: Number(objectNumber), offset: endOffset - header.length });
   }
+  return headers;
 }
 
 /** Returns the objects in file order, as a viewer that ignores the cross-reference finds them. */
 export function scanObjects(input: ParserInput, startOffset: number): (ObjectHeader & IndirectObject)[] {
   const reader = new ObjectReader(input.budget);
   const objects: (ObjectHeader & IndirectObject)[] = [];
-  let [header] = scanObjectHeaders(input.source, startOffset);
-  while (header) {
+  let previousEndOffset = 0;
+  for (const header of scanObjectHeaders(input.source, startOffset)) {
+    if (header.offset < previousEndOffset) continue;
     const scannedObject = { ...header, ...parseIndirectObject(input, header.offset) };
     const { object, endOffset } = scannedObject;
     objects.push(scannedObject);
-    input.budget.consume(SCANNED_OBJECT_COST_BYTES);
     const dataLength =
       object instanceof StoredStream ? object.findDataLength(reader.getNumber(object.dict, 'Length')) : 0;
-    [header] = scanObjectHeaders(input.source, endOffset + dataLength);
+    previousEndOffset = endOffset + dataLength;
   }
   return objects;
 }
