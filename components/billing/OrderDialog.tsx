@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { LabelValueRow } from '@/components/ui/LabelValueRow';
+import { usePlanPrice } from '@/hooks/billing/use-plan-price';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useToast } from '@/hooks/use-toast';
-import { formatPrice } from '@/locales/format-price';
 import { purchasePlan } from '@/services/billing/billing-requests';
 import type { Order, Plan } from '@/types/billing.type';
 
@@ -24,6 +24,7 @@ export function OrderDialog({ plan, replacedOrder, onClose }: OrderDialogProps) 
   const { t } = useTranslation();
   const context = useAccountContext();
   const showToast = useToast();
+  const { price, period } = usePlanPrice(plan);
 
   async function placeOrder() {
     const { pendingOrder } = await purchasePlan(context, plan.id);
@@ -46,10 +47,7 @@ export function OrderDialog({ plan, replacedOrder, onClose }: OrderDialogProps) 
     >
       <ErrorBanner error={purchase.error} />
       <View>
-        <LabelValueRow
-          label={t('billing.order.price')}
-          value={`${formatPrice(plan)} ${t('billing.plans.period', { count: plan.periodMonths })}`}
-        />
+        <LabelValueRow label={t('billing.order.price')} value={`${price} ${period}`} />
         {replacedOrder && (
           <LabelValueRow label={t('billing.order.replacedOrder')} value={replacedOrder.reference} />
         )}

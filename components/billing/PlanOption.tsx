@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ChoiceIndicator } from '@/components/ui/ChoiceIndicator';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatPrice } from '@/locales/format-price';
+import { usePlanPrice } from '@/hooks/billing/use-plan-price';
 import type { Plan } from '@/types/billing.type';
 
 interface PlanOptionProps {
@@ -15,7 +14,7 @@ interface PlanOptionProps {
 }
 
 export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps) {
-  const { t } = useTranslation();
+  const { price, period } = usePlanPrice(plan);
   return (
     <Card variant="rows" role="radio" aria-checked={isSelected} isSelected={isSelected} onPress={onSelect}>
       <ListRow
@@ -24,9 +23,9 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps) {
         subtitle={plan.description}
         trailing={
           <View style={styles.price}>
-            <AppText variant="heading">{formatPrice(plan)}</AppText>
+            <AppText variant="heading">{price}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {t('billing.plans.period', { count: plan.periodMonths })}
+              {period}
             </AppText>
           </View>
         }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { UserAvatar } from '@/components/account/UserAvatar';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useUser } from '@/hooks/use-session';
@@ -14,9 +15,12 @@ export function AccountCard({ isSelected, onPress }: { isSelected: boolean; onPr
         aria-label={t('account.summaryLabel', { displayName, email })}
         leading={<UserAvatar name={displayName} size="medium" />}
         title={displayName}
-        subtitle={email}
         onPress={onPress}
-      />
+      >
+        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          {email}
+        </AppText>
+      </ListRow>
     </Card>
   );
 }

@@ -7,13 +7,13 @@ export const account = {
   offline: 'Offline. Changing your name and deleting your account need a connection.',
   name: {
     action: 'Change name',
-    description: 'Recipients see it on what you send from now on',
+    description: 'The name that recipients see',
     label: 'Full name',
     saved: 'Name changed',
   },
   signOut: {
     action: 'Sign out',
-    summary: 'Your documents stay on this device',
+    summary: 'Your documents stay here',
     title: 'Sign out?',
     description:
       'Your documents and identities stay on this device. To open them again you’ll need a connection and your email.',
@@ -23,7 +23,7 @@ export const account = {
   },
   deletion: {
     action: 'Delete account',
-    summary: 'Erases it from the server and this device',
+    summary: 'Erases everything for good',
     title: 'Delete your account?',
     description: 'This can’t be undone. It erases:',
     documents: 'Your documents on this device and on the server',

@@ -21,10 +21,11 @@ export const billing = {
   plans: {
     title: 'Choose a plan',
     renewalTitle: 'Add more time',
+    annualPeriod: 'per year',
     period_one: 'per month',
     period_other: 'per {{count}} months',
     explanation:
-      'You pay by purchase order, never in the app. Nothing renews by itself, and any days you have left are kept.',
+      'You pay by purchase order, never in the app. Nothing renews by itself, and ordering early loses no days.',
     offline: 'Connect to the internet to see the plans and subscribe.',
     emptyTitle: 'No plans are on offer',
     emptyDescription: 'Ask whoever runs Cachet Sign for your organization.',
@@ -40,7 +41,8 @@ export const billing = {
     plan: 'Plan',
     price: 'Price',
     date: 'Ordered',
-    nextStep: 'Quote {{reference}} on the purchase order. We’ll email you when your plan is active.',
+    nextStep:
+      'Quote {{reference}} on the purchase order. When we email you that your plan is active, tap Restore.',
   },
   restoration: {
     active: 'Your subscription is active',
