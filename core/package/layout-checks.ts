@@ -4,12 +4,14 @@ import { readFormFields } from '@/core/pdf/form/form-fields';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 
 import { readPermission } from './document-info';
+import { readSnapshot } from './document-snapshot';
 import { createFieldError, getFieldLabel } from './field-error';
 import { findLockConflicts } from './lock-order';
 import type { FieldType, Manifest } from './manifest.schema';
 import { readManifest } from './package-entries';
 import { PackageError } from './package-error';
 import type { LayoutField } from './package.type';
+import { coversSignedContent } from './signature-coverage';
 import { findNextSigner } from './signer-progress';
 
 const KINDS_BY_FIELD_TYPE: Record<FieldType, readonly FormFieldKind[]> = {
@@ -37,6 +39,18 @@ export function assertCanPrepare(
   const forbiddenField = newFields.find(({ type }) => type !== 'signature' || !canAddSignatureFields);
   if (permission === 'fillAndSign' && forbiddenField) {
     throw new PackageError('signingNotPermitted', `The document permits no new ${forbiddenField.type} field`);
+  }
+}
+
+/** Throws when a new field of a signed document would, once it is signed, make the document read as modified. */
+export function assertSignedContentVisible({ reader }: DocumentEditor, fields: readonly LayoutField[]): void {
+  const document = readSnapshot(reader);
+  for (const { name, label, placement } of fields) {
+    if (placement && coversSignedContent(document, [placement])) {
+      throw new PackageError('fieldCoversContent', `Field "${name}" covers signed content`, {
+        details: { fieldName: name, fieldLabel: label },
+      });
+    }
   }
 }
 

@@ -12,6 +12,7 @@ export type PackageErrorCode =
   | 'signerNotPending'
   | 'signerOutOfOrder'
   | 'lockConflict'
+  | 'fieldCoversContent'
   | 'fieldNotEditable';
 
 export class PackageError extends CodedError<PackageErrorCode> {}

@@ -15,7 +15,7 @@ import { serializeRevision } from '@/core/pdf/writer/revision-writer';
 
 import { readPermission } from './document-info';
 import { createFieldError } from './field-error';
-import { assertCanPrepare, assertFieldsFillable } from './layout-checks';
+import { assertCanPrepare, assertFieldsFillable, assertSignedContentVisible } from './layout-checks';
 import { type Manifest, MANIFEST_VERSION, manifestSchema, MAX_LABEL_LENGTH } from './manifest.schema';
 import { MANIFEST_KEY } from './package-entries';
 import type { LayoutField, PrepareRequest, WriterDependencies } from './package.type';
@@ -85,6 +85,7 @@ async function applyLayout(editor: DocumentEditor, fields: readonly LayoutField[
   const canEdit = readPermission(editor.file, editor.fields).permission === 'edit';
   const definitions = listFieldDefinitions(fields, canEdit);
   if (readSignedFields(editor.reader, editor.fields).length === 0) await resolveNeedAppearances(editor);
+  else assertSignedContentVisible(editor, fields);
   if (canEdit && (definitions.length > 0 || hasUnwritableXfa(editor))) removeXfaAndUsageRights(editor);
   if (definitions.length > 0) await addFields(editor, definitions);
   setSignatureFlags(editor);

@@ -22,6 +22,7 @@ export type ModificationKind =
   | 'pageContentChanged'
   | 'pagesChanged'
   | 'annotationChanged'
+  | 'contentCovered'
   | 'fieldStructureChanged'
   | 'lockedFieldChanged'
   | 'otherSignerFieldChanged'

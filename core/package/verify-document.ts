@@ -32,7 +32,7 @@ export async function verifyDocument(
     throw new PdfError('malformedPdf', 'the file has no readable revision and no signature');
   }
 
-  const isDamaged = lastRecord?.isProtected && hasUnreadableTail(source, history);
+  const isDamaged = lastRecord?.baseline && hasUnreadableTail(source, history);
   const damage: Modification[] = isDamaged ? [{ kind: 'structureDamaged' }] : [];
   const signatureDependencies = { ...dependencies, rangeReader: new SignedRangeReader(crypto, source) };
   const signatures: SignatureVerification[] = [];

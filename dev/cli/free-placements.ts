@@ -1,6 +1,7 @@
 import type { DocumentInfo } from '@/core/package/package.type';
-import type { PdfRect } from '@/core/pdf/document.type';
+import type { FormField, PdfRect } from '@/core/pdf/document.type';
 import { getDisplaySize, toPdfRect } from '@/core/pdf/page-geometry';
+import { hasArea, intersectRects } from '@/core/pdf/pages/page-tree';
 
 /** In points. A small page gets smaller boxes, so that its grid always has at least this many cells. */
 const MAX_CELL_SIZE = { width: 188, height: 42 };
@@ -9,12 +10,10 @@ const MARGIN_FRACTION = 0.035;
 /** The share of a cell that its box covers in each direction. */
 const BOX_FRACTION = 0.94;
 
-function doRectsOverlap(first: PdfRect, second: PdfRect): boolean {
-  const overlapsHorizontally = first.x < second.x + second.width && second.x < first.x + first.width;
-  return overlapsHorizontally && first.y < second.y + second.height && second.y < first.y + first.height;
-}
-
-/** Returns a function that hands out boxes on page 1, from the bottom left. Those over existing fields come last. */
+/**
+ * Returns a function that allocates boxes on page 1, from the bottom left: free ones first, then those over
+ * empty fields, then those over values.
+ */
 export function createPlacementAllocator({
   pages: [page],
   formFields,
@@ -36,9 +35,16 @@ export function createPlacementAllocator({
     }),
   );
 
-  const widgets = formFields.flatMap((field) => field.widgets).filter(({ pageIndex }) => pageIndex === 0);
-  const isOccupied = (rect: PdfRect) => widgets.some((widget) => doRectsOverlap(widget.rect, rect));
-  const orderedRects = [...rects.filter((rect) => !isOccupied(rect)), ...rects.filter(isOccupied)];
+  const overlapsAny = (fields: readonly FormField[], rect: PdfRect) =>
+    fields
+      .flatMap(({ widgets }) => widgets)
+      .some((widget) => widget.pageIndex === 0 && hasArea(intersectRects(widget.rect, rect)));
+  const filledFields = formFields.filter(({ value }) => value !== '');
+  const orderedRects = [
+    ...new Set(
+      [formFields, filledFields, []].flatMap((fields) => rects.filter((rect) => !overlapsAny(fields, rect))),
+    ),
+  ];
   let allocationCount = 0;
   return () => ({
     pageIndex: 0,

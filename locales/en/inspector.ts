@@ -87,6 +87,7 @@ export const inspector = {
       pageContentChanged: 'A page’s content was changed',
       pagesChanged: 'Pages were added, removed or reordered',
       annotationChanged: 'A comment, stamp or markup was added, changed or removed',
+      contentCovered: 'A later signature covers a locked answer, or much of a page',
       fieldStructureChanged: 'A field was added, moved, removed or redefined',
       lockedFieldChanged: 'A locked field was changed',
       otherSignerFieldChanged: 'A signer changed someone else’s field',

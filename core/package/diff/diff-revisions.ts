@@ -17,16 +17,25 @@ interface RevisionDiff {
 
 /**
  * Compares everything that is reachable from the two revisions' trailers. A difference is a modification
- * unless the rule for that part of the document names it.
+ * unless the rule for that part of the document names it. `baseline` is the first revision that a signature
+ * or a manifest protects.
  */
-export function diffRevisions(earlier: DocumentSnapshot, later: DocumentSnapshot): RevisionDiff {
+export function diffRevisions(
+  baseline: DocumentSnapshot,
+  earlier: DocumentSnapshot,
+  later: DocumentSnapshot,
+): RevisionDiff {
   const pair = new RevisionPair(earlier, later);
   const { modifications: fieldModifications, fieldEdits } = checkExistingFields(pair);
   const editedFields = fieldEdits.filter((edit) => edit.isContentChanged).map((edit) => edit.laterField);
+  const baselineReferences = new Set(baseline.fields.map(({ reference }) => reference));
   const modifications = [
     checkPages(pair),
     fieldModifications,
-    checkAddedFields(pair),
+    checkAddedFields(
+      pair,
+      editedFields.filter(({ reference }) => !baselineReferences.has(reference)),
+    ),
     checkForm(pair),
     checkXfa(pair, new Set(editedFields)),
     checkCatalog(pair),

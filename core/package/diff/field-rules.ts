@@ -9,7 +9,7 @@ import { toName } from '@/core/pdf/reader/pdf-name';
 import type { RevisionPair } from './revision-pair';
 
 /** A field's value and appearance. Acrobat adds `/Lock` to a signature field while it signs it. */
-const CONTENT_KEYS = ['V', 'I', 'RV', 'AP', 'AS', 'DA', 'DR', 'MK', 'Lock'];
+const CONTENT_KEYS = ['V', 'I', 'RV', 'AP', 'AS', 'DA', 'Q', 'DR', 'MK', 'Lock'];
 /** `/M` is a modification date. The others have comparisons of their own. */
 const IGNORED_KEYS = ['M', 'Ff', 'F', 'Kids'];
 /** Optional entries that other software supplies when it rewrites a widget. */

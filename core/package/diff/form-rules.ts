@@ -41,7 +41,10 @@ function readDefaultStyle(revision: PdfRevision, field: FieldNode) {
 function isRestyled({ earlier, later, drawingComparer }: RevisionPair, field: FieldNode): boolean {
   const isDrawnByViewer = ({ revision }: DocumentSnapshot) =>
     needsAppearances(revision) || field.widgets.some(({ dictionary }) => !revision.get(dictionary, 'AP'));
-  if (!isDrawnByViewer(later) || readFieldValue(earlier.revision, field) === '') return false;
+  if (!isDrawnByViewer(later)) return false;
+  // A push button that is redrawn loses the initials or handwriting in its appearance.
+  if (field.kind === 'pushButton') return !isDrawnByViewer(earlier);
+  if (readFieldValue(earlier.revision, field) === '') return false;
   const earlierStyle = readDefaultStyle(earlier.revision, field);
   const laterStyle = readDefaultStyle(later.revision, field);
   // Acrobat supplies a missing default font whenever it saves a form.

@@ -19,9 +19,12 @@ function listTreeReferences(nodes: readonly TreeNode[]): PDFRef[] {
   return nodes.flatMap((node) => node.ancestors.concat(node)).map(({ reference }) => reference);
 }
 
+function listWidgetReferences(fields: readonly FieldNode[]): PDFRef[] {
+  return fields.flatMap(({ widgets }) => widgets).map(({ reference }) => reference);
+}
+
 function listFieldReferences(fields: readonly FieldNode[]): PDFRef[] {
-  const widgetReferences = fields.flatMap(({ widgets }) => widgets).map(({ reference }) => reference);
-  return listTreeReferences(fields).concat(widgetReferences);
+  return listTreeReferences(fields).concat(listWidgetReferences(fields));
 }
 
 /** A signature's `/Data` refers to the catalog of its own revision, which a later revision may abandon. */
@@ -56,7 +59,8 @@ export class RevisionPair {
   readonly drawingComparer: GraphComparer;
   /** Compares everything else, where a reference to a field only points at it. */
   readonly linkComparer: GraphComparer;
-  private readonly addedReferences: ReadonlySet<PDFObject>;
+  private readonly addedFieldReferences: ReadonlySet<PDFObject>;
+  private readonly addedWidgetReferences: ReadonlySet<PDFObject>;
 
   constructor(
     readonly earlier: DocumentSnapshot,
@@ -74,9 +78,9 @@ export class RevisionPair {
 
     const earlierFieldReferences = new Set(earlier.fields.map(({ reference }) => reference));
     this.addedFields = later.fields.filter(({ reference }) => !earlierFieldReferences.has(reference));
-    this.addedReferences = new Set(
-      listFieldReferences(this.addedFields).filter((reference) => !this.ruledReferences.has(reference)),
-    );
+    const isNew = (reference: PDFRef) => !this.ruledReferences.has(reference);
+    this.addedFieldReferences = new Set(listFieldReferences(this.addedFields).filter(isNew));
+    this.addedWidgetReferences = new Set(listWidgetReferences(this.addedFields).filter(isNew));
   }
 
   /** Returns the keys whose values differ, directly or through any object that they refer to. */
@@ -105,9 +109,8 @@ export class RevisionPair {
     if (laterList && !(laterList instanceof PDFArray)) {
       return this.drawingComparer.isEqual(this.earlier.revision.get(earlier, key), laterList);
     }
-    const laterElements = (laterList?.asArray() ?? []).filter(
-      (element) => !this.addedReferences.has(element),
-    );
+    const addedReferences = key === 'Annots' ? this.addedWidgetReferences : this.addedFieldReferences;
+    const laterElements = (laterList?.asArray() ?? []).filter((element) => !addedReferences.has(element));
     return (
       earlierElements.length === laterElements.length &&
       earlierElements.every((element, index) => this.isElementUnchanged(element, laterElements[index]))

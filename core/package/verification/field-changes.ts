@@ -1,4 +1,4 @@
-import { isWidgetBlank } from '@/core/package/diff/blank-widget';
+import { isFieldBlank } from '@/core/package/diff/blank-field';
 import type { Manifest } from '@/core/package/manifest.schema';
 import type { FieldChange } from '@/core/package/verification.type';
 import { readFieldLabel } from '@/core/pdf/form/field-label';
@@ -37,8 +37,7 @@ export function describeFieldChanges(step: RevisionStep, manifest: Manifest | un
     );
     if (!belongsToAuthor) return createChange(field, 'appearanceChanged', oldValue, newValue);
     // A signer redraws all of their fields. Only a push button that gains a mark is worth listing.
-    const hasMark =
-      field.kind === 'pushButton' && !field.widgets.every((widget) => isWidgetBlank(later.revision, widget));
+    const hasMark = field.kind === 'pushButton' && !isFieldBlank(later.revision, field);
     return hasMark ? createChange(field, 'signed') : [];
   });
   return editChanges.concat(signatureFields.map((field) => createChange(field, 'signed')));

@@ -26,8 +26,8 @@ export interface RevisionRecord extends RevisionFindings {
   snapshot: DocumentSnapshot;
   /** Document timestamps are not listed. */
   addedSignatures: SignedField[];
-  /** A signature or a package, in this revision or an earlier one, restricts the revisions after it. */
-  isProtected: boolean;
+  /** The first revision with a signature or a package, which restricts those after it. Null until there is one. */
+  baseline: DocumentSnapshot | null;
 }
 
 function getSignatureKey({ field, signature }: SignedField): string {
@@ -68,8 +68,8 @@ function checkRevision(
   addedSignatures: SignedField[],
 ): RevisionFindings {
   const manifestFindings = checkManifest(previous, later);
-  if (!previous?.isProtected) return { ...manifestFindings, fieldChanges: [] };
-  const { modifications, fieldEdits } = diffRevisions(previous.snapshot, later);
+  if (!previous?.baseline) return { ...manifestFindings, fieldChanges: [] };
+  const { modifications, fieldEdits } = diffRevisions(previous.baseline, previous.snapshot, later);
   const step = { earlier: previous.snapshot, later, fieldEdits, addedSignatures };
   const manifest = previous.preparedPackage?.manifest;
   return {
@@ -91,17 +91,17 @@ export function readRevisionHistory(revisions: readonly PdfRevision[]): Revision
   for (const revision of revisions) {
     const previous = records.at(-1);
     const snapshot = readUnlessMalformed(() => readSnapshot(revision));
-    if (!snapshot && previous?.isProtected) break;
+    if (!snapshot && previous?.baseline) break;
     if (!snapshot) continue;
     const addedSignatures = listAddedSignatures(previous?.snapshot, snapshot);
     const findings = readUnlessMalformed(() => checkRevision(previous, snapshot, addedSignatures)) ?? {
       preparedPackage: previous?.preparedPackage ?? null,
-      modifications: previous?.isProtected ? [{ kind: 'structureDamaged' }] : [],
+      modifications: previous?.baseline ? [{ kind: 'structureDamaged' }] : [],
       fieldChanges: [],
     };
-    const isProtected =
-      previous?.isProtected === true || addedSignatures.length > 0 || findings.preparedPackage !== null;
-    records.push({ ...findings, snapshot, addedSignatures, isProtected });
+    const isProtected = addedSignatures.length > 0 || findings.preparedPackage !== null;
+    const baseline = previous?.baseline ?? (isProtected ? snapshot : null);
+    records.push({ ...findings, snapshot, addedSignatures, baseline });
   }
   return records;
 }

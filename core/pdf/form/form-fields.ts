@@ -16,7 +16,7 @@ export function isHiddenAnnotation(reader: ObjectReader, annotation: PDFDict): b
   return ((reader.getNumber(annotation, 'F') ?? 0) & INVISIBLE_ANNOTATION_FLAGS) !== 0;
 }
 
-function readVisibleWidgets(reader: ObjectReader, field: FieldNode): FormWidget[] {
+export function readVisibleWidgets(reader: ObjectReader, field: FieldNode): FormWidget[] {
   return field.widgets.flatMap(({ dictionary, pageIndex }) => {
     const rect = readRect(reader, dictionary, 'Rect');
     if (pageIndex === null || isHiddenAnnotation(reader, dictionary) || !hasArea(rect)) return [];

@@ -45,7 +45,7 @@ export function normalizeRotation(degrees: number): PageRotation {
   return ROTATIONS.find((rotation) => (degrees - rotation) % 360 === 0) ?? 0;
 }
 
-function intersectRects(first: PdfRect, second: PdfRect): PdfRect {
+export function intersectRects(first: PdfRect, second: PdfRect): PdfRect {
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
   const right = Math.min(first.x + first.width, second.x + second.width);

@@ -54,6 +54,10 @@ export const packageErrors = {
     description:
       'Signing “{{signatureLabel}}” locks “{{fieldLabel}}” before it can be filled in. Change the order, or reassign the field.',
   },
+  fieldCoversContent: {
+    title: 'A signature would cover signed content',
+    description: 'Make “{{fieldLabel}}” smaller, or move it off the answers that earlier signers gave.',
+  },
   fieldNotEditable: {
     title: 'That field can’t be changed',
     description: '“{{fieldLabel}}” is locked, or belongs to another signer.',

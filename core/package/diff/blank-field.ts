@@ -1,4 +1,4 @@
-import type { WidgetNode } from '@/core/pdf/form/field-tree';
+import type { FieldNode, WidgetNode } from '@/core/pdf/form/field-tree';
 import { hasArea, readRect } from '@/core/pdf/pages/page-tree';
 import { decodeLatin1 } from '@/core/pdf/reader/latin1';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
@@ -6,8 +6,7 @@ import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 /** Operators that save, restore, transform or clip, with their operands. */
 const NON_PAINTING_TOKEN = /^(?:[qQWn]|cm|re|BMC|EMC|\/\w+|[-+.\d]*)$/;
 
-/** Whether a widget leaves the page beneath it visible and adds nothing to it. */
-export function isWidgetBlank(reader: ObjectReader, { dictionary, pageIndex }: WidgetNode): boolean {
+function isWidgetBlank(reader: ObjectReader, { dictionary, pageIndex }: WidgetNode): boolean {
   const rect = readRect(reader, dictionary, 'Rect');
   if (pageIndex === null || (rect !== null && !hasArea(rect))) return true;
   const characteristics = reader.getDictionary(dictionary, 'MK');
@@ -18,4 +17,9 @@ export function isWidgetBlank(reader: ObjectReader, { dictionary, pageIndex }: W
   if (!normalAppearance || appearances?.keys().length !== 1) return false;
   const content = decodeLatin1(reader.decodeStream(normalAppearance)).replace(/%[^\r\n]*/g, '');
   return content.split(/\s+/).every((token) => NON_PAINTING_TOKEN.test(token));
+}
+
+/** Whether a field leaves the page beneath it visible and adds nothing to it. */
+export function isFieldBlank(reader: ObjectReader, { widgets }: FieldNode): boolean {
+  return widgets.every((widget) => isWidgetBlank(reader, widget));
 }
