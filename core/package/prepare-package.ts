@@ -19,6 +19,7 @@ import { assertCanPrepare, assertFieldsFillable, assertSignedContentVisible } fr
 import { type Manifest, MANIFEST_VERSION, manifestSchema, MAX_LABEL_LENGTH } from './manifest.schema';
 import { MANIFEST_KEY } from './package-entries';
 import type { LayoutField, PrepareRequest, WriterDependencies } from './package.type';
+import { assignScriptedDates } from './scripted-dates';
 import { assertSigningDatesFit } from './signing-date';
 import { writePackageEntry } from './write-package-entry';
 
@@ -97,8 +98,8 @@ export async function appendPrepareRevision(
   source: ByteSource,
   request: PrepareRequest,
 ): Promise<ByteSource> {
-  const manifest = createManifest(request);
   const editor = createDocumentEditor(openPdf(crypto, source), loadUnicodeFont);
+  const manifest = createManifest({ ...request, fields: assignScriptedDates(editor, request) });
   assertCanPrepare(
     editor,
     request.fields.filter(({ placement }) => placement !== null),

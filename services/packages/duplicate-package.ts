@@ -36,6 +36,7 @@ export function restoreDraftFields(
   return preparedFields.map((field) => {
     const formField = formFieldsByName.get(field.name);
     if (!formField) return { ...field, isNew: true, isLocked: false, lockedFieldNames: [], value: '' };
+    if (formField.isLocked) return formField;
     const { signerId, type, label, required, dateFormat } = field;
     return { ...formField, signerId, type, label, required, dateFormat };
   });

@@ -1,3 +1,4 @@
+import { type DateScript, findDateScript } from './date-script';
 import { PathScope } from './path-scope';
 import { parseTemplateTree, type TemplateNode } from './template-tree';
 
@@ -12,7 +13,10 @@ export interface XfaTemplate {
   hasCalculations: boolean;
   /** `fieldName` is the fully qualified name of an AcroForm field. */
   getBinding(fieldName: string): XfaBinding;
+  getDateScript(signatureFieldName: string): DateScript | null;
 }
+
+type FieldsByPath = Map<string, { node: TemplateNode; binding: XfaBinding }>;
 
 /** Unlike other unnamed containers, a page set numbers its children separately from its siblings. */
 const PAGE_SET_NAME = '#pageSet';
@@ -43,15 +47,15 @@ function collectBindings(
   parent: TemplateNode,
   formScope: PathScope,
   dataScope: PathScope | null,
-  bindings: Map<string, XfaBinding>,
+  fields: FieldsByPath,
 ): void {
   for (const node of parent.children) {
     const scopeName = node.name === '' && node.tagName === 'pageSet' ? PAGE_SET_NAME : node.name;
     const childFormScope = scopeName === '' ? formScope : new PathScope(formScope.allocatePath(scopeName));
     if (node.tagName !== 'field' && node.tagName !== 'exclGroup') {
-      collectBindings(node, childFormScope, getChildDataScope(node, dataScope), bindings);
+      collectBindings(node, childFormScope, getChildDataScope(node, dataScope), fields);
     } else if (node.name !== '') {
-      bindings.set(childFormScope.path, bindNode(node, dataScope));
+      fields.set(childFormScope.path, { node, binding: bindNode(node, dataScope) });
     }
   }
 }
@@ -73,11 +77,13 @@ function hasCalculationScript(templateXml: string): boolean {
 /** Binds fields to data nodes in document order (XFA 3.3, chapter 4, "Basic Data Binding"). */
 export function parseXfaTemplate(templateXml: string): XfaTemplate {
   const root = parseTemplateTree(templateXml);
-  const bindings = new Map<string, XfaBinding>();
-  if (root) collectBindings(root, new PathScope(''), new PathScope(''), bindings);
+  const fields: FieldsByPath = new Map();
+  if (root) collectBindings(root, new PathScope(''), new PathScope(''), fields);
+  const findField = (fieldName: string) => fields.get(convertToFormPath(fieldName));
   return {
     rootName: root?.name || 'form1',
     hasCalculations: hasCalculationScript(templateXml),
-    getBinding: (fieldName) => bindings.get(convertToFormPath(fieldName)) ?? { kind: 'unbound' },
+    getBinding: (fieldName) => findField(fieldName)?.binding ?? { kind: 'unbound' },
+    getDateScript: (fieldName) => findDateScript(findField(fieldName)?.node.innerXml ?? '', templateXml),
   };
 }
