@@ -17,7 +17,6 @@ import type { FieldDrag } from '@/hooks/prepare/use-field-drag';
 import { usePaletteGesture } from '@/hooks/prepare/use-palette-gesture';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { canAddField } from '@/services/prepare/document-restrictions';
 import { SELECT_MODE } from '@/services/prepare/editor-store';
 
 import { getFieldColors } from './field-colors';
@@ -41,8 +40,7 @@ function useTileColors(editor: PrepareEditor, isAllowed: boolean, isActive: bool
 function PaletteItem({ editor, drag, variant, type }: FieldPaletteProps & { type: PlaceableFieldType }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { gesture, itemRef, isDragging } = usePaletteGesture(editor, drag, type);
-  const isAllowed = canAddField(editor.content, type);
+  const { gesture, itemRef, isAllowed, isDragging } = usePaletteGesture(editor, drag, type);
   const isActive = editor.mode.kind === 'place' && editor.mode.type === type;
   const { backgroundColor, iconColor } = useTileColors(editor, isAllowed, isActive);
   const Icon = isAllowed ? FIELD_ICONS[type] : Lock;

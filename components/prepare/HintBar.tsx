@@ -18,6 +18,7 @@ import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
+import { canAddField } from '@/services/prepare/document-restrictions';
 import { SELECT_MODE } from '@/services/prepare/editor-store';
 import { assignPageFields, isOpenFormField } from '@/services/prepare/field-assignment';
 import { getRectCenter } from '@/services/viewer/rect-math';
@@ -96,16 +97,23 @@ export function HintBar({ editor }: { editor: PrepareEditor }) {
   const exitMode = () => editor.setMode(SELECT_MODE);
 
   if (mode.kind === 'place') {
+    const canAdd = canAddField(editor.content, mode.type);
     const center = toPagePoint(viewport.targetTransform, getRectCenter(viewport.layout.contentArea));
     return (
       <Hint
         {...modeProps}
-        text={t('prepare.hint.place', { fieldType: t(`fields.types.${mode.type}`) })}
-        action={{
-          label: t('prepare.hint.placeInCenter'),
-          accessibleName: t('prepare.hint.placeInCenterLabel'),
-          onPress: () => editor.placeFieldAt(mode.type, center),
-        }}
+        text={t(canAdd ? 'prepare.hint.place' : 'prepare.hint.placeOnFormField', {
+          fieldType: t(`fields.types.${mode.type}`),
+        })}
+        action={
+          canAdd
+            ? {
+                label: t('prepare.hint.placeInCenter'),
+                accessibleName: t('prepare.hint.placeInCenterLabel'),
+                onPress: () => editor.placeFieldAt(mode.type, center),
+              }
+            : undefined
+        }
         closeAction={{ icon: X, label: t('common.cancel'), onPress: exitMode }}
       />
     );

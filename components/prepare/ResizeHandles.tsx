@@ -27,7 +27,7 @@ export function ResizeHandles({ rect, color, preview, transform }: ResizeHandles
   });
 
   return (
-    <Animated.View style={[styles.frame, frameStyle]}>
+    <Animated.View style={[styles.frame, { borderColor: color }, frameStyle]}>
       {CORNERS.map(({ x, y }) => (
         <View
           key={`${x},${y}`}
@@ -39,7 +39,7 @@ export function ResizeHandles({ rect, color, preview, transform }: ResizeHandles
 }
 
 const styles = StyleSheet.create({
-  frame: { pointerEvents: 'none' },
+  frame: { borderWidth: 1, pointerEvents: 'none' },
   handle: {
     position: 'absolute',
     width: HANDLE_SIZE,

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { PlaceableFieldType } from '@/core/package/manifest.schema';
 import type { Point } from '@/core/pdf/page-geometry';
-import { canAddField } from '@/services/prepare/document-restrictions';
+import { canPlaceField } from '@/services/prepare/document-restrictions';
 import { getInitialSize } from '@/services/prepare/field-sizes';
 import { moveRect } from '@/services/prepare/rect-dragging';
 import { createCenteredRect, getDistanceToRect } from '@/services/viewer/rect-math';
@@ -25,6 +25,7 @@ export function usePaletteGesture(editor: PrepareEditor, drag: FieldDrag, type: 
   const itemRef = useAnimatedRef<View>();
   const isOverPage = useSharedValue(false);
   const isDragging = useSharedValue(false);
+  const isAllowed = canPlaceField({ ...editor.content, ...editor.layout }, type, editor.activeSigner.id);
   const fieldSize = getInitialSize(editor.layout.fields, pages, pageIndex, type);
 
   function updatePreview(itemPoint: Point) {
@@ -53,7 +54,7 @@ export function usePaletteGesture(editor: PrepareEditor, drag: FieldDrag, type: 
   }
 
   const gesture = Gesture.Pan()
-    .enabled(canAddField(editor.content, type))
+    .enabled(isAllowed)
     .minDistance(MIN_DRAG_DISTANCE)
     .maxPointers(1)
     .onStart((event) => {
@@ -78,5 +79,5 @@ export function usePaletteGesture(editor: PrepareEditor, drag: FieldDrag, type: 
       requestAnimationFrame(() => isDragging.set(false));
     });
 
-  return { gesture, itemRef, isDragging };
+  return { gesture, itemRef, isAllowed, isDragging };
 }

@@ -5,6 +5,7 @@ import type { DisplayRect, Point } from '@/core/pdf/page-geometry';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useToast } from '@/hooks/use-toast';
 import type { Viewport } from '@/hooks/use-viewport';
+import { canAddField, type DocumentFacts } from '@/services/prepare/document-restrictions';
 import { type EditorStore, getActiveSigner } from '@/services/prepare/editor-store';
 import { assignFieldAs, canServeAs } from '@/services/prepare/field-assignment';
 import { addFields, removeField, updateField } from '@/services/prepare/field-editing';
@@ -19,10 +20,14 @@ import { listPageWidgets } from '@/services/viewer/page-widgets';
 import { createCenteredRect, findNearestItem, getRectCenter } from '@/services/viewer/rect-math';
 import type { FieldRecord } from '@/types/package-content.type';
 
+/** Where no field can be added, a drop within this many points of a form's own field uses that field. */
+const DROP_TOLERANCE = 16;
+
 /** Commands for the fields that Prepare adds. Points and rectangles are on the page in view. */
 export function usePlacementCommands(
   { store, getLayout, applyEdit, selectField }: EditorStore,
   { pages, pageIndex }: Viewport,
+  content: DocumentFacts,
 ) {
   const { t } = useTranslation();
   const { generateId, haptics } = useAppContext();
@@ -42,14 +47,14 @@ export function usePlacementCommands(
   function placeField(type: PlaceableFieldType, rect: DisplayRect) {
     const signerId = getActiveSigner(store.getState()).id;
     const usableFields = getLayout().fields.filter((field) => canServeAs(field, type, signerId));
-    const formField = findNearestItem(
-      listPageWidgets(usableFields, pages, pageIndex),
-      getRectCenter(rect),
-      0,
-    )?.field;
+    const canAdd = canAddField(content, type);
+    const usableWidgets = listPageWidgets(usableFields, pages, pageIndex);
+    const formField = findNearestItem(usableWidgets, getRectCenter(rect), canAdd ? 0 : DROP_TOLERANCE)?.field;
     if (formField) {
       applyEdit((layout) => assignFieldAs(layout, formField.name, type, signerId));
       confirmPlacement(formField);
+    } else if (!canAdd) {
+      selectField(null, { kind: 'notices' });
     } else {
       addSelectedField(
         createField(context, { type, label: t(`fields.types.${type}`), signerId }, { pageIndex, rect }),

@@ -20,7 +20,7 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
   );
   const state = useStore(editorStore.store);
   const viewport = useViewport(content.pages);
-  const placementCommands = usePlacementCommands(editorStore, viewport);
+  const placementCommands = usePlacementCommands(editorStore, viewport, content);
   const activateField = useFieldActivation(editorStore);
 
   const layout = state.history.present;

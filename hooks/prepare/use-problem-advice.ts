@@ -30,23 +30,23 @@ export function useProblemAdvice(editor: PrepareEditor): (problem: LayoutProblem
     const freeField = editor.layout.fields.find(
       (field) => isOpenFormField(field) && field.type === 'signature' && field.signerId === null,
     );
-    const canPlaceField = !freeField && canAddField(editor.content, 'signature');
+    const needsNewField = !freeField && canAddField(editor.content, 'signature');
 
     function startAddingSignature() {
       editor.selectSigner(signers[0].id);
       if (freeField) showField(freeField);
-      if (canPlaceField) editor.setMode({ kind: 'place', type: 'signature' });
+      if (needsNewField) editor.setMode({ kind: 'place', type: 'signature' });
     }
 
     return {
       title: t('prepare.problems.noSignatureTitle', values),
       description: t(
-        freeField || canPlaceField
+        freeField || needsNewField
           ? 'prepare.problems.noSignatureDescription'
           : 'prepare.problems.noFreeSignatureField',
       ),
       action: {
-        label: t(canPlaceField ? 'prepare.problems.addSignature' : 'prepare.problems.chooseSignature'),
+        label: t(needsNewField ? 'prepare.problems.addSignature' : 'prepare.problems.chooseSignature'),
         onPress: startAddingSignature,
       },
     };

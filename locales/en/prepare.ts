@@ -28,6 +28,7 @@ export const prepare = {
     editFields: 'Drag a field to move it. Tap it for more.',
     formFields: 'Tap a signer, then the fields they fill.',
     place: 'Tap the page to place: {{fieldType}}',
+    placeOnFormField: 'Tap the form’s field for: {{fieldType}}',
     placeInCenter: 'Center',
     placeInCenterLabel: 'Place in the center',
     assign: 'Tap fields for {{signerName}}',

@@ -3,6 +3,7 @@ import { buildField } from '@/dev/testing/layout-builders';
 
 import {
   canAddField,
+  canPlaceField,
   canTakeSignature,
   type DocumentFacts,
   listDocumentNotices,
@@ -21,6 +22,17 @@ describe('canAddField', () => {
     const facts = { ...RESTRICTED_FORM, canAddSignatureFields: true };
 
     expect(PLACEABLE_FIELD_TYPES.filter((type) => canAddField(facts, type))).toEqual(['signature']);
+  });
+});
+
+describe('canPlaceField', () => {
+  it('offers the types that the fields of a restricted form can serve as', () => {
+    const facts = { ...RESTRICTED_FORM, fields: [buildField('name')] };
+
+    expect(PLACEABLE_FIELD_TYPES.filter((type) => canPlaceField(facts, type, 'dana'))).toEqual([
+      'date',
+      'text',
+    ]);
   });
 });
 

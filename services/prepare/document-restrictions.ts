@@ -1,7 +1,7 @@
 import type { PlaceableFieldType } from '@/core/package/manifest.schema';
 import type { PackageContent } from '@/types/package-content.type';
 
-import { isOpenFormField } from './field-assignment';
+import { canServeAs, isOpenFormField } from './field-assignment';
 
 export type DocumentFacts = Pick<
   PackageContent,
@@ -13,6 +13,11 @@ export type DocumentNotice =
 
 export function canAddField(content: DocumentFacts, type: PlaceableFieldType): boolean {
   return content.permission === 'edit' || (type === 'signature' && content.canAddSignatureFields);
+}
+
+/** Whether a field of `type` can be added, or one of the form's own can serve as one. */
+export function canPlaceField(content: DocumentFacts, type: PlaceableFieldType, signerId: string): boolean {
+  return canAddField(content, type) || content.fields.some((field) => canServeAs(field, type, signerId));
 }
 
 export function canTakeSignature(content: DocumentFacts): boolean {
