@@ -1,5 +1,6 @@
 import { uint8ArrayToHex } from 'uint8array-extras';
 
+import { computeDigest } from '@/core/digest';
 import type {
   Modification,
   SignatureVerification,
@@ -17,7 +18,9 @@ import { PkiError } from '@/core/pki/pki-error';
 import type { SignedRangeReader } from './byte-range';
 import type { LocatedSignature } from './locate-signatures';
 
-const SUPPORTED_SUBFILTERS = ['adbe.pkcs7.detached', 'ETSI.CAdES.detached'];
+/** Its CMS content is the SHA-1 digest of the signed bytes, not the bytes themselves. */
+const SHA1_SUBFILTER = 'adbe.pkcs7.sha1';
+const SUPPORTED_SUBFILTERS = ['adbe.pkcs7.detached', 'ETSI.CAdES.detached', SHA1_SUBFILTER];
 
 interface SignatureDependencies extends VerifierDependencies {
   rangeReader: SignedRangeReader;
@@ -55,13 +58,18 @@ async function checkIntegrity(
   if (!cms || !SUPPORTED_SUBFILTERS.includes(signature.subFilter)) {
     return { byteRangeHash, modifications: [{ kind: 'signatureUnreadable' }] };
   }
-  const readContent = () => rangeReader.readBytes(signedRange);
-  const isIntact = await verifyCmsSignature(crypto, cms, { contentDigest, readContent });
+  const sha1Content =
+    signature.subFilter === SHA1_SUBFILTER ? rangeReader.computeDigest('sha1', signedRange) : null;
+  const isIntact = await verifyCmsSignature(crypto, cms, {
+    contentDigest: sha1Content ? computeDigest(crypto, cms.digestAlgorithm, sha1Content) : contentDigest,
+    readContent: () => sha1Content ?? rangeReader.readBytes(signedRange),
+  });
   return { byteRangeHash, modifications: isIntact ? [] : [{ kind: 'signedBytesChanged' }] };
 }
 
 async function evaluateSignerTrust(
   { crypto, trustStore, currentTime }: VerifierDependencies,
+  { subFilter }: PdfSignature,
   cms: CmsSignature | null,
 ): Promise<TrustEvaluation> {
   if (!cms) return { chain: [], untrustedReason: 'unknownIssuer' };
@@ -72,7 +80,8 @@ async function evaluateSignerTrust(
     trustStore,
     time: currentTime,
   });
-  if (isWeakDigestAlgorithm(cms.digestAlgorithm)) return { chain, untrustedReason: 'weakAlgorithm' };
+  if (subFilter === SHA1_SUBFILTER || isWeakDigestAlgorithm(cms.digestAlgorithm))
+    return { chain, untrustedReason: 'weakAlgorithm' };
   const isNotYetValid = getCertificateValidity(certificate, currentTime) === 'notYetValid';
   return { chain, untrustedReason: untrustedReason ?? (isNotYetValid ? 'invalidPath' : null) };
 }
@@ -95,7 +104,7 @@ export async function verifySignature(
   const { signature, fieldName, signerId, signedByteCount, laterFieldChanges } = located;
   const cms = parseContents(signature);
   const integrity = await checkIntegrity(dependencies, located, cms);
-  const trust = await evaluateSignerTrust(dependencies, cms);
+  const trust = await evaluateSignerTrust(dependencies, signature, cms);
   const modifications = removeDuplicateModifications(integrity.modifications.concat(located.modifications));
 
   const certificate = cms?.signerCertificate ?? null;
