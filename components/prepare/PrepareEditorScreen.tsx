@@ -1,8 +1,9 @@
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SaveTemplateButton } from '@/components/templates/SaveTemplateButton';
 import { Banner } from '@/components/ui/Banner';
 import { Dialog } from '@/components/ui/Dialog';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -25,7 +26,12 @@ import { NoticeSheet } from './NoticeSheet';
 import { PhoneLayout } from './PhoneLayout';
 import { TabletLayout } from './TabletLayout';
 
-export function PrepareEditorScreen({ record, content }: LoadedPackage) {
+/** Each save replaces both records with what the editor already shows, which needs no further render. */
+function isSameDocument(first: LoadedPackage, second: LoadedPackage): boolean {
+  return first.record.pdfPath === second.record.pdfPath && first.record.title === second.record.title;
+}
+
+export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, content }: LoadedPackage) {
   const { t } = useTranslation();
   const context = useAccountContext();
   const getErrorText = useErrorText();
@@ -55,6 +61,11 @@ export function PrepareEditorScreen({ record, content }: LoadedPackage) {
       isScrollable={false}
       actions={
         <>
+          <SaveTemplateButton
+            record={{ ...record, signers: editor.layout.signers }}
+            content={editor.content}
+            waitUntilSaved={autosave.waitUntilSaved}
+          />
           <HeaderButton
             icon={Undo}
             label={t('prepare.undo')}
@@ -96,4 +107,4 @@ export function PrepareEditorScreen({ record, content }: LoadedPackage) {
       />
     </Screen>
   );
-}
+}, isSameDocument);

@@ -1,23 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SIGNER_EMAIL_INPUT_PROPS, SIGNER_NAME_INPUT_PROPS } from '@/components/ui/input-props';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { ICON_SIZES } from '@/constants/sizes';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
+import { useRecentSigners } from '@/hooks/prepare/use-recent-signers';
 import { useSignerLabel } from '@/hooks/prepare/use-signer-label';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useTheme } from '@/hooks/use-theme';
 import { addSigner, type Person, updateSigner } from '@/services/prepare/signer-editing';
-import { listRecentSigners, suggestSigners } from '@/services/prepare/signer-suggestions';
+import { suggestSigners } from '@/services/prepare/signer-suggestions';
 import type { SignerRecord } from '@/types/package.type';
 import { createSignerSchema } from '@/validation/signer.schema';
 
@@ -30,12 +31,9 @@ interface SignerSuggestionsProps {
 function SignerSuggestions({ control, currentSigners, onSelect }: SignerSuggestionsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { stores, getUser } = useAccountContext();
   const getSignerLabel = useSignerLabel();
   const [name, email] = useWatch({ control, name: ['name', 'email'] });
-  const [recentSigners] = useState(() =>
-    listRecentSigners({ name: getUser().displayName, email: getUser().email }, stores.packages.listRecords()),
-  );
+  const recentSigners = useRecentSigners();
 
   const suggestions = suggestSigners(recentSigners, currentSigners, { name, email });
   if (suggestions.length === 0) return null;
@@ -99,20 +97,14 @@ export function SignerFormSheet({ editor, signer, isOpen, onClose }: SignerFormS
         control={control}
         name="name"
         label={t('prepare.signers.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...SIGNER_NAME_INPUT_PROPS}
         onSubmitEditing={() => setFocus('email')}
       />
       <FormTextField
         control={control}
         name="email"
         label={t('prepare.signers.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
+        {...SIGNER_EMAIL_INPUT_PROPS}
         onSubmitEditing={() => submission.run()}
       />
       {!signer && <SignerSuggestions control={control} currentSigners={signers} onSelect={savePerson} />}

@@ -1,20 +1,19 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
+import { DragHandle } from '@/components/ui/DragHandle';
 import { SignerAvatar } from '@/components/ui/SignerAvatar';
 import { Touchable } from '@/components/ui/Touchable';
-import { ICON_SIZES, RADII, SIZES } from '@/constants/sizes';
+import { RADII } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 import { useSignerLabel } from '@/hooks/prepare/use-signer-label';
 import { useSortableRow } from '@/hooks/prepare/use-sortable-row';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { useOrderedIds } from '@/hooks/use-ordered-ids';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { countSignerFields } from '@/services/prepare/field-assignment';
 import { moveSigner } from '@/services/prepare/signer-editing';
 import type { SignerRecord } from '@/types/package.type';
@@ -36,7 +35,6 @@ interface SignerRowProps extends SignerListProps {
 
 function SignerRow({ editor, hasEmails, signer, rowHeight, orderedIds }: SignerRowProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const getSignerLabel = useSignerLabel();
   const isActive = signer.id === editor.activeSigner.id;
@@ -69,16 +67,7 @@ function SignerRow({ editor, hasEmails, signer, rowHeight, orderedIds }: SignerR
       </Touchable>
       <SignerMenu editor={editor} signer={signer} />
       {editor.layout.signers.length > 1 && (
-        <GestureDetector gesture={gesture}>
-          <View
-            aria-hidden
-            collapsable={false}
-            testID={`signer-handle-${signer.order}`}
-            style={styles.handle}
-          >
-            <GripVertical size={ICON_SIZES.md} color={colors.controlBorder} />
-          </View>
-        </GestureDetector>
+        <DragHandle gesture={gesture} testID={`signer-handle-${signer.order}`} />
       )}
     </Animated.View>
   );
@@ -88,8 +77,7 @@ function SignerRow({ editor, hasEmails, signer, rowHeight, orderedIds }: SignerR
 export function SignerList({ editor, hasEmails }: SignerListProps) {
   const { signers } = editor.layout;
   const rowHeight = ROW_TEXT_HEIGHT * Math.max(1, useWindowDimensions().fontScale) + SPACING.md;
-  const orderedIds = useSharedValue(signers.map(({ id }) => id));
-  useEffect(() => orderedIds.set(signers.map(({ id }) => id)), [orderedIds, signers]);
+  const orderedIds = useOrderedIds(signers);
 
   return (
     <View style={{ height: signers.length * rowHeight }}>
@@ -120,5 +108,4 @@ const useStyles = createThemedStyles((colors) => ({
   activeRow: { backgroundColor: colors.primaryTint },
   signer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: SPACING.sm },
   text: { flex: 1 },
-  handle: { width: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -25,7 +25,7 @@ export function usePaletteGesture(editor: PrepareEditor, drag: FieldDrag, type: 
   const itemRef = useAnimatedRef<View>();
   const isOverPage = useSharedValue(false);
   const isDragging = useSharedValue(false);
-  const isAllowed = canPlaceField({ ...editor.content, ...editor.layout }, type, editor.activeSigner.id);
+  const isAllowed = canPlaceField(editor.content, type, editor.activeSigner.id);
   const fieldSize = getInitialSize(editor.layout.fields, pages, pageIndex, type);
 
   function updatePreview(itemPoint: Point) {

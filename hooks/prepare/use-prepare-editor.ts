@@ -43,7 +43,7 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
 
   return {
     ...placementCommands,
-    content,
+    content: { ...content, fields: layout.fields },
     viewport,
     layout,
     signers,
