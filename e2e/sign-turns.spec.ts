@@ -4,12 +4,11 @@ import { receiveBytes } from '@/dev/testing/stored-packages';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { EMPTY_APPEARANCE } from '@/types/signature-appearance.type';
 
-import type { AppInstance } from './support/app-instance';
 import { expectHeading, submitPin } from './support/card-steps';
 import { expect, test } from './support/fixtures';
 import { chooseMenuAction, getSignerRow, openPackage } from './support/library-steps';
 import { getButton } from './support/prepare-steps';
-import { drawSignature, finishFields, launchSign, tapToSign } from './support/sign-steps';
+import { drawSignature, finishFields, launchSign, startSigningAs, tapToSign } from './support/sign-steps';
 
 const TITLE = 'System access request';
 
@@ -64,20 +63,12 @@ test.describe('declining', () => {
 });
 
 test.describe('Sign as…', () => {
-  async function signAs(app: AppInstance, choice: 'Someone else, in person' | 'That’s me') {
-    await app.withAccount((account) => seedReceivedRequest(account, { signers: [SECURITY_MANAGER] }));
-    await app.launch();
-    await openPackage(app.page, TITLE);
-    await getButton(app.page, 'Sign as…').click();
-    await app.page.getByRole('button', { name: choice }).click();
-  }
-
   test(
     'a second person signs with their own card and drawing, and neither is saved',
     { tag: '@tablet' },
     async ({ app, page }) => {
       await app.updateSettings({ cardProfileName: 'piv' });
-      await signAs(app, 'Someone else, in person');
+      await startSigningAs(app, 'Someone else, in person');
 
       await drawSignature(page);
       await finishFields(page);
@@ -97,18 +88,29 @@ test.describe('Sign as…', () => {
   test('a second person is not offered the signature of the user', async ({ app, page }) => {
     await app.withAccount(seedAppearance);
 
-    await signAs(app, 'Someone else, in person');
+    await startSigningAs(app, 'Someone else, in person');
 
     await expect(getButton(page, 'Create your signature')).toBeVisible();
   });
 
   test('the summary warns when the identity is in another name', async ({ app, page }) => {
     await app.withAccount((account) => Promise.all([seedAppearance(account), addTestCardIdentity(account)]));
-    await signAs(app, 'That’s me');
+    await startSigningAs(app, 'That’s me');
 
     await tapToSign(page);
     await getButton(page, 'Finish').click();
 
     await expect(page.getByText('This identity isn’t in Marcus Okafor’s name')).toBeVisible();
+  });
+
+  test('the card of a guest is not offered for the signature of the user', async ({ app, page }) => {
+    await app.withAccount(addTestCardIdentity);
+    await startSigningAs(app, 'That’s me');
+    await drawSignature(page);
+    await finishFields(page);
+
+    await getButton(page, 'Use another identity').click();
+
+    await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/Common Access Card/]);
   });
 });

@@ -27,6 +27,7 @@ async function renderFlow({ heldPin, ...cardOptions }: TestCardOptions & { heldP
           session={session}
           documentTitle="Leave request"
           identity={identity}
+          allowsGuestCard={false}
           onChooseIdentity={jest.fn()}
           onSign={(key) => key.signMessage(Uint8Array.of(1))}
           onCancel={jest.fn()}

@@ -15,6 +15,7 @@ interface AuthenticationFlowProps {
   session: AuthenticationSession;
   documentTitle: string;
   identity: IdentityChoice;
+  allowsGuestCard: boolean;
   onChooseIdentity: (identity: IdentityChoice) => void;
   /** `identityId` is null for a guest's card. The flow shows any rejection, and shows progress until it unmounts. */
   onSign: (key: SigningKey, identityId: string | null) => Promise<unknown>;
@@ -26,6 +27,7 @@ export function AuthenticationFlow({
   session,
   documentTitle,
   identity,
+  allowsGuestCard,
   onChooseIdentity,
   onSign,
   onCancel,
@@ -58,6 +60,7 @@ export function AuthenticationFlow({
       <IdentityPickerSheet
         isOpen={isPickerOpen}
         selectedIdentity={identity}
+        allowsGuestCard={allowsGuestCard}
         onSelect={onChooseIdentity}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -15,6 +15,7 @@ import { useIdentityRowProps } from './IdentitySummary';
 interface IdentityPickerSheetProps {
   isOpen: boolean;
   selectedIdentity: IdentityChoice | null;
+  allowsGuestCard: boolean;
   /** Called after `onClose`. */
   onSelect: (identity: IdentityChoice) => void;
   onClose: () => void;
@@ -25,6 +26,7 @@ const getChoiceId = (choice: IdentityChoice | null) => (choice === 'guestCard' ?
 export function IdentityPickerSheet({
   isOpen,
   selectedIdentity,
+  allowsGuestCard,
   onSelect,
   onClose,
 }: IdentityPickerSheetProps) {
@@ -48,14 +50,16 @@ export function IdentityPickerSheet({
             <IdentityStatusBadge identity={identity} />
           </ChoiceRow>
         ))}
-        <ChoiceRow
-          role="radio"
-          icon={UsersRound}
-          tone="neutral"
-          title={t('authenticate.guest.title')}
-          subtitle={t('authenticate.guest.description')}
-          {...getChoiceProps('guestCard')}
-        />
+        {allowsGuestCard && (
+          <ChoiceRow
+            role="radio"
+            icon={UsersRound}
+            tone="neutral"
+            title={t('authenticate.guest.title')}
+            subtitle={t('authenticate.guest.description')}
+            {...getChoiceProps('guestCard')}
+          />
+        )}
       </View>
       <View>
         <SectionTitle title={t('authenticate.picker.addSection')} />

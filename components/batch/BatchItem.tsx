@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useDoubleTapGuard } from '@/hooks/sign/use-double-tap-guard';
 import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
+import { useSenderText } from '@/hooks/sign/use-sender-text';
 import { type SignablePackage, useSigningForm } from '@/hooks/sign/use-signing-form';
 import { useUser } from '@/hooks/use-session';
 import { findNextSigner, isAwaitingUser } from '@/services/packages/package-status';
@@ -32,6 +33,7 @@ function BatchItemForm(props: BatchItemProps & { signer: SignerRecord }) {
   const { signablePackage, signer, title, session, identitySelection, skipAction, onFinished, onClose } =
     props;
   const { t } = useTranslation();
+  const getSenderText = useSenderText();
   const { record } = signablePackage;
   const form = useSigningForm(signablePackage, { signer, isGuest: false }, { isPrefilled: true });
   const isGuarded = useDoubleTapGuard();
@@ -59,7 +61,8 @@ function BatchItemForm(props: BatchItemProps & { signer: SignerRecord }) {
           variant="strip"
           icon={FileText}
           title={record.title}
-          description={t('batch.sender', { ownerName: record.ownerName })}
+          description={getSenderText(record)}
+          tone={record.unverifiedSignatureCount > 0 ? 'warning' : 'primary'}
           action={skipAction}
         />
       }

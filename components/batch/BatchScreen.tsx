@@ -9,7 +9,7 @@ import { BatchSelectionStep } from './BatchSelectionStep';
 type BatchStep = { kind: 'select' } | { kind: 'review' | 'result'; packageIds: string[] };
 
 export function BatchScreen() {
-  const identitySelection = useIdentityChoice();
+  const identitySelection = useIdentityChoice({ isGuest: false });
   const [step, setStep] = useState<BatchStep>({ kind: 'select' });
 
   switch (step.kind) {

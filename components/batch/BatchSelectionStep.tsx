@@ -16,6 +16,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
+import { useSenderText } from '@/hooks/sign/use-sender-text';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useRecords } from '@/hooks/use-records';
 import { useUser } from '@/hooks/use-session';
@@ -29,6 +30,7 @@ interface BatchSelectionStepProps {
 
 export function BatchSelectionStep({ identitySelection, onStart }: BatchSelectionStepProps) {
   const { t } = useTranslation();
+  const getSenderText = useSenderText();
   const candidates = listBatchCandidates(useRecords(useAccountContext().stores.packages), useUser().email);
   const [excludedIds, setExcludedIds] = useState<readonly string[]>([]);
   const selectedIds = candidates.map(({ id }) => id).filter((id) => !excludedIds.includes(id));
@@ -46,7 +48,8 @@ export function BatchSelectionStep({ identitySelection, onStart }: BatchSelectio
     );
   }
 
-  function renderCandidate({ item: { id, title, ownerName } }: { item: PackageRecord }) {
+  function renderCandidate({ item: record }: { item: PackageRecord }) {
+    const { id, title } = record;
     const isExcluded = excludedIds.includes(id);
     return (
       <Card variant="rows" style={styles.candidate}>
@@ -55,7 +58,7 @@ export function BatchSelectionStep({ identitySelection, onStart }: BatchSelectio
           icon={FilePen}
           tone="warning"
           title={title}
-          subtitle={t('batch.sender', { ownerName })}
+          subtitle={getSenderText(record)}
           isChecked={!isExcluded}
           onPress={() =>
             setExcludedIds(

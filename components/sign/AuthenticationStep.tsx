@@ -23,6 +23,8 @@ export function AuthenticationStep({
   onCancel,
 }: AuthenticationStepProps) {
   const context = useAccountContext();
+  const { identity, allowsGuestCard, chooseIdentity } = identitySelection;
+  if (!identity) throw new Error('identitySelection has no identity');
 
   async function signDocument(key: SigningKey, identityId: string | null) {
     await signPackage(context, { ...form.getSigningInput(), key, identityId });
@@ -34,8 +36,9 @@ export function AuthenticationStep({
     <AuthenticationFlow
       session={session}
       documentTitle={form.record.title}
-      identity={identitySelection.identity ?? 'guestCard'}
-      onChooseIdentity={identitySelection.chooseIdentity}
+      identity={identity}
+      allowsGuestCard={allowsGuestCard}
+      onChooseIdentity={chooseIdentity}
       onSign={signDocument}
       onCancel={onCancel}
     />

@@ -56,6 +56,11 @@ export function FieldList(formProps: FormProps) {
     if (activeField && inputsByName.current.get(activeField.name)?.isFocused()) void revealField(activeField);
   }
 
+  function changeSearchQuery(query: string) {
+    setSearchQuery(query);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   function getSectionTitle({ signerId, widgets }: FieldRecord): string {
     if (signerId !== null) return t('sign.list.ownSection');
     return t('sign.list.unassignedSection', { pageNumber: (widgets[0]?.pageIndex ?? 0) + 1 });
@@ -98,7 +103,7 @@ export function FieldList(formProps: FormProps) {
     <View style={styles.list} onLayout={revealFocusedField}>
       {fields.length >= MIN_SEARCHABLE_FIELD_COUNT && (
         <View style={styles.search}>
-          <SearchField label={t('sign.list.search')} value={searchQuery} onChangeText={setSearchQuery} />
+          <SearchField label={t('sign.list.search')} value={searchQuery} onChangeText={changeSearchQuery} />
         </View>
       )}
       <FlashList

@@ -1,32 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { SignerSection } from '@/components/package/SignerSection';
 import { Card } from '@/components/ui/Card';
 import { LabelValueRow } from '@/components/ui/LabelValueRow';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { SignerAvatar } from '@/components/ui/SignerAvatar';
 import { SPACING } from '@/constants/spacing';
 import type { SigningForm } from '@/hooks/sign/use-signing-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDateSigned } from '@/services/signing/signing-fields';
-import type { SignerRecord } from '@/types/package.type';
-
-const TURN_TONES = { signed: 'success', current: 'warning', later: 'neutral' } as const;
-
-function SignerTurnRow({ signer, isCurrent }: { signer: SignerRecord; isCurrent: boolean }) {
-  const { t } = useTranslation();
-  const pendingState = isCurrent ? 'current' : 'later';
-  const state = signer.state === 'signed' ? 'signed' : pendingState;
-  return (
-    <ListRow
-      leading={<SignerAvatar order={signer.order} />}
-      title={signer.certificateName ?? signer.name}
-      trailing={<Badge tone={TURN_TONES[state]} label={t(`sign.list.turns.${state}`)} />}
-    />
-  );
-}
 
 /** What the signer does not fill: their dates, and the signing order. */
 export function FieldListFooter({ form: { record, content, turn } }: { form: SigningForm }) {
@@ -53,16 +35,7 @@ export function FieldListFooter({ form: { record, content, turn } }: { form: Sig
           </Card>
         </>
       )}
-      {record.signers.length > 1 && (
-        <>
-          <SectionTitle title={t('sign.list.signerSection')} />
-          <Card variant="rows">
-            {record.signers.map((signer) => (
-              <SignerTurnRow key={signer.id} signer={signer} isCurrent={signer.id === turn.signer.id} />
-            ))}
-          </Card>
-        </>
-      )}
+      {record.signers.length > 1 && <SignerSection record={record} content={content} />}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
 
 /** The identity that will sign, or the ways to add the first one. */
-export function IdentitySection({ identity, chooseIdentity }: IdentitySelection) {
+export function IdentitySection({ identity, allowsGuestCard, chooseIdentity }: IdentitySelection) {
   const { t } = useTranslation();
   const getRowProps = useIdentityRowProps();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -57,6 +57,7 @@ export function IdentitySection({ identity, chooseIdentity }: IdentitySelection)
       <IdentityPickerSheet
         isOpen={isPickerOpen}
         selectedIdentity={identity}
+        allowsGuestCard={allowsGuestCard}
         onSelect={chooseIdentity}
         onClose={() => setIsPickerOpen(false)}
       />

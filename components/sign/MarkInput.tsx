@@ -85,16 +85,11 @@ export function MarkInput(props: MarkInputProps) {
     markType === 'initials' && field === form.activeField ? marks.get(field.name) : undefined;
   const emptyInitialsFields = form.fields.filter(({ name, type }) => type === 'initials' && !marks.has(name));
 
-  function openCanvas() {
-    form.selectField(field, 'input');
-    markActions.openEditor(field, markType, 'drawn');
-  }
-
   return (
     <View role="group" aria-label={field.label}>
       <View style={styles.row}>
         <MarkTile {...props} />
-        <Touchable onPress={openCanvas} style={styles.tile}>
+        <Touchable onPress={() => markActions.openEditor(field, markType, 'drawn')} style={styles.tile}>
           <PenTool size={ICON_SIZES.lg} color={colors.primary} />
           <AppText variant="smallStrong" color="primary">
             {t('sign.mark.draw')}

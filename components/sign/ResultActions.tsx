@@ -13,7 +13,13 @@ import { findNextSigner } from '@/services/packages/package-status';
 import { listParticipants } from '@/services/sending/recipients';
 import type { PackageRecord } from '@/types/package.type';
 
-export function ResultActions({ record }: { record: PackageRecord }) {
+interface ResultActionsProps {
+  record: PackageRecord;
+  /** Replaces Send when the user signs next. */
+  onSignNext: (() => void) | undefined;
+}
+
+export function ResultActions({ record, onSignNext }: ResultActionsProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
@@ -27,11 +33,15 @@ export function ResultActions({ record }: { record: PackageRecord }) {
 
   return (
     <>
-      <Button
-        icon={Send}
-        label={getSendLabel()}
-        onPress={() => router.replace(`/packages/${record.id}/send`)}
-      />
+      {onSignNext ? (
+        <Button label={t('sign.result.signNext')} onPress={onSignNext} />
+      ) : (
+        <Button
+          icon={Send}
+          label={getSendLabel()}
+          onPress={() => router.replace(`/packages/${record.id}/send`)}
+        />
+      )}
       <View style={styles.row}>
         <Button
           variant="secondary"

@@ -16,8 +16,9 @@ import { SPACING } from '@/constants/spacing';
 import type { SigningForm } from '@/hooks/sign/use-signing-form';
 import { useIdentities } from '@/hooks/use-identities';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useUser } from '@/hooks/use-session';
 import { formatDateTime } from '@/locales/format-date';
-import { findNextSigner } from '@/services/packages/package-status';
+import { findNextSigner, isAwaitingUser } from '@/services/packages/package-status';
 
 import { PackageSummaryRow } from './PackageSummaryRow';
 import { ResultActions } from './ResultActions';
@@ -63,9 +64,11 @@ export function ResultStep({ form, onNextTurn }: ResultStepProps) {
   const nextSigner = findNextSigner(record);
   const isDeclined = record.status === 'declined';
   const signerName = turn.signer.name;
+  const isUserNext = isAwaitingUser(record, useUser().email);
+  const onSignNext = nextSigner && isUserNext ? () => onNextTurn(nextSigner.id) : undefined;
 
   return (
-    <Screen footerVariant="plain" footer={<ResultActions record={record} />}>
+    <Screen footerVariant="plain" footer={<ResultActions record={record} onSignNext={onSignNext} />}>
       <View style={styles.content}>
         {isDeclined ? (
           <ResultHeading
@@ -95,7 +98,7 @@ export function ResultStep({ form, onNextTurn }: ResultStepProps) {
           )}
         </Card>
         {!isOnline && <IconText icon={CloudOff} text={t('sign.result.offline')} isCentered />}
-        {nextSigner && (
+        {nextSigner && !isUserNext && (
           <Button
             variant="text"
             size="medium"

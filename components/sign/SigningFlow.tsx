@@ -27,7 +27,7 @@ export function SigningFlow({ signablePackage, turn, onNextTurn }: SigningFlowPr
   const isTablet = useIsTablet();
   const form = useSigningForm(signablePackage, turn);
   const session = useAuthenticationSession('single');
-  const identitySelection = useIdentityChoice(turn.isGuest ? 'guestCard' : null);
+  const identitySelection = useIdentityChoice(turn);
   const [step, setStep] = useState<'fill' | 'summary' | 'authenticate' | 'result'>('fill');
 
   switch (step) {

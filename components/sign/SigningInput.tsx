@@ -33,9 +33,13 @@ export function SigningInput({ form, markActions, field, inputRef, onSubmit }: S
     );
   }
 
+  function zoomToField() {
+    if (field !== form.activeField || form.selection.source === 'initial') form.selectField(field, 'input');
+  }
+
   function changeValue(value: string) {
     form.setValue(field, value);
-    if (field !== form.activeField) form.selectField(field, 'input');
+    zoomToField();
   }
 
   return (
@@ -48,7 +52,7 @@ export function SigningInput({ form, markActions, field, inputRef, onSubmit }: S
       error={error}
       textFieldProps={{
         ref: inputRef,
-        onFocus: () => form.selectField(field, 'input'),
+        onFocus: zoomToField,
         ...(!field.isMultiline && {
           enterKeyHint: 'next',
           submitBehavior: 'submit',

@@ -1,3 +1,4 @@
+import { seedTestRoot } from '@/dev/testing/seed-identities';
 import { SECURITY_MANAGER, seedAppearance, seedReceivedRequest } from '@/dev/testing/seed-signing';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { expectHeading, submitPin } from '@/e2e/support/card-steps';
@@ -12,7 +13,7 @@ test('batch signing', async ({ app, page }) => {
   await captureScreen(page, 'batch-empty');
 
   await app.withAccount(async (account) => {
-    await Promise.all([seedAppearance(account), addTestCardIdentity(account)]);
+    await Promise.all([seedTestRoot(account), seedAppearance(account), addTestCardIdentity(account)]);
     await seedReceivedRequest(account, { signers: ['me', SECURITY_MANAGER] });
     await seedReceivedRequest(account, {
       title: 'Privileged access request for the property records system, second quarter',

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { NamedFile } from '@/dev/fakes/named-file.type';
 import { TEST_KEY_PASSWORD } from '@/dev/testing/seed-identities';
+import { SECURITY_MANAGER, seedReceivedRequest } from '@/dev/testing/seed-signing';
 import { loadPackageContent } from '@/services/packages/package-content';
 import type { PackageContent } from '@/types/package-content.type';
 
@@ -14,6 +15,19 @@ const STROKE_LOOP_COUNT = 4;
 export async function launchSign(app: AppInstance, packageId: string): Promise<void> {
   await app.launch(`/packages/${packageId}/sign`);
   await expect(getViewerPage(app.page)).toHaveAttribute('aria-busy', 'false');
+}
+
+/** Receives a package that awaits `SECURITY_MANAGER`, and takes that turn through Package Detail. */
+export async function startSigningAs(
+  app: AppInstance,
+  choice: 'Someone else, in person' | 'That’s me',
+): Promise<void> {
+  const packageId = await app.withAccount((account) =>
+    seedReceivedRequest(account, { signers: [SECURITY_MANAGER] }),
+  );
+  await app.launch(`/packages/${packageId}`);
+  await getButton(app.page, 'Sign as…').click();
+  await app.page.getByRole('button', { name: choice }).click();
 }
 
 /** A field's box on the page. */

@@ -8,17 +8,17 @@ import type { IdentityChoice } from '@/types/identity.type';
 export interface IdentitySelection {
   /** Null while the user has no identity. */
   identity: IdentityChoice | null;
+  /** Only on a guest's turn, so that nobody else's card signs the user's handwriting. */
+  allowsGuestCard: boolean;
   chooseIdentity: (identity: IdentityChoice) => void;
 }
 
 /** Defaults to the first identity that can sign today. One that is added meanwhile becomes the choice. */
-export function useIdentityChoice(initialChoice: IdentityChoice | null = null): IdentitySelection {
+export function useIdentityChoice({ isGuest }: { isGuest: boolean }): IdentitySelection {
   const identities = useIdentities();
   const currentTime = useCurrentTime();
-  const [{ choice, knownIdentities }, setState] = useState({
-    choice: initialChoice,
-    knownIdentities: identities,
-  });
+  const [choice, setChoice] = useState<IdentityChoice | null>(isGuest ? 'guestCard' : null);
+  const [knownIdentities, setKnownIdentities] = useState(identities);
 
   const addedIdentity = identities.find(({ id }) => !knownIdentities.some((known) => known.id === id));
   const validIdentity = identities.find((identity) =>
@@ -26,6 +26,10 @@ export function useIdentityChoice(initialChoice: IdentityChoice | null = null): 
   );
   return {
     identity: addedIdentity ?? choice ?? validIdentity ?? identities[0] ?? null,
-    chooseIdentity: (identity) => setState({ choice: identity, knownIdentities: identities }),
+    allowsGuestCard: isGuest,
+    chooseIdentity: (identity) => {
+      setChoice(identity);
+      setKnownIdentities(identities);
+    },
   };
 }

@@ -16,7 +16,7 @@ interface EditorRequest {
 }
 
 /** Fills signature and initials fields. The user's first handwriting of each type becomes their appearance. */
-export function useMarkActions({ draft, fields, appearance, turn, setMark }: SigningForm) {
+export function useMarkActions({ draft, fields, appearance, turn, selectField, setMark }: SigningForm) {
   const context = useAccountContext();
   const [editorRequest, setEditorRequest] = useState<EditorRequest | null>(null);
   const getReusableMark = (markType: MarkType) => findReusableMark(draft, fields, appearance, markType);
@@ -32,6 +32,7 @@ export function useMarkActions({ draft, fields, appearance, turn, setMark }: Sig
       if (isSaved) await saveHandwriting(context, markType, handwriting);
       applyMark(field, { mark: handwriting.mark, method: handwriting.kind === 'drawn' ? 'drawn' : 'tap' });
     }
+    selectField(field, 'navigation');
     setEditorRequest({ markType, initialKind, isSaved, onSubmit });
   }
 

@@ -40,8 +40,6 @@ export const sign = {
     unassignedCount_other: 'You can also fill {{count}} other fields',
     showUnassigned: 'Show list',
     dateSection: 'Filled in when you sign',
-    signerSection: 'Signing order',
-    turns: { signed: 'Signed', current: 'Signing now', later: 'Signs later' },
     noMatch: { title: 'No field matches', description: 'Try one word from the field’s label.' },
   },
   menu: {
@@ -91,6 +89,7 @@ export const sign = {
     time: 'Time',
     signature: 'Signature',
     offline: 'You’re offline. Sending waits for a connection.',
+    signNext: 'Sign your part',
     sendTo: 'Send to {{signerName}}',
     sendToEveryone: 'Send to everyone',
     sendCopy: 'Send by email',
