@@ -6,9 +6,10 @@ import { sortByLockOrder } from '@/core/package/lock-order';
 import type { DocumentInfo, LayoutField } from '@/core/package/package.type';
 import type { FormField } from '@/core/pdf/document.type';
 import { findFillProblems, listValueChanges } from '@/core/pdf/filling/form-filling';
+import { readPendingLock } from '@/core/pdf/form/field-locks';
 import { sortInReadingOrder } from '@/core/pdf/page-geometry';
 import { openPdf } from '@/core/pdf/reader/pdf-file';
-import { createDocumentEditor } from '@/core/pdf/writer/document-editor';
+import { createDocumentEditor, type DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { createLayoutField, writerDependencies } from '@/dev/testing/package-builder';
 
@@ -24,8 +25,8 @@ function listEmptyFields({ pages, formFields }: DocumentInfo, kind: FormField['k
   return sortInReadingOrder(pages, emptyFields, ({ widgets }) => widgets[0]);
 }
 
-function isLockedByAny(signatureFields: readonly FormField[], { name }: FormField): boolean {
-  return signatureFields.some(({ lockedFieldNames }) => lockedFieldNames.includes(name));
+function isLockedByAny(signatureFields: readonly (FormField | undefined)[], { name }: FormField): boolean {
+  return signatureFields.some((field) => field?.lockedFieldNames.includes(name));
 }
 
 /** Returns the empty signature fields that can be signed one after another, in that order. */
@@ -37,14 +38,30 @@ export function listSignableFields(info: DocumentInfo): FormField[] {
   return signableFields;
 }
 
+/**
+ * Returns each signer's signature field, or undefined for a new one. New ones come last, unless one of the
+ * form's signatures would lock them.
+ */
+function selectSignatureFields(
+  { reader, fields }: DocumentEditor,
+  info: DocumentInfo,
+  signerCount: number,
+): (FormField | undefined)[] {
+  const formFields = listSignableFields(info).slice(0, signerCount);
+  const newFields = new Array<undefined>(signerCount - formFields.length).fill(undefined);
+  const locksNewFields = fields
+    .filter((field) => formFields.some(({ name }) => name === field.name))
+    .some((field) => readPendingLock(reader, field)?.action === 'exclude');
+  return locksNewFields ? [...newFields, ...formFields] : [...formFields, ...newFields];
+}
+
 /** Returns the empty text fields that can hold `value`, those wide enough to show it legibly first. */
 async function listTextCandidates(
-  source: ByteSource,
+  editor: DocumentEditor,
   info: DocumentInfo,
   value: string,
 ): Promise<FormField[]> {
   const emptyFields = listEmptyFields(info, 'text');
-  const editor = createDocumentEditor(openPdf(nodeCrypto, source), writerDependencies.loadUnicodeFont);
   const changes = listValueChanges(editor, new Map(emptyFields.map(({ name }) => [name, value])));
   const refusedNames = new Set((await findFillProblems(editor, changes)).map(({ fieldName }) => fieldName));
   const acceptingFields = emptyFields.filter(({ name }) => !refusedNames.has(name));
@@ -62,8 +79,9 @@ export async function selectLayoutFields(
   fieldValue?: string,
 ): Promise<LayoutField[]> {
   const info = readDocumentInfo(nodeCrypto, source);
-  const signatureFields = listSignableFields(info);
-  let textFields = fieldValue === undefined ? [] : await listTextCandidates(source, info, fieldValue);
+  const editor = createDocumentEditor(openPdf(nodeCrypto, source), writerDependencies.loadUnicodeFont);
+  const signatureFields = selectSignatureFields(editor, info, signerCount);
+  let textFields = fieldValue === undefined ? [] : await listTextCandidates(editor, info, fieldValue);
   const allocatePlacement = createPlacementAllocator(info);
   const assignField = (type: 'signature' | 'text', order: number, existingField: FormField | undefined) =>
     createLayoutField(type, order, {

@@ -10,7 +10,7 @@ import { CliWorkspace } from '@/dev/testing/cli-workspace';
 import { buildForm } from '@/dev/testing/filled-form';
 import { buildSignedPackage, TEST_SIGNING_TIME } from '@/dev/testing/package-builder';
 import { verifyBytes } from '@/dev/testing/pdf-edits';
-import { buildRawPdf, replaceLastText } from '@/dev/testing/raw-pdf';
+import { buildRawPdf, createFormObjects, formatWidget, replaceLastText } from '@/dev/testing/raw-pdf';
 
 import { type CliResult, runCli } from './run-cli';
 
@@ -50,6 +50,20 @@ describe('sign', () => {
       'employeeSignature',
       'supervisorSignature',
       expect.stringMatching(/^cachet-/),
+    ]);
+  });
+
+  it('leaves a signature field that locks all fields to the last signer', async () => {
+    const form = buildRawPdf(
+      createFormObjects({ 10: formatWidget('/FT /Sig /T (final) /Lock << /Action /All >>') }),
+    );
+
+    await runSign(form, ['--signer-count', '2']);
+
+    const { signatures } = await verifyBytes(workspace.readOutput());
+    expect(signatures.map(({ fieldName }) => fieldName)).toEqual([
+      expect.stringMatching(/^cachet-/),
+      'final',
     ]);
   });
 

@@ -15,6 +15,8 @@ interface FieldLock {
   fieldNames: ReadonlySet<string>;
 }
 
+const LOCK_OF_ALL_FIELDS: FieldLock = { action: 'exclude', fieldNames: new Set() };
+
 /** What the signatures in a revision forbid. */
 export interface Restrictions {
   /** The strictest of `PERMISSION_LEVELS` that a signature sets. */
@@ -27,12 +29,19 @@ export interface Restrictions {
 
 export function readFieldLock(reader: ObjectReader, lockDictionary: PDFDict | undefined): FieldLock | null {
   const action = reader.getName(lockDictionary, 'Action');
-  if (action === 'All') return { action: 'exclude', fieldNames: new Set() };
+  if (action === 'All') return LOCK_OF_ALL_FIELDS;
   if (action !== 'Include' && action !== 'Exclude') return null;
   const fieldNames = reader
     .getArray(lockDictionary, 'Fields')
     .flatMap((name) => reader.resolveText(name) ?? []);
   return { action: action === 'Include' ? 'include' : 'exclude', fieldNames: new Set(fieldNames) };
+}
+
+/** Returns what signing `signatureField` will lock. Permission level 1 locks everything. */
+export function readPendingLock(reader: ObjectReader, signatureField: FieldNode): FieldLock | null {
+  const lockDictionary = reader.getDictionary(signatureField.dictionary, 'Lock');
+  const locksDocument = reader.getNumber(lockDictionary, 'P') === PERMISSION_LEVELS.noChanges;
+  return locksDocument ? LOCK_OF_ALL_FIELDS : readFieldLock(reader, lockDictionary);
 }
 
 /** A listed name covers that field and its descendants: `a` covers `a.b`, but not `ab`. */

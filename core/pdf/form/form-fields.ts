@@ -5,7 +5,7 @@ import { findAttributeOwner, hasArea, readRect } from '@/core/pdf/pages/page-tre
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 
 import { readFieldLabel } from './field-label';
-import { isCoveredByLock, PERMISSION_LEVELS, readFieldLock, readRestrictions } from './field-locks';
+import { isCoveredByLock, readPendingLock, readRestrictions } from './field-locks';
 import { type FieldNode, hasFieldFlag } from './field-tree';
 import { isToggleField, readFieldOptions, readFieldValue, readOnValue } from './field-value';
 
@@ -34,14 +34,10 @@ function readLockedFieldNames(
   signatureField: FieldNode,
   fields: readonly FieldNode[],
 ): string[] {
-  const lockDictionary = reader.getDictionary(signatureField.dictionary, 'Lock');
-  const lock = readFieldLock(reader, lockDictionary);
+  const lock = readPendingLock(reader, signatureField);
   if (!lock) return [];
-  const locksDocument = reader.getNumber(lockDictionary, 'P') === PERMISSION_LEVELS.noChanges;
   return fields
-    .filter(
-      (field) => field !== signatureField && (locksDocument || isCoveredByLock(lock, field.qualifiedName)),
-    )
+    .filter((field) => field !== signatureField && isCoveredByLock(lock, field.qualifiedName))
     .map(({ name }) => name);
 }
 
