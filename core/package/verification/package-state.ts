@@ -11,13 +11,13 @@ import type {
   VerifiedSigner,
 } from '@/core/package/verification.type';
 import { readUnlessMalformed } from '@/core/pdf/pdf-error';
-import { scanObjectHeaders } from '@/core/pdf/recovery/object-scan';
+import { findObjectHeader } from '@/core/pdf/recovery/object-scan';
 
 import type { PreparedPackage } from './revision-history';
 
 /** The original may have bytes after its `%%EOF`. A prepare revision is one line break, then its objects. */
 function findOriginalByteCount(source: ByteSource, { prepareRevision: { layout } }: PreparedPackage): number {
-  const [firstObject] = layout.previous ? scanObjectHeaders(source, layout.previous.endOffset) : [];
+  const firstObject = layout.previous && findObjectHeader(source, layout.previous.endOffset);
   return firstObject ? firstObject.offset - '\n'.length : layout.endOffset;
 }
 

@@ -6,7 +6,7 @@ import {
   type ParserInput,
 } from '@/core/pdf/reader/indirect-object';
 import { ObjectReader } from '@/core/pdf/reader/object-reader';
-import { findMatches } from '@/core/pdf/reader/source-search';
+import { findFirstMatch, findMatches, type SourceMatch } from '@/core/pdf/reader/source-search';
 import { StoredStream } from '@/core/pdf/reader/stored-stream';
 
 const HEADER_SEARCH_PATTERN = /(?:[\r\n]|endobj|%%EOF)[ \t\0]{0,32}((\d{1,10})\s{1,32}\d{1,5}\s{0,32}obj)/g;
@@ -17,18 +17,26 @@ export interface ObjectHeader {
   offset: number;
 }
 
+function toObjectHeader({ groups: [header = '', objectNumber], endOffset }: SourceMatch): ObjectHeader {
+  return { objectNumber: Number(objectNumber), offset: endOffset - header.length };
+}
+
+export function findObjectHeader(source: ByteSource, startOffset: number): ObjectHeader | null {
+  const match = findFirstMatch(source, HEADER_SEARCH_PATTERN, startOffset);
+  return match && toObjectHeader(match);
+}
+
 /** Returns everything that looks like an object header, also inside strings and streams. */
 export function scanObjectHeaders(source: ByteSource, startOffset: number): ObjectHeader[] {
   const headers: ObjectHeader[] = [];
-  for (const { groups, endOffset } of findMatches(source, HEADER_SEARCH_PATTERN, startOffset)) {
+  for (const match of findMatches(source, HEADER_SEARCH_PATTERN, startOffset)) {
     if (headers.length === MAX_SCANNED_OBJECT_COUNT) {
       throw new PdfError(
         'malformedPdf',
         `more than ${MAX_SCANNED_OBJECT_COUNT} objects follow offset ${startOffset}`,
       );
     }
-    const [header = '', objectNumber] = groups;
-    headers.push({ objectNumber: Number(objectNumber), offset: endOffset - header.length });
+    headers.push(toObjectHeader(match));
   }
   return headers;
 }

@@ -3,7 +3,7 @@ import { readObjectHeader } from '@/core/pdf/reader/indirect-object';
 import type { PdfFile } from '@/core/pdf/reader/pdf-file';
 import { findEntry, listOwnObjectNumbers } from '@/core/pdf/reader/revision-layout';
 
-import { scanObjectHeaders } from './object-scan';
+import { findObjectHeader } from './object-scan';
 
 function isEntryAccurate({ source, latestRevision }: PdfFile, objectNumber: number): boolean {
   const { entry, definingLayout } = findEntry(latestRevision.layout, objectNumber);
@@ -14,7 +14,7 @@ function isEntryAccurate({ source, latestRevision }: PdfFile, objectNumber: numb
 
 /** A viewer rebuilds a cross-reference that is not intact, and may then reject the file's signatures. */
 export function isXrefIntact(file: PdfFile): boolean {
-  const [unlistedObject] = scanObjectHeaders(file.source, file.latestRevision.endOffset);
+  const unlistedObject = findObjectHeader(file.source, file.latestRevision.endOffset);
   const areSectionsIntact = readUnlessMalformed(() =>
     file.revisions.every(
       ({ layout }) =>
