@@ -10,6 +10,7 @@ import { createFullLayout, SAMPLE_TEXTS, signFullLayout } from '@/dev/testing/fu
 import {
   appendSignature,
   buildPreparedPackage,
+  buildSignedPackage,
   createLayoutField,
   createTestKey,
   writerDependencies,
@@ -144,6 +145,17 @@ describe('a package with a new field of every type', () => {
     const original = await createInspectionLog();
 
     const verdicts = getPyHankoVerdicts(await signFullLayout(original, createFullLayout(original, 3)));
+
+    expect(verdicts.map(({ isSound, objection }) => objection ?? isSound)).toEqual([true, true, true]);
+  });
+});
+
+describe('a package without a checkbox', () => {
+  it("passes pyHanko's unchanged default policy", async () => {
+    const fieldTypes = ['signature', 'initials', 'date', 'text'] as const;
+    const fields = [1, 2, 3].flatMap((order) => fieldTypes.map((type) => createLayoutField(type, order)));
+
+    const verdicts = getPyHankoVerdicts(await buildSignedPackage({ signerCount: 3, fields }));
 
     expect(verdicts.map(({ isSound, objection }) => objection ?? isSound)).toEqual([true, true, true]);
   });

@@ -11,7 +11,7 @@ from pyhanko_certvalidator import ValidationContext
 
 # The default policy without its allowance for overwriting appearance streams. That rule raises an error on
 # any checkbox whose /AP /N is a direct dictionary, and poppler does not draw an indirect one.
-DIFF_POLICY = diff_analysis.StandardDiffPolicy(
+CHECKBOX_DIFF_POLICY = diff_analysis.StandardDiffPolicy(
     global_rules=diff_analysis.DEFAULT_DIFF_POLICY.global_rules,
     form_rule=diff_analysis.FormUpdatingRule(
         field_rules=[
@@ -23,9 +23,15 @@ DIFF_POLICY = diff_analysis.StandardDiffPolicy(
 )
 
 
+def select_diff_policy(reader):
+    has_checkbox = any("/AS" in field.get_object() for field in reader.root["/AcroForm"]["/Fields"])
+    return CHECKBOX_DIFF_POLICY if has_checkbox else diff_analysis.DEFAULT_DIFF_POLICY
+
+
 def get_verdict(signature, skip_diff):
+    diff_policy = select_diff_policy(signature.reader)
     context = ValidationContext(trust_roots=[], allow_fetching=False)
-    status = validate_pdf_signature(signature, context, diff_policy=DIFF_POLICY, skip_diff=skip_diff)
+    status = validate_pdf_signature(signature, context, diff_policy=diff_policy, skip_diff=skip_diff)
     is_rejected = not skip_diff and not status.docmdp_ok
     return {
         "fieldName": signature.field_name,
