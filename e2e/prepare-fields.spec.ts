@@ -8,6 +8,7 @@ import { dragPointer, getPointIn, type Point } from '@/e2e/support/pointer';
 import {
   addSigner,
   closePhoneSheet,
+  failNextRecordWrite,
   getButton,
   getScreenPoint,
   getStableBox,
@@ -16,9 +17,8 @@ import {
   prepareSample,
   setSelectedFieldLabel,
 } from '@/e2e/support/prepare-steps';
-import { finalizeLayout } from '@/services/packages/finalize-layout';
+import { exportFormat } from '@/e2e/support/send-steps';
 import { loadPackageContent } from '@/services/packages/package-content';
-import { withPackageFile } from '@/services/packages/package-file';
 import { getRectCenter } from '@/services/viewer/rect-math';
 
 const { requester, supervisor } = SYSTEM_ACCESS_REQUEST_BOXES;
@@ -143,6 +143,18 @@ test.describe('on a document without fields', () => {
     expect(fields).toMatchObject([{ type: 'date', dateFormat: 'yyyyMMdd' }]);
   });
 
+  test('a failed save is shown, and succeeds when retried', async ({ app, page }) => {
+    await failNextRecordWrite(page);
+    await placeField(page, 'Signature', requester.signature);
+    const banner = page.getByRole('alert').filter({ hasText: 'Your latest changes are not saved' });
+
+    await banner.getByRole('button').click();
+
+    await expect(banner).toHaveCount(0);
+    const { fields } = await app.withAccount((account) => loadPackageContent(account, packageId));
+    expect(fields).toHaveLength(1);
+  });
+
   test('a restart during Prepare loses nothing', { tag: '@tablet' }, async ({ app, page }) => {
     await addSigner(page, { name: 'Sam Lee', email: 'sam.lee@example.gov' });
     await placeField(page, 'Signature', supervisor.signature);
@@ -157,7 +169,7 @@ test.describe('on a document without fields', () => {
 });
 
 test(
-  'a field dragged while zoomed in on a rotated page lands where it was dropped in the PDF',
+  'a field dragged while zoomed in on a rotated page lands where it was dropped in the exported PDF',
   { tag: '@tablet' },
   async ({ app, page }) => {
     const [rotatedPage] = INSPECTION_LOG_PAGES;
@@ -173,11 +185,8 @@ test(
     ]);
     await getStableBox(page.getByRole('button', SIGNATURE_FIELD));
 
-    const bytes = await app.withAccount(async (account) =>
-      withPackageFile(account, await finalizeLayout(account, packageId), (source) =>
-        source.readRange(0, source.size),
-      ),
-    );
+    await app.launch(`/packages/${packageId}`);
+    const { bytes } = await exportFormat(app, 'Package for signing');
     const [field] = (await PDFDocument.load(bytes)).getForm().getFields();
     const distances = field?.acroField
       .getWidgets()

@@ -129,7 +129,8 @@ export interface ViewerGestureOptions {
 /** Counts taps itself, because a two-tap gesture would delay every single tap until it had failed. */
 function useTap(viewport: Viewport, { onTap, onSingleTap, isDoubleTapEnabled = true }: ViewerGestureOptions) {
   const { layout, pageIndex, transform, setTransform, showPage } = viewport;
-  const pendingTap = useSharedValue<(Point & { time: number }) | null>(null);
+  const pendingTap = useSharedValue<Point | null>(null);
+  const tapCount = useSharedValue(0);
 
   function toggleZoom(viewportPoint: Point) {
     'worklet';
@@ -161,10 +162,11 @@ function useTap(viewport: Viewport, { onTap, onSingleTap, isDoubleTapEnabled = t
       if (onTap) scheduleOnRN(onTap, touch);
       if (!isDoubleTapEnabled) return;
 
-      const time = Date.now();
-      pendingTap.set({ x, y, time });
+      const tapNumber = tapCount.get() + 1;
+      tapCount.set(tapNumber);
+      pendingTap.set({ x, y });
       setTimeout(() => {
-        if (pendingTap.get()?.time !== time) return;
+        if (!pendingTap.get() || tapCount.get() !== tapNumber) return;
         pendingTap.set(null);
         if (onSingleTap) scheduleOnRN(onSingleTap, touch);
       }, DOUBLE_TAP_INTERVAL_MS);

@@ -6,6 +6,7 @@ import { expect, test } from '@/e2e/support/fixtures';
 import {
   addSigner,
   closePhoneSheet,
+  failNextRecordWrite,
   getButton,
   launchPrepare,
   prepareSample,
@@ -55,6 +56,12 @@ test('prepare a new draft', async ({ app, page }) => {
   await getButton(page, 'Page 1 of 2').click();
   await captureScreen(page, 'prepare-placing');
 
+  await failNextRecordWrite(page);
+  await getButton(page, 'Place in the center').click();
+  await expect(page.getByText('Your latest changes are not saved')).toBeVisible();
+  await captureScreen(page, 'prepare-save-failed');
+
+  await getButton(page, 'Undo').click();
   await getButton(page, 'Add signer').click();
   await expect(page.getByText('Recent signers')).toBeVisible();
   await captureScreen(page, 'prepare-add-signer');

@@ -25,18 +25,14 @@ export function getViewerPage(page: Page): Locator {
 
 /** Returns the element's box once it has stopped moving. */
 export async function getStableBox(locator: Locator) {
-  await (await locator.elementHandle())?.waitForElementState('stable');
+  await (await locator.elementHandle()).waitForElementState('stable');
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator.toString()} is not visible`);
   return box;
 }
 
 /** Returns where the center of `rect` is on the screen. */
-export async function getScreenPoint(
-  page: Page,
-  rect: PdfRect,
-  geometry: PageGeometry = LETTER_PAGE,
-): Promise<Point> {
+export async function getScreenPoint(page: Page, rect: PdfRect, geometry = LETTER_PAGE): Promise<Point> {
   const box = await getStableBox(getViewerPage(page));
   const scale = box.width / getDisplaySize(geometry).width;
   const center = getRectCenter(toDisplayRect(geometry, rect));
@@ -100,4 +96,15 @@ export async function setSelectedFieldLabel(page: Page, label: string): Promise<
   await getButton(page, 'Field settings').click();
   await page.getByRole('textbox', { name: 'Label' }).fill(label);
   await closePhoneSheet(page);
+}
+
+export function failNextRecordWrite(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { keyValueStore } = window.previewControls.device;
+    const setItem = keyValueStore.setItem.bind(keyValueStore);
+    keyValueStore.setItem = () => {
+      keyValueStore.setItem = setItem;
+      return Promise.reject(new Error('Injected write failure'));
+    };
+  });
 }

@@ -57,7 +57,7 @@ export function createEditorStore(initialLayout: DraftLayout) {
         restoreCount: restoreCount + 1,
       })),
     setMode: (mode: EditorMode) => store.setState({ mode }),
-    selectField: (selectedFieldName: string | null, mode: EditorMode = SELECT_MODE) =>
+    selectField: (selectedFieldName: string | null, mode = SELECT_MODE) =>
       store.setState({ selectedFieldName, mode }),
     /** On a form with fields of its own, the following taps assign fields to this signer. */
     selectSigner: (activeSignerId: string) =>
