@@ -3,12 +3,11 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { JPEG_QUALITY_PERCENT } from '@/constants/photos';
 import { androidSupport } from '@/modules/android-support';
 import type { PhotoLibrary } from '@/types/photo.type';
 
 import { fitPhotoSize } from './photo-size';
-
-const JPEG_QUALITY_PERCENT = 85;
 
 /** Android's photo picker needs no permission, and the app declares none. */
 async function requestPhotoAccess(): Promise<boolean> {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +8,7 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SPACING } from '@/constants/spacing';
 import { MAX_TITLE_LENGTH } from '@/core/package/manifest.schema';
 import { useImportNavigation } from '@/hooks/import/use-import-navigation';
 import { useRecentSigners } from '@/hooks/prepare/use-recent-signers';
@@ -55,10 +57,8 @@ export function TemplateDraftScreen({ template }: { template: TemplateRecord }) 
         </>
       }
     >
-      <Card variant="rows">
+      <Card style={styles.summary}>
         <TemplateSummary template={template} />
-      </Card>
-      <Card>
         <FormTextField
           control={control}
           name="title"
@@ -80,3 +80,7 @@ export function TemplateDraftScreen({ template }: { template: TemplateRecord }) 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.xs, paddingTop: SPACING.sm },
+});

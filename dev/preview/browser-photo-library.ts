@@ -1,3 +1,4 @@
+import { JPEG_QUALITY_PERCENT } from '@/constants/photos';
 import { fitPhotoSize } from '@/native/photo-size';
 import type { JpegRequest, PhotoLibrary, PickedPhoto } from '@/types/photo.type';
 
@@ -23,7 +24,7 @@ async function renderJpeg(photo: PickedPhoto, request: JpegRequest): Promise<Uin
   context.rotate((request.rotationDegrees * Math.PI) / 180);
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, -width / 2, -height / 2, width, height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY_PERCENT / 100 });
   return new Uint8Array(await blob.arrayBuffer());
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -42,6 +42,10 @@ export function usePhotoDocumentForm(pages: readonly PhotoPage[]) {
     },
   );
   const { value: paperSize, onChange: setPaperSize } = useController({ control, name: 'paperSize' }).field;
+
+  // An error can name a page number, which an edit makes stale.
+  const clearError = useEffectEvent(submission.clearError);
+  useEffect(() => context.stores.photoSelection.subscribe(() => clearError()), [context]);
 
   return {
     control,
