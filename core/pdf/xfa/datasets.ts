@@ -48,6 +48,13 @@ function findOrCreateNode(document: Document, dataRoot: Element, dataPath: strin
   return node;
 }
 
+/** Firefox reads the packet as Latin-1 when it saves a form, which would garble a signed UTF-8 value. */
+function escapeNonAsciiText(xml: string): string {
+  return xml.replace(/<!\[CDATA\[[^]*?\]\]>|<[^>]*>|([^\0-\x7f])/gu, (markup, character?: string) =>
+    character ? `&#${String(character.codePointAt(0))};` : markup,
+  );
+}
+
 /**
  * Returns `datasetsXml` with the given values, creating missing nodes under a root named `rootName`.
  * Returns null when `datasetsXml` cannot be read.
@@ -71,5 +78,5 @@ export function replaceDataValues(
     node.removeAttribute('xsi:nil');
     node.removeAttribute('xfa:contentType');
   }
-  return new XMLSerializer().serializeToString(document);
+  return escapeNonAsciiText(new XMLSerializer().serializeToString(document));
 }
