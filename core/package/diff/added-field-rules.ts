@@ -14,14 +14,13 @@ import { assertNestingDepth } from '@/core/pdf/reader/read-limits';
 import { isFieldBlank } from './blank-field';
 import type { RevisionPair } from './revision-pair';
 
-/** Signing software adds an invisible field and signs it even where certification allows only signing. */
+/** Signing software adds a field and signs it in one revision even where certification allows only signing. */
 function isPermittedByCertification(
   permissionLevel: number | null,
   signature: PdfSignature | undefined,
-  isBlank: boolean,
 ): boolean {
   if (permissionLevel === PERMISSION_LEVELS.noChanges) return signature?.isDocumentTimestamp ?? false;
-  return permissionLevel !== PERMISSION_LEVELS.fillAndSign || (signature !== undefined && isBlank);
+  return permissionLevel !== PERMISSION_LEVELS.fillAndSign || signature !== undefined;
 }
 
 /** A viewer draws a widget on every page that lists it, and guesses where when its `/Rect` is invalid. */
@@ -82,7 +81,7 @@ function findViolation(pair: RevisionPair, field: FieldNode): ModificationKind |
   const { permissionLevel } = earlier.restrictions;
   const isPermitted =
     field.kind === 'signature' &&
-    isPermittedByCertification(permissionLevel, findSignature(later, field), isFieldBlank(revision, field)) &&
+    isPermittedByCertification(permissionLevel, findSignature(later, field)) &&
     !hasActions(revision, field) &&
     // Viewers treat fields that have the same name as one field.
     !earlier.fields.some(

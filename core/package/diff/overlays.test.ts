@@ -6,6 +6,7 @@ import {
   appendEdit,
   appendSignedEdit,
   listModificationKinds,
+  listVerifyResults,
   setFieldAppearance,
 } from '@/dev/testing/pdf-edits';
 import { appendRawRevision, formatPage, formatWidget, type RawObjects } from '@/dev/testing/raw-pdf';
@@ -77,7 +78,7 @@ describe('drawing over a signed document', () => {
     expect(await listModificationKinds(bytes)).toEqual(['annotationChanged']);
   });
 
-  it('detects a visible signature that is added at permission level 2', async () => {
+  it('keeps a signature at permission level 2 valid when a visible one is added', async () => {
     const certified = await buildSignedForm({
       10: formatWidget('/FT /Sig /T (approval) /Lock << /Action /Include /Fields [] /P 2 >>'),
     });
@@ -86,7 +87,7 @@ describe('drawing over a signed document', () => {
       12: formatWidget('/FT /Sig /T (added) /MK << /BG [1] >> /V << >>'),
     });
 
-    expect(await listModificationKinds(bytes)).toContain('fieldStructureChanged');
+    expect((await listVerifyResults(bytes))[0]).toBe('valid');
   });
 
   it('detects /NeedAppearances, with which a viewer erases locked initials', async () => {
