@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, type ButtonAction } from '@/components/ui/Button';
@@ -28,7 +27,7 @@ export function StepScreen({
   headerActions,
   children,
 }: StepScreenProps) {
-  useHardwareBack(() => onBack?.(), useIsFocused());
+  useHardwareBack(() => onBack?.());
 
   const footer = (primaryAction ?? secondaryAction) && (
     <>

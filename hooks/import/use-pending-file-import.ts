@@ -2,6 +2,7 @@ import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccountContext } from '@/hooks/use-account-context';
+import { useIsAppLocked } from '@/hooks/use-is-app-locked';
 import { findSoleResult } from '@/services/import/import-queue';
 import { importPendingFiles } from '@/services/import/incoming-files';
 import type { ImportItem } from '@/types/import.type';
@@ -21,6 +22,7 @@ export function usePendingFileImport(): { isOpeningFile: boolean } {
   const router = useRouter();
   const { showResult, showSummary } = useImportNavigation();
   const pendingFiles = usePendingFiles();
+  const isAppLocked = useIsAppLocked();
   const [activeBatchCount, setActiveBatchCount] = useState(0);
   const canInterrupt = INTERRUPTIBLE_PATH_PATTERN.test(pathname);
   const isOnImportScreen = pathname === IMPORT_PATH;
@@ -45,9 +47,11 @@ export function usePendingFileImport(): { isOpeningFile: boolean } {
       if (items.length > 0) handleSettled(items);
     }
 
+    // The message about a file would show on the lock screen, and expire there.
+    if (isAppLocked) return;
     if (pendingFiles.length > 1) showImportScreen();
     if (pendingFiles.length > 0) void importBatch();
-  }, [context, pendingFiles]);
+  }, [context, isAppLocked, pendingFiles]);
 
   return { isOpeningFile: activeBatchCount > 0 && canInterrupt && !isOnImportScreen };
 }
