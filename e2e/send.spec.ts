@@ -89,6 +89,16 @@ test('Send asks for a recipient', async ({ app, page }) => {
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
+test('Send scrolls an address error into view on a short screen', async ({ app, page }) => {
+  await launchSend(app);
+  await page.getByLabel('Also send to').fill('records@agency');
+  await page.setViewportSize({ width: 360, height: 480 });
+
+  await getButton(page, 'Open mail app').click();
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('leaving Send asks before it discards a note', async ({ app, page }) => {
   await launchSend(app);
 

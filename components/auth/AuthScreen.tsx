@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
@@ -7,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 import { Seal } from '@/components/ui/Seal';
 import { SPACING } from '@/constants/spacing';
@@ -49,11 +51,6 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
       title={t('common.appName')}
       leading={onBack ? 'back' : 'none'}
       onLeadingPress={onBack}
-      banner={
-        pendingDocumentCount > 0 && (
-          <Banner variant="strip" title={t('import.waitingForSignIn', { count: pendingDocumentCount })} />
-        )
-      }
       isScrollable={false}
       footerVariant="plain"
       footer={!isTablet && actions}
@@ -74,6 +71,16 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
             </View>
             <ErrorBanner error={error} />
             {!isOnline && !error && <Banner icon={CloudOff} title={t('auth.signIn.offline')} />}
+            {pendingDocumentCount > 0 && (
+              <IconText
+                role="status"
+                isCentered
+                icon={FileText}
+                color="primary"
+                variant="smallStrong"
+                text={t('import.waitingForSignIn', { count: pendingDocumentCount })}
+              />
+            )}
             {children}
             {isTablet && <View style={styles.actions}>{actions}</View>}
           </Card>

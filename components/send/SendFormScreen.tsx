@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { PackageSummaryRow } from '@/components/sign/PackageSummaryRow';
 import { Banner } from '@/components/ui/Banner';
@@ -13,6 +14,7 @@ import { HeaderButton } from '@/components/ui/HeaderButton';
 import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { SPACING } from '@/constants/spacing';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
@@ -46,8 +48,14 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const hasTypedText =
     Boolean(formState.dirtyFields.message) || Boolean(formState.dirtyFields.otherAddresses);
+  const hasAddressError = formState.errors.otherAddresses !== undefined;
   const leaveScreen = hasTypedText ? () => setIsDiscardDialogOpen(true) : goBack;
   useHardwareBack(leaveScreen, hasTypedText);
+
+  /** An error makes the field taller, and may appear below the visible part of the form. */
+  function revealAddressError({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasAddressError) scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.lg });
+  }
 
   return (
     <Screen
@@ -77,15 +85,17 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
         selectedEmails={selection.value}
         onSelectionChange={selection.onChange}
       />
-      <FormTextField
-        control={control}
-        name="otherAddresses"
-        label={t('send.otherAddresses')}
-        placeholder={t('send.otherAddressesPlaceholder')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <View onLayout={revealAddressError}>
+        <FormTextField
+          control={control}
+          name="otherAddresses"
+          label={t('send.otherAddresses')}
+          placeholder={t('send.otherAddressesPlaceholder')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </View>
       <SectionTitle title={t('send.routeTitle')} />
       <RouteOptions {...routeSelection} />
       <FormTextField

@@ -4,7 +4,7 @@ export const send = {
   userName: '{{name}} (me)',
   roles: { next: 'Signs next', declined: 'Declined', owner: 'Prepared it' },
   otherAddresses: 'Also send to (optional)',
-  otherAddressesPlaceholder: 'name@agency.gov',
+  otherAddressesPlaceholder: 'Add other email addresses',
   note: 'Note (optional)',
   notePlaceholder: 'Add a few words to the email',
   routeTitle: 'Send with',
