@@ -59,34 +59,38 @@ export function PackageCard({
 
   return (
     <SwipeToDelete onDelete={onDelete}>
-      <Card
-        isSelected={isSelected}
-        accessibilityState={{ selected: isSelected }}
-        accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        onAccessibilityAction={onDelete}
-        onPress={onOpen}
-        onLongPress={onOpenMenu}
-        style={styles.card}
-      >
-        <IconTile {...STATUS_STYLES[status]} />
-        <View style={styles.body}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {record.title}
-          </AppText>
-          <View style={styles.subtitle}>
-            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.description}>
-              {describePackage(t, record, status)}
+      {(isDisplaced) => (
+        <Card
+          isSelected={isSelected}
+          accessibilityState={{ selected: isSelected }}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={onDelete}
+          onPress={() => {
+            if (!isDisplaced) onOpen();
+          }}
+          onLongPress={onOpenMenu}
+          style={styles.card}
+        >
+          <IconTile {...STATUS_STYLES[status]} />
+          <View style={styles.body}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {record.title}
             </AppText>
-            <AppText variant="small" color="textSecondary" style={styles.time}>
-              {`· ${formatRelativeTime(record.updatedAt, currentTime)}`}
-            </AppText>
+            <View style={styles.subtitle}>
+              <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.description}>
+                {describePackage(t, record, status)}
+              </AppText>
+              <AppText variant="small" color="textSecondary" style={styles.time}>
+                {`· ${formatRelativeTime(record.updatedAt, currentTime)}`}
+              </AppText>
+            </View>
+            <View style={styles.footer}>
+              <StatusBadge record={record} />
+              <SignerProgress signedCount={countSignedSigners(record)} signerCount={record.signers.length} />
+            </View>
           </View>
-          <View style={styles.footer}>
-            <StatusBadge record={record} />
-            <SignerProgress signedCount={countSignedSigners(record)} signerCount={record.signers.length} />
-          </View>
-        </View>
-      </Card>
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

@@ -15,7 +15,8 @@ const ACTION_WIDTH = 104;
 interface SwipeToDeleteProps {
   /** Asks for confirmation. The row closes at once, so a recycled list cell is never left open. */
   onDelete: () => void;
-  children: ReactNode;
+  /** While `isDisplaced`, the row ignores presses, so that releasing a swipe does not open it. */
+  children: (isDisplaced: boolean) => ReactNode;
 }
 
 function DeleteAction() {
@@ -54,15 +55,13 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       onSwipeableClose={() => setIsDisplaced(false)}
       containerStyle={styles.container}
     >
-      {/* Releasing a swipe must not press the row. */}
-      <View style={isDisplaced && styles.untouchable}>{children}</View>
+      {children(isDisplaced)}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { overflow: 'visible' },
-  untouchable: { pointerEvents: 'none' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',
