@@ -1,9 +1,10 @@
 import { createSystemAccessRequest } from '@/dev/samples/system-access-request';
+import { buildField } from '@/dev/testing/layout-builders';
 import { addSigners, readPackageBytes, signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { createTestAccount, type TestAccount } from '@/dev/testing/test-account';
 import type { PackageRecord } from '@/types/package.type';
 
-import { duplicatePackage, requestMoreSignatures } from './duplicate-package';
+import { duplicatePackage, requestMoreSignatures, restoreDraftFields } from './duplicate-package';
 import { verifyPackage } from './refresh-verification';
 
 let account: TestAccount;
@@ -43,5 +44,14 @@ describe('requestMoreSignatures', () => {
     const { signatures } = await verifyPackage(account, draft.id);
 
     expect(signatures.map(({ modifications }) => modifications)).toEqual([[], []]);
+  });
+});
+
+describe('restoreDraftFields', () => {
+  it('unassigns a read-only date that Prepare gave to a signer', () => {
+    const formField = buildField('signDate', { isLocked: true, signerId: null });
+    const preparedField = buildField('signDate', { type: 'date', signerId: 'dana' });
+
+    expect(restoreDraftFields([preparedField], [formField])).toEqual([formField]);
   });
 });
