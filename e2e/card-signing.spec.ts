@@ -75,7 +75,7 @@ test.describe('with a CAC', () => {
     await expectHeading(page, 'Insert your card');
 
     await app.updateSettings({ cardProfileName: 'piv', isCardInserted: true });
-    await expect(page.getByText('Marcus Okafor')).toBeVisible();
+    await expect(page.getByText('Marcus Okafor', { exact: true }).filter({ visible: true })).toBeVisible();
     await submitPin(page);
 
     await expectSigned(page);

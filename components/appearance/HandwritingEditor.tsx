@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +48,7 @@ export function HandwritingEditor({ isSaved, onSubmit, onClose, ...options }: Ha
     if (handwriting) await onSubmit(handwriting);
     onClose();
   });
-  useHardwareBack(onClose, useIsFocused());
+  useHardwareBack(onClose);
 
   const headerProps = { title: t(`appearance.${markType}.title`), onLeadingPress: onClose };
   const kindOptions = HANDWRITING_KINDS.map((value) => ({ value, label: t(`appearance.kinds.${value}`) }));

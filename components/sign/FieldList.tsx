@@ -71,17 +71,14 @@ export function FieldList(formProps: FormProps) {
     const sectionTitle = getSectionTitle(field);
     const isCheckbox = field.type === 'checkbox';
     const status = isRequiredField(field) ? t('sign.field.required') : '';
+    const hasHeading = !isCheckbox || status !== '';
     return (
       <View style={styles.row}>
         {(!previousField || getSectionTitle(previousField) !== sectionTitle) && (
           <SectionTitle title={sectionTitle} />
         )}
-        <Card
-          variant={isCheckbox && !status ? 'rows' : 'content'}
-          isSelected={field === activeField}
-          style={styles.card}
-        >
-          {(!isCheckbox || status !== '') && (
+        <Card variant="rows" isSelected={field === activeField} style={hasHeading && styles.cardWithHeading}>
+          {hasHeading && (
             <FieldHeading label={isCheckbox ? t('fields.types.checkbox') : field.label} status={status} />
           )}
           <SigningInput
@@ -133,5 +130,5 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   content: { paddingVertical: SPACING.sm },
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  card: { gap: SPACING.sm },
+  cardWithHeading: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
@@ -44,7 +43,7 @@ export function FillStep(props: FillStepProps) {
 
   const isListShown = isListOpen && !isWide;
   const goBack = isListShown ? () => setIsListOpen(false) : onClose;
-  useHardwareBack(goBack, useIsFocused() && !markActions.editorRequest);
+  useHardwareBack(goBack, !markActions.editorRequest);
 
   if (markActions.editorRequest) {
     return (
