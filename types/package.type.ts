@@ -40,6 +40,8 @@ export const packageRecordSchema = z.object({
   /** The prepare revision is written, so the layout is final. */
   isPrepared: z.boolean(),
   isModified: z.boolean(),
+  /** An imported file that permits no signature, and so never becomes a package. */
+  isViewOnly: z.boolean().optional(),
   /** Signatures whose result is not `valid`. */
   unverifiedSignatureCount: z.int(),
   /** When the first of the `valid` signatures becomes `expired`. Absent when none is valid. */

@@ -10,6 +10,7 @@ import { ModificationList } from './ModificationList';
 import { RESULT_STYLES } from './VerifyResultBadge';
 
 function getSummaryTitle(t: TFunction, signatureCount: number, reviewCount: number): string {
+  if (reviewCount === 0 && signatureCount === 2) return t('inspector.summary.bothValid');
   if (reviewCount === 0) return t('inspector.summary.valid', { count: signatureCount });
   if (signatureCount === 1) return t('inspector.summary.onlySignatureUnverified');
   return t('inspector.summary.unverified', { count: reviewCount, signatureCount });

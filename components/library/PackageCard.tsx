@@ -86,7 +86,12 @@ export function PackageCard({
             </View>
             <View style={styles.footer}>
               <StatusBadge record={record} />
-              <SignerProgress signedCount={countSignedSigners(record)} signerCount={record.signers.length} />
+              {!record.isViewOnly && (
+                <SignerProgress
+                  signedCount={countSignedSigners(record)}
+                  signerCount={record.signers.length}
+                />
+              )}
             </View>
           </View>
         </Card>

@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -16,6 +17,7 @@ import type { DisplayStatus } from '@/services/library/display-status';
 
 export const STATUS_STYLES: Record<DisplayStatus, { icon: LucideIcon; tone: Tone }> = {
   draft: { icon: FileText, tone: 'neutral' },
+  viewOnly: { icon: FileLock, tone: 'neutral' },
   awaitingMe: { icon: FilePenLine, tone: 'warning' },
   inProgress: { icon: Hourglass, tone: 'primary' },
   readyToSend: { icon: FileUp, tone: 'primary' },

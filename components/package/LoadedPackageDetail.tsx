@@ -15,7 +15,6 @@ import { usePackageExport } from '@/hooks/use-package-export';
 import { useUser } from '@/hooks/use-session';
 import {
   getPrimaryAction,
-  isViewOnly,
   listCommonActions,
   listMenuActions,
   type PackageAction,
@@ -99,7 +98,7 @@ export function LoadedPackageDetail({
       {isWide && blockText}
       <ExternalSignatureSection record={record} content={content} />
       <View style={[styles.sections, isWide && styles.columns]}>
-        {!isViewOnly(loadedPackage) && (
+        {!record.isViewOnly && (
           <View style={isWide && styles.signerColumn}>
             <SignerSection record={record} content={content} />
           </View>

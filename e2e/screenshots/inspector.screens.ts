@@ -73,7 +73,7 @@ for (const { name, expectedText, buildFile } of STATES) {
 test('inspector with valid signatures', async ({ app, page }) => {
   const { completed } = await app.withAccount(seedLibrary);
   await app.launch(`/packages/${completed}/signatures`);
-  await expect(page.getByText('All signatures are valid')).toBeVisible();
+  await expect(page.getByText('Both signatures are valid')).toBeVisible();
   await captureScreen(page, 'inspector');
 
   const card = getSignatureCard(page, 'Alex J. Kim');

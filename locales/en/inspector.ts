@@ -13,7 +13,8 @@ export const inspector = {
   },
   summary: {
     valid_one: 'The signature is valid',
-    valid_other: 'All signatures are valid',
+    valid_other: 'All {{count}} signatures are valid',
+    bothValid: 'Both signatures are valid',
     onlySignatureUnverified: 'The signature needs a look',
     unverified_one: '{{count}} of {{signatureCount}} signatures needs a look',
     unverified_other: '{{count}} of {{signatureCount}} signatures need a look',

@@ -6,6 +6,7 @@ export const library = {
   statuses: {
     draft: 'Draft',
     awaitingMe: 'Awaiting me',
+    viewOnly: 'View only',
     inProgress: 'In progress',
     readyToSend: 'Ready to send',
     queued: 'In Outbox',

@@ -6,6 +6,7 @@ import {
   signSamplePackage,
 } from '@/dev/testing/seed-library';
 import { REQUESTER, SECURITY_MANAGER } from '@/dev/testing/seed-signing';
+import { buildReadOnlyForm } from '@/dev/testing/signed-form';
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { createTestAccount, createTestUser, type TestAccount } from '@/dev/testing/test-account';
 import { queuePackage } from '@/services/outbox/queue-package';
@@ -77,6 +78,12 @@ describe('getDisplayStatus', () => {
     const { packageId } = await receiveBytes(account, await buildTamperedPackage(account));
 
     expect(getStatus(packageId)).toBe('modified');
+  });
+
+  it('is viewOnly for an imported file that permits no signature', async () => {
+    const { packageId } = await receiveBytes(account, await buildReadOnlyForm());
+
+    expect(getStatus(packageId)).toBe('viewOnly');
   });
 
   it('marks only the diverged one of two copies', async () => {

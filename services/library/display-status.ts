@@ -4,7 +4,8 @@ import type { PackageRecord, PackageStatus } from '@/types/package.type';
 type DeliveryState = 'queued' | 'sendFailed' | 'readyToSend' | 'sent' | 'inProgress';
 
 /** A package's status, refined by whose turn it is and by what has left this device. */
-export type DisplayStatus = PackageStatus | DeliveryState | 'awaitingMe' | 'conflictingCopy' | 'modified';
+export type DisplayStatus =
+  PackageStatus | DeliveryState | 'awaitingMe' | 'conflictingCopy' | 'modified' | 'viewOnly';
 
 export function getDeliveryState(record: PackageRecord): DeliveryState {
   const lastSendKind = record.events.findLast((event) => 'recipients' in event)?.kind;
@@ -15,6 +16,7 @@ export function getDeliveryState(record: PackageRecord): DeliveryState {
 
 export function getDisplayStatus(record: PackageRecord, userEmail: string): DisplayStatus {
   if (record.isModified) return 'modified';
+  if (record.isViewOnly) return 'viewOnly';
   if (record.copyKind !== null) return 'conflictingCopy';
   if (record.status !== 'inProgress') return record.status;
   return isAwaitingUser(record, userEmail) ? 'awaitingMe' : getDeliveryState(record);

@@ -57,13 +57,8 @@ export function getPrimaryAction({ record, content }: LoadedPackage, userEmail: 
   }
 }
 
-/** True for an imported file that can never become a package, and so has no signers or recipients. */
-export function isViewOnly({ record, content }: LoadedPackage): boolean {
-  return !record.isPrepared && !canTakeSignature(content);
-}
-
-export function listCommonActions(loadedPackage: LoadedPackage): PackageAction[] {
-  return isViewOnly(loadedPackage) ? ['verify', 'export'] : ['verify', 'send', 'export'];
+export function listCommonActions({ record }: LoadedPackage): PackageAction[] {
+  return record.isViewOnly ? ['verify', 'export'] : ['verify', 'send', 'export'];
 }
 
 /** Lists the less frequent actions that the package's state permits. */

@@ -36,6 +36,7 @@ export function filterPackages(
     case 'all':
       return records;
     case 'draft':
+      return records.filter(({ status, isViewOnly }) => status === filter && !isViewOnly);
     case 'completed':
       return records.filter(({ status }) => status === filter);
     case 'awaitingMe':

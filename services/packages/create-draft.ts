@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/core/package/manifest.schema';
+import { canTakeSignature } from '@/services/prepare/document-restrictions';
 import type { FieldRecord } from '@/types/package-content.type';
 import type { PackageRecord } from '@/types/package.type';
 
@@ -36,6 +37,7 @@ export function createDraft(
     ownerEmail: email,
     originalHash: inspection.fileHash,
     originalByteCount: inspection.fileSize,
+    isViewOnly: !canTakeSignature(content),
     copyKind: null,
     sharedFileHash: null,
     signers,
