@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { AccountContext } from '@/services/account-context';
-import { openAccount } from '@/services/open-account';
+import { getOrOpenAccount } from '@/services/open-account';
 
 import { useAppContext } from './use-app-context';
 
@@ -14,7 +14,7 @@ export function useOpenedAccount(userId: string | undefined) {
 
   useEffect(() => {
     const { user } = appContext.deviceStores.session.getValue();
-    if (user && !hasFailed) openAccount(appContext, user).then(setAccount, setError);
+    if (user && !hasFailed) getOrOpenAccount(appContext, user).then(setAccount, setError);
   }, [appContext, userId, hasFailed]);
 
   return { account: account?.getUser().id === userId ? account : null, error, retry: () => setError(null) };

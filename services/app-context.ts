@@ -3,6 +3,7 @@ import type { Adapters, CrashReporter } from '@/types/adapters.type';
 import type { ApiClient } from '@/types/api.type';
 import type { BillingService } from '@/types/billing.type';
 
+import type { AccountContext } from './account-context';
 import { createApiClient } from './api/api-client';
 import { trackSystemSheets } from './app-lock/system-sheets';
 import { finishAccountDeletion } from './session/delete-account';
@@ -14,6 +15,8 @@ export interface AppContext extends Adapters {
   deviceStores: DeviceStores;
   /** True while a picker, the share sheet, the mail composer or the passcode prompt is open. */
   isSystemSheetOpen: () => boolean;
+  /** The cache of `getOrOpenAccount`, by user id. */
+  openedAccounts: Map<string, Promise<AccountContext>>;
 }
 
 function syncCrashReporterUser({ session }: DeviceStores, crashReporter: CrashReporter): void {
@@ -36,5 +39,6 @@ export async function createAppContext(adapters: Adapters): Promise<AppContext> 
     api,
     billing: adapters.createBillingService(api),
     deviceStores,
+    openedAccounts: new Map(),
   };
 }

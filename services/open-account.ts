@@ -23,3 +23,19 @@ export async function openAccount(appContext: AppContext, user: User): Promise<A
   startVerificationRefresh(context);
   return context;
 }
+
+/**
+ * Opens an account once per app process. A write can outlive a 401 or a sign-out, and a second context would
+ * miss its result and delete its files as orphaned.
+ */
+export function getOrOpenAccount(appContext: AppContext, user: User): Promise<AccountContext> {
+  const { openedAccounts } = appContext;
+  const pendingAccount =
+    openedAccounts.get(user.id) ??
+    openAccount(appContext, user).catch((error: unknown) => {
+      openedAccounts.delete(user.id);
+      throw error;
+    });
+  openedAccounts.set(user.id, pendingAccount);
+  return pendingAccount;
+}

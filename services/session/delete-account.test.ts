@@ -8,6 +8,7 @@ import type { TestAccount } from '@/dev/testing/test-account';
 import { createTestAdapters } from '@/dev/testing/test-adapters';
 import { injectWriteFault } from '@/dev/testing/write-faults';
 import { createAppContext } from '@/services/app-context';
+import { getOrOpenAccount } from '@/services/open-account';
 
 import { deleteAccount } from './delete-account';
 import { SESSION_TOKEN_KEY } from './session-token';
@@ -38,6 +39,14 @@ it('removes the records, files, keys and session token', async () => {
   await deleteAccount(account);
 
   expect(listStorageKeys()).toEqual([]);
+});
+
+it('keeps no record in memory', async () => {
+  await deleteAccount(await getOrOpenAccount(account, account.getUser()));
+
+  const { stores } = await getOrOpenAccount(account, account.getUser());
+
+  expect(stores.packages.listRecords()).toEqual([]);
 });
 
 it('keeps the data of another account on the device', async () => {

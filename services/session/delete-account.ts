@@ -41,10 +41,12 @@ export async function finishAccountDeletion(context: LocalDataDependencies): Pro
 
 /** Deletes nothing on the device until the server has confirmed. */
 export async function deleteAccount(
-  context: LocalDataDependencies & Pick<AccountContext, 'api' | 'getUser'>,
+  context: LocalDataDependencies & Pick<AccountContext, 'api' | 'getUser' | 'openedAccounts'>,
 ): Promise<void> {
   assertValidSession(context);
   assertApiSuccess(await context.api.DELETE('/me'));
-  await context.deviceStores.deletedAccount.updateValue({ userId: context.getUser().id });
+  const userId = context.getUser().id;
+  context.openedAccounts.delete(userId);
+  await context.deviceStores.deletedAccount.updateValue({ userId });
   await finishAccountDeletion(context);
 }
