@@ -10,7 +10,8 @@ export async function changeDisplayName(
   displayName: string,
 ): Promise<void> {
   const user = readApiData(await api.PATCH('/me', { body: { displayName } }));
-  await deviceStores.session.updateValue({ user });
+  // A response that arrives after sign-out must not reopen its account.
+  await deviceStores.session.updateValue((session) => (session.user?.id === user.id ? { user } : {}));
 }
 
 export function continueOffline({ deviceStores }: Pick<AppContext, 'deviceStores'>): Promise<void> {

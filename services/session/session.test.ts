@@ -115,6 +115,16 @@ describe('signing out', () => {
     expect(httpStatus).toBe(401);
   });
 
+  it('is not undone by a late response to a name change', async () => {
+    context.api.use({
+      onResponse: ({ request }) => (request.method === 'PATCH' ? signOut(context) : undefined),
+    });
+
+    await changeDisplayName(context, 'Alex J. Kim');
+
+    expect(context.deviceStores.session.getValue().user).toBeNull();
+  });
+
   it('does not wait for the server', async () => {
     const api = { ...context.api, DELETE: () => new Promise<never>(() => undefined) };
 
