@@ -27,6 +27,10 @@ export function createSignerRecord(
   };
 }
 
+export function renumberSigners(signers: readonly SignerRecord[]): SignerRecord[] {
+  return signers.map((signer, index) => ({ ...signer, order: index + 1 }));
+}
+
 export function findSignersWithoutSignatureField(
   signers: readonly SignerRecord[],
   fields: readonly FieldRecord[],
@@ -44,11 +48,13 @@ export function saveDraftLayout(
   return withLockedPackage(context, packageId, async ({ record, content }) => {
     if (record.isPrepared) throw new LibraryError('layoutFinal', `Package ${packageId} is already prepared`);
     const updatedAt = context.clock.getCurrentTime().toISOString();
-    const saveSigners = () => context.stores.packages.saveRecord({ ...record, signers, updatedAt });
-    const saveFields = () => context.stores.packageContents.saveRecord({ ...content, fields });
+    const saveSigners = (storedSigners: SignerRecord[]) =>
+      context.stores.packages.saveRecord({ ...record, signers: storedSigners, updatedAt });
 
-    // The order keeps every stored field's signer stored, should the app stop between the two writes.
-    const isSignerRemoved = signers.length < record.signers.length;
-    await (isSignerRemoved ? saveFields().then(saveSigners) : saveSigners().then(saveFields));
+    // A removed signer stays stored until the fields are, so no interruption leaves a field without its signer.
+    const removedSigners = record.signers.filter(({ id }) => !signers.some((signer) => signer.id === id));
+    await saveSigners(renumberSigners([...signers, ...removedSigners]));
+    await context.stores.packageContents.saveRecord({ ...content, fields });
+    if (removedSigners.length > 0) await saveSigners(signers);
   });
 }
