@@ -43,6 +43,7 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       keyValueStore,
       `${prefix}package-contents/`,
       packageContentSchema,
+      { replacesUnreadableRecords: true },
     ),
     packages: createRecordCollection(keyValueStore, `${prefix}packages/`, packageRecordSchema),
     /** The photos that are being arranged into a document. It is not persisted: their URIs expire with the app. */
@@ -57,6 +58,7 @@ export function createStores(keyValueStore: KeyValueStore, userId: string) {
       keyValueStore,
       `${prefix}signing-drafts/`,
       signingDraftRecordSchema,
+      { replacesUnreadableRecords: true },
     ),
     templates: createRecordCollection(keyValueStore, `${prefix}templates/`, templateRecordSchema),
     trustedCertificates: createRecordCollection(

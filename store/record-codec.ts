@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 export const RECORD_FORMAT_VERSION = 1;
 
+/** Appended to the key of an unreadable record to name its backup. */
+export const BACKUP_KEY_SUFFIX = '.unreadable';
+
 export type DecodeResult<Value> = { isReadable: true; value: Value } | { isReadable: false; error: unknown };
 
 export interface RecordCodec<Value> {

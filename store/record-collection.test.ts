@@ -83,3 +83,35 @@ describe('createRecordCollection', () => {
     expect(await keyValueStore.getItem('counters/a')).toBe(NEWER_FORMAT_TEXT);
   });
 });
+
+describe('replacesUnreadableRecords', () => {
+  async function replaceUnreadableRecord() {
+    const keyValueStore = createMemoryKeyValueStore();
+    await keyValueStore.setItem('counters/a', NEWER_FORMAT_TEXT);
+    const counters = createRecordCollection(keyValueStore, 'counters/', counterSchema, {
+      replacesUnreadableRecords: true,
+    });
+    await counters.saveRecord({ id: 'a', count: 2 });
+    return { counters, keyValueStore };
+  }
+
+  it('keeps a backup of the replaced record', async () => {
+    const { keyValueStore } = await replaceUnreadableRecord();
+
+    expect(await keyValueStore.getItem('counters/a.unreadable')).toBe(NEWER_FORMAT_TEXT);
+  });
+
+  it('does not list the backup as a record', async () => {
+    const { counters } = await replaceUnreadableRecord();
+
+    expect(await counters.listStoredIds()).toEqual(['a']);
+  });
+
+  it('deletes the backup with its record', async () => {
+    const { counters, keyValueStore } = await replaceUnreadableRecord();
+
+    await counters.deleteRecord('a');
+
+    expect(await keyValueStore.getAllKeys()).toEqual([]);
+  });
+});

@@ -5,11 +5,11 @@ import { StorageError } from '@/core/storage-error';
 import type { KeyValueStore } from '@/types/storage.type';
 
 import { createKeyedMutex } from './keyed-mutex';
-import { createRecordCodec } from './record-codec';
+import { BACKUP_KEY_SUFFIX, createRecordCodec } from './record-codec';
 
 export interface CollectionState<Value> {
   records: ReadonlyMap<string, Value>;
-  /** Stored records that failed to parse. They are kept, and never overwritten. */
+  /** Stored records that failed to parse. They are kept, and never overwritten without a backup. */
   unreadableIds: ReadonlySet<string>;
 }
 
@@ -31,10 +31,16 @@ export interface RecordCollection<Value> {
   deleteRecord(id: string): Promise<void>;
 }
 
+interface CollectionOptions {
+  /** A write backs up an unreadable record and replaces it, instead of throwing `recordUnreadable`. */
+  replacesUnreadableRecords?: boolean;
+}
+
 export function createRecordCollection<Value extends { id: string }>(
   keyValueStore: KeyValueStore,
   keyPrefix: string,
   schema: z.ZodType<Value>,
+  { replacesUnreadableRecords = false }: CollectionOptions = {},
 ): RecordCollection<Value> {
   const codec = createRecordCodec(schema);
   const mutex = createKeyedMutex();
@@ -50,7 +56,9 @@ export function createRecordCollection<Value extends { id: string }>(
 
   async function listStoredIds(): Promise<string[]> {
     const keys = await keyValueStore.getAllKeys();
-    return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+    return keys
+      .filter((key) => key.startsWith(keyPrefix) && !key.endsWith(BACKUP_KEY_SUFFIX))
+      .map((key) => key.slice(keyPrefix.length));
   }
 
   async function loadRecords(ids: readonly string[]): Promise<void> {
@@ -72,26 +80,34 @@ export function createRecordCollection<Value extends { id: string }>(
     return findRecord(id);
   }
 
+  /** An undefined `record` removes `id` from the state. */
+  function setRecordState(id: string, record: Value | undefined): void {
+    const records = new Map(store.getState().records);
+    const unreadableIds = new Set(store.getState().unreadableIds);
+    if (record) records.set(id, record);
+    else records.delete(id);
+    unreadableIds.delete(id);
+    store.setState({ records, unreadableIds });
+  }
+
   async function writeRecord(record: Value): Promise<void> {
     const key = keyPrefix + record.id;
     await loadIfAbsent(record.id);
     if (store.getState().unreadableIds.has(record.id)) {
-      throw new StorageError(
-        'recordUnreadable',
-        `The record at key ${key} is unreadable and is not overwritten`,
-      );
+      if (!replacesUnreadableRecords) {
+        throw new StorageError('recordUnreadable', `The unreadable record at key ${key} is not overwritten`);
+      }
+      await keyValueStore.setItem(key + BACKUP_KEY_SUFFIX, (await keyValueStore.getItem(key)) ?? '');
     }
     await keyValueStore.setItem(key, codec.encodeRecord(record));
-    store.setState(({ records }) => ({ records: new Map(records).set(record.id, record) }));
+    setRecordState(record.id, record);
   }
 
   async function removeRecord(id: string): Promise<void> {
-    await keyValueStore.removeItem(keyPrefix + id);
-    const records = new Map(store.getState().records);
-    const unreadableIds = new Set(store.getState().unreadableIds);
-    records.delete(id);
-    unreadableIds.delete(id);
-    store.setState({ records, unreadableIds });
+    const key = keyPrefix + id;
+    if (replacesUnreadableRecords) await keyValueStore.removeItem(key + BACKUP_KEY_SUFFIX);
+    await keyValueStore.removeItem(key);
+    setRecordState(id, undefined);
   }
 
   return {

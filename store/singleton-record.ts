@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/types/storage.type';
 
 import { createKeyedMutex } from './keyed-mutex';
-import { createRecordCodec } from './record-codec';
+import { BACKUP_KEY_SUFFIX, createRecordCodec } from './record-codec';
 
 /** A zustand store for a record that exists once, such as settings. Its state changes after a write succeeds. */
 export interface SingletonRecord<Value> {
@@ -40,7 +40,7 @@ export function createSingletonRecord<Value extends object>(
         store.setState(result.value, true);
         return;
       }
-      await keyValueStore.setItem(`${key}.unreadable`, text);
+      await keyValueStore.setItem(key + BACKUP_KEY_SUFFIX, text);
       onUnreadable(result.error);
     },
     updateValue: (changes) =>
