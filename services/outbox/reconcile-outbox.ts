@@ -1,5 +1,5 @@
 import type { AccountContext } from '@/services/account-context';
-import { getAccountDirectory } from '@/services/files/account-files';
+import { deleteUnreferencedFiles } from '@/services/files/account-files';
 
 import { deleteItems, getItemFilePath, isUnsentItem } from './outbox-items';
 
@@ -7,14 +7,12 @@ import { deleteItems, getItemFilePath, isUnsentItem } from './outbox-items';
 export async function reconcileOutbox(
   context: Pick<AccountContext, 'fileSystem' | 'getUser' | 'stores'>,
 ): Promise<void> {
-  const { fileSystem, stores } = context;
+  const { stores } = context;
   const { records, unreadableIds } = stores.packages.store.getState();
   await deleteItems(context, ({ packageId }) => !records.has(packageId) && !unreadableIds.has(packageId));
 
   const unsentItems = stores.outboxItems.listRecords().filter(isUnsentItem);
   const itemIds = [...unsentItems.map(({ id }) => id), ...stores.outboxItems.store.getState().unreadableIds];
-  const referencedPaths = new Set(itemIds.map((itemId) => getItemFilePath(context, itemId)));
-  for (const path of await fileSystem.listFiles(getAccountDirectory(context, 'outbox'))) {
-    if (!referencedPaths.has(path)) await fileSystem.deletePath(path);
-  }
+  const referencedPaths = itemIds.map((itemId) => getItemFilePath(context, itemId));
+  await deleteUnreferencedFiles(context, 'outbox', referencedPaths);
 }

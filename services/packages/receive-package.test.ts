@@ -1,7 +1,14 @@
-import { readPackageBytes, receiveBytes, signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
+import {
+  createSigningRequest,
+  readPackageBytes,
+  receiveBytes,
+  signAsNextSigner,
+  storeDraft,
+} from '@/dev/testing/stored-packages';
 import { createTestAccount, createTestUser, type TestAccount } from '@/dev/testing/test-account';
 
 import { isAwaitingUser } from './package-status';
+import { declinePackage } from './sign-package';
 import { promoteCopy } from './update-package';
 
 /** An offset in the comment that follows the PDF header, where a change leaves the structure intact. */
@@ -104,6 +111,15 @@ describe('receiving a copy of a stored package', () => {
 
     expect(result.outcome).toBe('earlier');
     expect(owner.stores.packages.listRecords()).toEqual([completedRecord]);
+  });
+
+  it("replaces a decline with the declining signer's signature", async () => {
+    const { signerId } = await createSigningRequest(owner, packageId);
+    await declinePackage(owner, { packageId, signerId, reason: 'Wrong form' });
+
+    await receiveBytes(owner, await signOnRecipientDevice());
+
+    expect(owner.stores.packages.listRecords()).toMatchObject([{ status: 'completed', declineReason: null }]);
   });
 
   it('stores a diverging file as a marked copy', async () => {
