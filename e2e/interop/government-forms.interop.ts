@@ -110,7 +110,9 @@ async function assignSections(page: Page, { dateLabel, sections }: GovernmentFor
     const guest = GUESTS[index - 1];
     if (guest) await addSigner(page, guest);
     if (isOnNextPage) await getButton(page, 'Next page').click();
-    await page.getByRole('button', { name: signatureLabel }).click();
+    const signatureField = page.getByRole('button', { name: signatureLabel });
+    await signatureField.click();
+    await expect(signatureField).not.toHaveAccessibleName(/Unassigned$/);
   }
   await getButton(page, 'Done').click();
 }
