@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import cors from 'cors';
-import express from 'express';
+import cors, { type CorsOptions } from 'cors';
+import express, { type Request } from 'express';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
@@ -45,13 +45,23 @@ async function parseMail(stream: Readable): Promise<Omit<ReceivedMail, 'to'>> {
   };
 }
 
+/** Admits the preview, and no other web site that the developer's browser has open. */
+function getCorsOptions(request: Request, callback: (error: null, options: CorsOptions) => void): void {
+  const origin = request.get('Origin') ?? '';
+  const previewHostnames = ['localhost', LOOPBACK_HOST, request.hostname];
+  callback(null, { origin: URL.canParse(origin) && previewHostnames.includes(new URL(origin).hostname) });
+}
+
 /** Starts an SMTP server on loopback that relays nothing, and an HTTP API at `address` for what it receives. */
 export async function startMailInbox({
   address,
   onMail,
 }: { address?: ListenAddress; onMail?: MailListener } = {}): Promise<MailInbox> {
   const mailStore = createMailStore(onMail);
-  const httpListener = await startHttpListener(express().use(cors(), mailStore.router), address);
+  const httpListener = await startHttpListener(
+    express().use(cors(getCorsOptions), mailStore.router),
+    address,
+  );
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,

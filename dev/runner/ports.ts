@@ -2,9 +2,6 @@ import { z } from 'zod';
 
 import { probePort } from '@/dev/backend/http-listener';
 
-/** A phone reaches the development services over the local network. */
-export const ALL_INTERFACES_HOST = '0.0.0.0';
-
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 const portsSchema = z.object({
@@ -17,12 +14,12 @@ const portsSchema = z.object({
 
 export type Ports = z.infer<typeof portsSchema>;
 
-/** Reads the ports from the environment, and throws if one of them is taken. */
-export async function getAvailablePorts(): Promise<Ports> {
+/** Reads the ports from the environment, and throws if one of them is taken on `host`. */
+export async function getAvailablePorts(host: string): Promise<Ports> {
   const { data: ports, error } = portsSchema.safeParse(process.env);
   if (error) throw new Error(z.prettifyError(error));
   for (const [variableName, port] of Object.entries(ports)) {
-    await probePort({ host: ALL_INTERFACES_HOST, port }).catch((cause: unknown) => {
+    await probePort({ host, port }).catch((cause: unknown) => {
       throw new Error(`Port ${port} is in use. Stop the process that holds it, or set ${variableName}.`, {
         cause,
       });

@@ -2,13 +2,13 @@ import { spawn, type ChildProcess } from 'node:child_process';
 
 import { stopProcess } from '@/dev/backend/child-process';
 import type { CleanupStack } from '@/dev/backend/cleanup-stack';
-import { startHttpListener } from '@/dev/backend/http-listener';
+import { LOOPBACK_HOST, startHttpListener } from '@/dev/backend/http-listener';
 import { startServerProcess } from '@/dev/backend/server-process';
 import { createFakeApi } from '@/dev/fake-api/create-fake-api';
 import { findSignInCode, type InboxMail } from '@/dev/mail-inbox/inbox-client';
 import { startMailInbox } from '@/dev/mail-inbox/start-mail-inbox';
 
-import { ALL_INTERFACES_HOST, type Ports } from './ports';
+import type { Ports } from './ports';
 
 export function getLocalUrl(port: number): string {
   return `http://localhost:${port}`;
@@ -23,10 +23,10 @@ function logMail(ports: Ports, mail: InboxMail): void {
 /** Starts the mail inbox, the fake API and the server. Returns the server's process. */
 export async function startApiServices(
   cleanupStack: CleanupStack,
+  host: string,
   ports: Ports,
   databaseUrl: string,
 ): Promise<ChildProcess> {
-  const host = ALL_INTERFACES_HOST;
   const inbox = await startMailInbox({
     address: { host, port: ports.MAIL_INBOX_PORT },
     onMail: (mail) => logMail(ports, mail),
@@ -46,7 +46,8 @@ export async function startApiServices(
 }
 
 /** Starts one Metro for the browser preview and one for a development build. Returns their processes. */
-export function startBundlers(cleanupStack: CleanupStack, ports: Ports): ChildProcess[] {
+export function startBundlers(cleanupStack: CleanupStack, host: string, ports: Ports): ChildProcess[] {
+  const hostOption = host === LOOPBACK_HOST ? '--localhost' : '--lan';
   const environment = {
     ...process.env,
     EXPO_PUBLIC_API_URL: getLocalUrl(ports.API_PORT),
@@ -55,7 +56,7 @@ export function startBundlers(cleanupStack: CleanupStack, ports: Ports): ChildPr
   };
 
   function startExpo(expoArguments: string[], stdio: 'inherit' | 'pipe'): ChildProcess {
-    const nodeArguments = [require.resolve('expo/bin/cli'), 'start', ...expoArguments];
+    const nodeArguments = [require.resolve('expo/bin/cli'), 'start', ...expoArguments, hostOption];
     const expoProcess = spawn(process.execPath, nodeArguments, {
       env: environment,
       stdio: [stdio, stdio, 'inherit'],
