@@ -157,14 +157,26 @@ describe('POST /auth/verify', () => {
     await http.post('/auth/verify').set('X-Forwarded-For', '192.0.2.1').send(body).expect(429);
   });
 
-  it('counts clients behind a trusted proxy separately', async () => {
+  async function verifyFromTwoAddresses(firstAddress: string, secondAddress: string) {
     const { http } = await startTestSystem({ SIGN_IN_REQUESTS_PER_IP: '1', TRUSTED_PROXY_COUNT: '1' });
     const body = { token: '0000-0000-0000' };
-    await http.post('/auth/verify').set('X-Forwarded-For', '192.0.2.1').send(body);
+    await http.post('/auth/verify').set('X-Forwarded-For', firstAddress).send(body);
+    return http.post('/auth/verify').set('X-Forwarded-For', secondAddress).send(body);
+  }
 
-    const response = await http.post('/auth/verify').set('X-Forwarded-For', '192.0.2.2').send(body);
+  it.each([
+    ['192.0.2.1', '192.0.2.2'],
+    ['::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+    ['2001:db8:0:1::1', '2001:db8:0:2::1'],
+  ])('counts %s and %s behind a trusted proxy separately', async (firstAddress, secondAddress) => {
+    expect(await verifyFromTwoAddresses(firstAddress, secondAddress)).toMatchObject(INVALID_TOKEN);
+  });
 
-    expect(response).toMatchObject(INVALID_TOKEN);
+  it.each([
+    ['192.0.2.1:50001', '192.0.2.1:50002'],
+    ['2001:db8::1', '[2001:db8::2]:50002'],
+  ])('counts %s and %s behind a trusted proxy as one client', async (firstAddress, secondAddress) => {
+    expect((await verifyFromTwoAddresses(firstAddress, secondAddress)).status).toBe(429);
   });
 
   it('stores only the hash of the session token', async () => {

@@ -3,6 +3,7 @@ import { Router, type Request, type Response } from 'express';
 import type { ServerContext } from '../context.js';
 import { parseEmail } from '../email-address.js';
 import type { ApiSchemas } from '../http/api-schemas.js';
+import { getClientNetwork } from '../http/client-network.js';
 import { consumeRateLimit } from '../http/rate-limit.js';
 import { serializeUser } from '../users/user.service.js';
 import { deleteSession } from './auth.repository.js';
@@ -26,7 +27,7 @@ export function createAuthRouter(context: ServerContext): Router {
   const router = Router();
 
   router.post(['/link', '/verify'], async (request, _response, next) => {
-    await consumeRateLimit(pool, { ...ipLimit, key: request.ip ?? 'disconnected' });
+    await consumeRateLimit(pool, { ...ipLimit, key: getClientNetwork(request.ip ?? 'disconnected') });
     next();
   });
 
