@@ -17,6 +17,8 @@ import { createPackageRouter } from './packages/package.routes.js';
 import { createUserRouter } from './users/user.routes.js';
 
 const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
+/** Monitors and mail scanners send HEAD, which the validator refuses. The link pages validate their own query. */
+const UNVALIDATED_PATH_PATTERN = /^\/(health$|links\/)/;
 
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.set('Cache-Control', 'no-store');
@@ -43,7 +45,13 @@ export function createApp(context: ServerContext): Express {
   );
   app.use(disableCaching);
   app.use(express.json());
-  app.use(createOpenApiValidator({ apiSpec: OPENAPI_PATH, fileUploader: false }));
+  app.use(
+    createOpenApiValidator({
+      apiSpec: OPENAPI_PATH,
+      fileUploader: false,
+      ignorePaths: UNVALIDATED_PATH_PATTERN,
+    }),
+  );
 
   app.use(createHealthRouter(context));
   app.use('/auth', createAuthRouter(context));

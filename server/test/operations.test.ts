@@ -18,6 +18,12 @@ describe('GET /health', () => {
     await http.get('/health').expect(200, { status: 'ok' });
   });
 
+  it('answers a HEAD request', async () => {
+    const { http } = await startTestSystem();
+
+    expect((await http.head('/health')).status).toBe(200);
+  });
+
   it('answers 503 without a database connection', async () => {
     const config = parseConfig(REQUIRED_ENVIRONMENT);
     const pool = new Pool();
