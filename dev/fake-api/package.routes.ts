@@ -17,7 +17,7 @@ import { Refusal } from './refusal';
 
 /** The defaults in server/.env.example. */
 const MAX_RECIPIENT_COUNT = 25;
-const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
+const MAX_ATTACHMENT_BYTES = 7 * 1024 * 1024;
 
 const sha256Schema = z.hash('sha256').optional();
 const sendRequestSchema = z.object({

@@ -24,7 +24,8 @@ const configSchema = z.object({
   MAX_RECIPIENT_COUNT: positiveIntegerSchema.default(25),
   MAILS_PER_USER_PER_HOUR: positiveIntegerSchema.default(500),
   STORAGE_QUOTA_BYTES: positiveIntegerSchema.default(2 * 1024 ** 3),
-  MAX_ATTACHMENT_BYTES: positiveIntegerSchema.default(10 * 1024 ** 2),
+  // After MIME encoding this fits the 10 MB that Postfix and Exchange accept by default.
+  MAX_ATTACHMENT_BYTES: positiveIntegerSchema.default(7 * 1024 ** 2),
   FILE_RETENTION_DAYS: positiveIntegerSchema.default(30),
   MAIL_RETRY_DELAY_SECONDS: z.coerce.number().positive().default(15),
   MAIL_MAX_ATTEMPT_COUNT: positiveIntegerSchema.default(100),

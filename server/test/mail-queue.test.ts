@@ -1,5 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { describe, expect, it } from 'vitest';
 
+import { getPermanentRejection } from '../src/mail/smtp-rejection.js';
 import { createTestClient } from './support/test-client.js';
 import {
   getSha256,
@@ -64,6 +67,21 @@ describe('temporary failures', () => {
     );
   });
 
+  it("delivers once when SMTP is slower than the database's idle transaction timeout", async () => {
+    const { system, sender } = await startSystemWithUpload();
+    await system.smtp.stop();
+    await sender.sendPackage().expect(202);
+    await system.instance.stop();
+    system.smtp.beforeAccept = () => setTimeout(1000);
+    await system.smtp.start();
+    system.environment.DATABASE_URL += '&idle_in_transaction_session_timeout=500';
+
+    await system.startInstance();
+
+    await system.waitUntilQueueEmpty();
+    expect(system.smtp.getMailsTo(RECIPIENT_EMAIL)).toHaveLength(1);
+  });
+
   it('delivers once after the server restarts with mail queued', async () => {
     const { system, sender } = await startSystemWithUpload();
     await system.smtp.stop();
@@ -75,6 +93,28 @@ describe('temporary failures', () => {
 
     await system.waitUntilQueueEmpty();
     expect(system.smtp.getMailsTo(RECIPIENT_EMAIL)).toHaveLength(1);
+  });
+});
+
+describe('getPermanentRejection', () => {
+  function createRecipientError(response: string) {
+    return { command: 'RCPT TO', responseCode: parseInt(response, 10), response };
+  }
+
+  it.each([
+    '530 5.7.0 Authentication required',
+    '550 relay not permitted',
+    '550 5.7.54 SMTP; Unable to relay recipient in non-accepted domain',
+    '553 5.7.1 <no-reply@example.gov>: Sender address rejected: not owned by user',
+    '554 5.7.1 <lee@example.gov>: Relay access denied',
+  ])('allows a retry after the configuration fault %j', (response) => {
+    expect(getPermanentRejection(createRecipientError(response))).toBeNull();
+  });
+
+  it('returns the reply for an unknown address that mentions a relay', () => {
+    const response = '550 5.1.1 Recipient address rejected: User unknown in relay recipient table';
+
+    expect(getPermanentRejection(createRecipientError(response))).toBe(response);
   });
 });
 

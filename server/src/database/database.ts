@@ -41,6 +41,11 @@ export async function runInTransaction<Result>(
   }
 }
 
+/** Lets `transaction` wait between statements, whatever timeout the database is configured with. */
+export async function disableIdleTimeout(transaction: Database): Promise<void> {
+  await transaction.query('SET LOCAL idle_in_transaction_session_timeout = 0');
+}
+
 /** For statements that always return a row, such as an aggregate or INSERT … RETURNING. */
 export function getFirstRow<Row extends QueryResultRow>({ rows, command }: QueryResult<Row>): Row {
   const [row] = rows;

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context.js';
-import { runInTransaction, type Database } from '../database/database.js';
+import { disableIdleTimeout, runInTransaction, type Database } from '../database/database.js';
 import { createFileReadStream } from '../packages/file-chunk.repository.js';
 import { startPollingTask, type BackgroundTask } from '../polling-task.js';
 import { createFailureMail } from './failure-mail.js';
@@ -53,6 +53,8 @@ async function deliverNextMail(context: ServerContext): Promise<boolean> {
   return runInTransaction(context.pool, async (transaction) => {
     const mail = await lockNextDueMail(transaction);
     if (!mail) return false;
+    // A timeout during a slow delivery would release the lock, and the mail would be delivered endlessly.
+    await disableIdleTimeout(transaction);
     try {
       await context.mailer.sendMail(mail, openAttachment(context.pool, mail));
     } catch (error) {
