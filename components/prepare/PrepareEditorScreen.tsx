@@ -58,14 +58,16 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
       title={isTablet ? t('prepare.titleWithDocument', { title: record.title }) : t('prepare.title')}
       leading="close"
       onLeadingPress={hasSaveFailed ? openLeaveDialog : goBack}
+      leadingAction={
+        <SaveTemplateButton
+          record={{ ...record, signers: editor.layout.signers }}
+          content={editor.content}
+          waitUntilSaved={autosave.waitUntilSaved}
+        />
+      }
       isScrollable={false}
       actions={
         <>
-          <SaveTemplateButton
-            record={{ ...record, signers: editor.layout.signers }}
-            content={editor.content}
-            waitUntilSaved={autosave.waitUntilSaved}
-          />
           <HeaderButton
             icon={Undo}
             label={t('prepare.undo')}

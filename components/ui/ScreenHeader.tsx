@@ -22,6 +22,8 @@ export interface ScreenHeaderProps {
   leading?: 'back' | 'close' | 'none';
   /** Defaults to leaving the screen. */
   onLeadingPress?: () => void;
+  /** A `HeaderButton` beside the leading one, where one more in `actions` would crowd the title. */
+  leadingAction?: ReactNode;
   /** `HeaderButton` elements. */
   actions?: ReactNode;
   /** Shown on the gradient below the title, such as a `SearchField`. */
@@ -32,6 +34,7 @@ export function ScreenHeader({
   title,
   leading = 'back',
   onLeadingPress,
+  leadingAction,
   actions,
   headerContent,
 }: ScreenHeaderProps) {
@@ -48,7 +51,7 @@ export function ScreenHeader({
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View style={styles.bar}>
-        <View style={[styles.leading, { width: actionsWidth }]}>
+        <View style={[styles.leading, Boolean(leadingAction) && styles.wideLeading, { width: actionsWidth }]}>
           {leading !== 'none' && (
             <HeaderButton
               icon={LEADING_ICONS[leading]}
@@ -56,6 +59,7 @@ export function ScreenHeader({
               onPress={onLeadingPress ?? goBack}
             />
           )}
+          {leadingAction}
         </View>
         <AppText
           role="heading"
@@ -84,7 +88,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.headerBar,
     paddingHorizontal: SPACING.xs,
   },
-  leading: { flexShrink: 100_000, minWidth: SIZES.touchTarget, alignItems: 'flex-start' },
+  leading: { flexShrink: 100_000, flexDirection: 'row', minWidth: SIZES.touchTarget },
+  wideLeading: { minWidth: 2 * SIZES.touchTarget },
   title: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: SIZES.touchTarget },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
