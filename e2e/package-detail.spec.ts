@@ -1,5 +1,7 @@
 import { seedDivergedCopy, seedLibrary, seedReceivedPackage } from '@/dev/testing/seed-library';
 import { REQUESTER, SECURITY_MANAGER } from '@/dev/testing/seed-signing';
+import { buildReadOnlyForm } from '@/dev/testing/signed-form';
+import { receiveBytes } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
   chooseMenuAction,
@@ -109,4 +111,15 @@ test('a package whose file is missing can be deleted', async ({ app, page }) => 
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(getPackageCards(page)).toHaveCount(3);
+});
+
+test('a file that permits no signature is view only', async ({ app, page }) => {
+  const { packageId } = await app.withAccount(async (account) =>
+    receiveBytes(account, await buildReadOnlyForm()),
+  );
+  await app.launch(`/packages/${packageId}`);
+
+  await expect(page.getByText('View only').last()).toBeVisible();
+  await expect(getButton(page, 'Sign')).toBeDisabled();
+  await expect(getSignerRow(page, app.login.name)).toHaveCount(0);
 });

@@ -5,7 +5,9 @@ import { getButton } from './prepare-steps';
 
 /** Returns every card in the Library. Each holds its title, status, updated time and signer progress. */
 export function getPackageCards(page: Page): Locator {
-  return page.getByRole('group', { name: 'Documents' }).getByRole('button', { name: /\d+ of \d+ signed$/ });
+  return page
+    .getByRole('group', { name: 'Documents' })
+    .getByRole('button', { name: /(\d+ of \d+ signed|View only|Modified|unverified)$/ });
 }
 
 export function getPackageCard(page: Page, title: string): Locator {
