@@ -26,7 +26,7 @@ export const account = {
     summary: 'Erases everything for good',
     title: 'Delete your account?',
     description: 'This can’t be undone. It erases:',
-    documents: 'Your documents on this device and on the server',
+    documents: 'Your documents on this device and on the server, with undelivered emails and download links',
     identities: 'The identities and keys on this device',
     subscription: 'Your subscription and orders',
     unaffected: 'Your smart card and copies already delivered aren’t affected.',
