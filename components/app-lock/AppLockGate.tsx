@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppLock } from '@/hooks/use-app-lock';
+import { AppLockedReactContext } from '@/hooks/use-is-app-locked';
 
 import { LockScreen } from './LockScreen';
 
@@ -11,7 +12,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   return (
     <>
       <View aria-hidden={isLocked} collapsable={false} style={[styles.content, isLocked && styles.hidden]}>
-        {children}
+        <AppLockedReactContext value={isLocked}>{children}</AppLockedReactContext>
       </View>
       {isLocked && <LockScreen unlock={unlock} />}
     </>

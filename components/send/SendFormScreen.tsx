@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -15,8 +14,7 @@ import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/spacing';
-import { useGoBack } from '@/hooks/use-go-back';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { usePackageExport } from '@/hooks/use-package-export';
 import { type SendResult, useSendForm } from '@/hooks/use-send-form';
@@ -35,7 +33,6 @@ interface SendFormScreenProps {
 
 export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { control, formState, submission, routeSelection } = useSendForm(record, onFinish);
   const selection = useController({
     control,
@@ -45,12 +42,10 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
   const packageExport = usePackageExport();
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const scrollViewRef = useKeyboardScroll(isNoteFocused);
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const hasTypedText =
     Boolean(formState.dirtyFields.message) || Boolean(formState.dirtyFields.otherAddresses);
   const hasAddressError = formState.errors.otherAddresses !== undefined;
-  const leaveScreen = hasTypedText ? () => setIsDiscardDialogOpen(true) : goBack;
-  useHardwareBack(leaveScreen, hasTypedText);
+  const { leaveScreen, dialogProps } = useDiscardGuard(hasTypedText);
 
   /** An error makes the field taller, and may appear below the visible part of the form. */
   function revealAddressError({ nativeEvent }: LayoutChangeEvent): void {
@@ -71,7 +66,6 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
       footer={<SendFooter routeSelection={routeSelection} submission={submission} />}
       scrollViewRef={scrollViewRef}
     >
-      <Stack.Screen options={{ gestureEnabled: !hasTypedText }} />
       {record.isModified && (
         <Banner tone="error" title={t('send.modified.title')} description={t('send.modified.description')} />
       )}
@@ -110,13 +104,10 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
       />
       <ExportSheet packageExport={packageExport} />
       <Dialog
-        isOpen={isDiscardDialogOpen}
-        isDestructive
+        {...dialogProps}
         title={t('send.discard.title')}
         description={t('send.discard.description')}
         confirmLabel={t('send.discard.confirm')}
-        onConfirm={goBack}
-        onClose={() => setIsDiscardDialogOpen(false)}
       />
     </Screen>
   );
