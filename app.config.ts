@@ -95,6 +95,7 @@ const config: ExpoConfig = {
     ],
     // react-native-pdf and React Native each ship this library.
     ['expo-build-properties', { android: { packagingOptions: { pickFirst: ['**/libc++_shared.so'] } } }],
+    './plugins/with-android-launch-intent',
     './plugins/with-async-storage-size',
     './plugins/with-ios-backup-exclusion',
     './plugins/with-optional-card-hardware',

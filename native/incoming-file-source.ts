@@ -3,17 +3,16 @@ import * as Linking from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { ANDROID_SHARE_URL } from '@/constants/incoming-urls';
 import { androidSupport } from '@/modules/android-support';
 import type { IncomingFileSource } from '@/types/adapters.type';
 import type { ExternalFile } from '@/types/file-system.type';
 
-import { createIncomingFileQueue } from './incoming-file-queue';
 import { allocateTemporaryFile } from './temporary-copies';
+import { createUrlFileSource } from './url-file-source';
 
 /** iOS copies an opened file into the app's Inbox and never deletes it, so it moves to the cache. */
-async function receiveIosFiles(url: string): Promise<ExternalFile[]> {
-  if (!url.startsWith('file://')) return [];
+async function receiveIosFiles(url: string | null): Promise<ExternalFile[]> {
+  if (!url?.startsWith('file://')) return [];
   const file = new File(url);
   const { name, size } = file;
   if (file.exists && file.parentDirectory.name.endsWith('Inbox')) await file.move(allocateTemporaryFile());
@@ -27,8 +26,9 @@ function takeSharedValues(): string[] {
 }
 
 /** Accepts only `content://`: a `file://` URI from another app could name this app's private files. */
-async function receiveAndroidFiles(url: string): Promise<ExternalFile[]> {
-  const uris = url === ANDROID_SHARE_URL ? takeSharedValues() : [url];
+async function receiveAndroidFiles(url: string | null): Promise<ExternalFile[]> {
+  // A share that restarts the process has no URL.
+  const uris = takeSharedValues().concat(url ?? []);
   return Promise.all(
     uris
       .filter((uri) => uri.startsWith('content://'))
@@ -40,14 +40,6 @@ async function receiveAndroidFiles(url: string): Promise<ExternalFile[]> {
 }
 
 export function createIncomingFileSource(onError: (error: unknown) => void): IncomingFileSource {
-  const queue = createIncomingFileQueue();
   const receiveFiles = Platform.OS === 'ios' ? receiveIosFiles : receiveAndroidFiles;
-
-  async function handleUrl(url: string | null): Promise<void> {
-    if (url !== null) queue.deliverFiles(await receiveFiles(url));
-  }
-
-  Linking.getInitialURL().then(handleUrl).catch(onError);
-  Linking.addEventListener('url', ({ url }) => void handleUrl(url).catch(onError));
-  return queue;
+  return createUrlFileSource(Linking, receiveFiles, onError);
 }

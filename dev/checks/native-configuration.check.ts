@@ -28,6 +28,10 @@ function readAppManifest() {
   return readAndroidManifestAsync(path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'));
 }
 
+function readMainActivity(): string {
+  return readFileSync(AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainActivity'), 'utf8');
+}
+
 /** Gradle merges these into the app's manifest. */
 function readLibraryManifests() {
   const libraryDirectories = [
@@ -161,6 +165,14 @@ describe('the Android project', () => {
 
   it.each(['SEND', 'SEND_MULTIPLE'])('receives PDFs through %s', async (actionName) => {
     expect(await listIntentData(actionName)).toContainEqual({ 'android:mimeType': 'application/pdf' });
+  });
+
+  it('discards a replayed intent before the modules read it', () => {
+    expect(readMainActivity()).toMatch(/FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*super\.onCreate\(/s);
+  });
+
+  it('retains an intent that arrives before JavaScript runs', () => {
+    expect(readMainActivity()).toMatch(/fun onNewIntent\(.*\s+setIntent\(intent\)/);
   });
 
   it('excludes its data from backups and device transfers', async () => {
