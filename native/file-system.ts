@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { readChunks } from '@/core/byte-source';
 import { StorageError } from '@/core/storage-error';
 import type { FileHandle, FileSystem } from '@/types/file-system.type';
 
@@ -39,8 +40,7 @@ function writeBytes(file: File, mode: FileMode, bytes: Uint8Array): void {
   }
 }
 
-function openFile(path: string): FileHandle {
-  const file = getFile(path);
+function openFile(file: File): FileHandle {
   const handle = file.open(FileMode.ReadOnly);
   return {
     size: file.size,
@@ -65,14 +65,28 @@ function deleteEntry(path: string): void {
   [getFile(path), new Directory(getUri(path))].find((entry) => entry.exists)?.delete();
 }
 
+function copyContents(source: File, destination: File): void {
+  const handle = openFile(source);
+  try {
+    destination.create();
+    for (const chunk of readChunks(handle)) writeBytes(destination, FileMode.Append, chunk);
+  } finally {
+    handle.close();
+  }
+}
+
 async function copyUri(sourceUri: string, destinationPath: string): Promise<void> {
   const source = new File(sourceUri);
-  await writeTo(destinationPath, source.size, (destination) => source.copy(destination));
+  // On iOS `File.copy` keeps the source's permissions, and nothing can be appended to a read-only copy.
+  const mayBeReadOnly = sourceUri.startsWith('file://') && !sourceUri.startsWith(ROOT_URI);
+  await writeTo(destinationPath, source.size, (destination) =>
+    mayBeReadOnly ? copyContents(source, destination) : source.copy(destination),
+  );
 }
 
 export const fileSystem: FileSystem = {
   getUri,
-  openFile,
+  openFile: (path) => openFile(getFile(path)),
   hasFile: (path) => getFile(path).exists,
   listFiles: (directoryPath) => Promise.resolve(directoryPath).then(listDescendants),
   writeFile: (path, bytes) =>
