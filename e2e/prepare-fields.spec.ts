@@ -1,6 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 
-import { INSPECTION_LOG_PAGES } from '@/dev/samples/inspection-log';
+import { INSPECTION_LOG_BOXES, INSPECTION_LOG_PAGES } from '@/dev/samples/inspection-log';
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
 import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
 import { expect, test } from '@/e2e/support/fixtures';
@@ -173,8 +173,9 @@ test(
   { tag: '@tablet' },
   async ({ app, page }) => {
     const [rotatedPage] = INSPECTION_LOG_PAGES;
-    const start = { x: 420, y: 350, width: 0, height: 0 };
-    const target = { x: 500, y: 310, width: 0, height: 0 };
+    const start = INSPECTION_LOG_BOXES[0]?.signature;
+    if (!start) throw new Error('INSPECTION_LOG_BOXES is empty');
+    const target = { x: 420, y: 350, width: 0, height: 0 };
     const packageId = await prepareSample(app, SAMPLE_DOCUMENTS.inspectionLog);
     await placeField(page, 'Signature', start, rotatedPage);
     await getButton(page, 'Zoom in').dblclick();

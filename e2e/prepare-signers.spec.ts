@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { LEAVE_REQUEST_BOXES, LEAVE_REQUEST_LABELS } from '@/dev/samples/leave-request';
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
 import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
 import { expect, test } from '@/e2e/support/fixtures';
@@ -8,6 +9,7 @@ import {
   addSigner,
   closePhoneSheet,
   getButton,
+  getScreenPoint,
   getStableBox,
   getViewerPage,
   isTabletLayout,
@@ -130,6 +132,14 @@ test.describe('on a form with its own fields', () => {
     await expect(page.getByRole('button', { name: `, ${app.login.name}` })).toHaveCount(2);
   });
 
+  test('a lone signer needs one tap on a signature field before Done', async ({ page }) => {
+    await getButton(page, `${LEAVE_REQUEST_LABELS.employeeSignature}, Unassigned`).click();
+
+    await getButton(page, 'Done').click();
+
+    await expect(page).toHaveURL(/\/sign$/);
+  });
+
   test('a signature field takes along the fields that it locks', async ({ page }) => {
     await addSigner(page, SAM);
 
@@ -161,7 +171,7 @@ test.describe('on a form with its own fields', () => {
   });
 
   test('a signature dropped on a signature field of the form uses that field', async ({ app, page }) => {
-    const target = await getPointIn(getButton(page, 'Employee signature, Unassigned'));
+    const target = await getScreenPoint(page, LEAVE_REQUEST_BOXES.employee.signature);
 
     await dragPointer(page, [await getPointIn(getButton(page, 'Add Signature')), target]);
 

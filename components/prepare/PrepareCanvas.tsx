@@ -20,6 +20,11 @@ export interface PrepareCanvasProps {
   drag: FieldDrag;
 }
 
+/** Any other field opens a sheet, which must wait: such fields can cover a page that a double tap should zoom. */
+function isActivatedAtOnce({ isNew, type, signerId }: FieldRecord): boolean {
+  return isNew || (type === 'signature' && signerId === null);
+}
+
 /** The page with its fields, and the controls of the selected one. */
 export function PrepareCanvas({ uri, editor, drag }: PrepareCanvasProps) {
   const { viewport, pageWidgets, selectedWidget, mode } = editor;
@@ -31,14 +36,13 @@ export function PrepareCanvas({ uri, editor, drag }: PrepareCanvasProps) {
     Keyboard.dismiss();
     const field = findNearestItem(pageWidgets, point, touchRadius)?.field;
     if (mode.kind === 'place') editor.placeFieldAt(mode.type, point);
-    else if (field && (field.isNew || mode.kind === 'assign')) editor.activateField(field);
+    else if (field && (isActivatedAtOnce(field) || mode.kind === 'assign')) editor.activateField(field);
     else if (!field && mode.kind !== 'assign') editor.selectField(null);
   }
 
-  // A form's own fields can cover the whole page, where a double tap must still zoom.
   function handleSingleTap({ point, touchRadius }: PageTouch) {
     const field = findNearestItem(pageWidgets, point, touchRadius)?.field;
-    if (field && !field.isNew) editor.activateField(field);
+    if (field && !isActivatedAtOnce(field)) editor.activateField(field);
   }
 
   const fieldBoxes = pageWidgets.map(({ key, field, widget }) => (
