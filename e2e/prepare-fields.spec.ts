@@ -146,7 +146,7 @@ test.describe('on a document without fields', () => {
   test('a failed save is shown, and succeeds when retried', async ({ app, page }) => {
     await failNextRecordWrite(page);
     await placeField(page, 'Signature', requester.signature);
-    const banner = page.getByRole('alert').filter({ hasText: 'Your latest changes are not saved' });
+    const banner = page.getByRole('alert').filter({ hasText: 'Your latest changes aren’t saved' });
 
     await banner.getByRole('button').click();
 
@@ -187,7 +187,7 @@ test(
     await getStableBox(page.getByRole('button', SIGNATURE_FIELD));
 
     await app.launch(`/packages/${packageId}`);
-    const { bytes } = await exportFormat(app, 'Package for signing');
+    const { bytes } = await exportFormat(app, 'PDF for signing');
     const [field] = (await PDFDocument.load(bytes)).getForm().getFields();
     const distances = field?.acroField
       .getWidgets()

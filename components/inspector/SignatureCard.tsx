@@ -38,7 +38,7 @@ function CertificateRows({ certificate }: { certificate: Certificate }) {
     <>
       <LabelValueRow label={t('certificates.subject')} value={certificate.subjectCommonName} />
       <LabelValueRow label={t('certificates.issuer')} value={certificate.issuerCommonName} />
-      <LabelValueRow label={t('inspector.validity')} value={t('certificates.validityPeriod', period)} />
+      <LabelValueRow label={t('certificates.validity')} value={t('certificates.validityPeriod', period)} />
     </>
   );
 }

@@ -6,16 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { isCodedError } from '@/core/coded-error';
-import { useAppContext } from '@/hooks/use-app-context';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useUser } from '@/hooks/use-session';
-import { returnToSignIn } from '@/services/session/account';
+import { useSignInAction } from '@/hooks/use-sign-in-action';
 
 export function DownloadProblem({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
-  const context = useAppContext();
   const { email } = useUser();
-  const signIn = useAsyncAction(() => returnToSignIn(context));
+  const signInAction = useSignInAction();
 
   switch (isCodedError(error) ? error.code : null) {
     case 'offline':
@@ -32,7 +29,7 @@ export function DownloadProblem({ error, onRetry }: { error: unknown; onRetry: (
           icon={LogIn}
           title={t('errors.unauthorized.title')}
           description={t('import.waitingForSignIn', { count: 1 })}
-          action={{ label: t('outbox.signIn'), onPress: signIn.run }}
+          action={signInAction ?? undefined}
         />
       );
     case 'notFound':

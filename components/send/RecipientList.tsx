@@ -8,14 +8,13 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { IconTile } from '@/components/ui/IconTile';
 import { SignerAvatar } from '@/components/ui/SignerAvatar';
 import { SPACING } from '@/constants/spacing';
-import { isSameEmail } from '@/core/email-address';
-import { useUser } from '@/hooks/use-session';
+import { useSignerLabel } from '@/hooks/prepare/use-signer-label';
 import { findNextSigner } from '@/services/packages/package-status';
 import { listParticipants, type Participant } from '@/services/sending/recipients';
 import type { PackageRecord } from '@/types/package.type';
 
 const OWNER_TILE_SIZE = 32;
-const ROLE_TONES = { next: 'warning', declined: 'error', owner: 'neutral' } as const;
+const ROLE_TONES = { next: 'primary', declined: 'error', owner: 'neutral' } as const;
 
 interface RecipientListProps {
   record: PackageRecord;
@@ -31,12 +30,12 @@ function findRole(record: PackageRecord, { signer }: Participant): keyof typeof 
 
 export function RecipientList({ record, selectedEmails, onSelectionChange }: RecipientListProps) {
   const { t } = useTranslation();
-  const user = useUser();
+  const getSignerLabel = useSignerLabel();
 
   return (
     <Card variant="rows" role="group" aria-label={t('send.recipients')}>
       {listParticipants(record).map((participant) => {
-        const { name, email, signer } = participant;
+        const { email, signer } = participant;
         const role = findRole(record, participant);
         const isChecked = selectedEmails.includes(email);
         const otherEmails = selectedEmails.filter((selectedEmail) => selectedEmail !== email);
@@ -44,7 +43,7 @@ export function RecipientList({ record, selectedEmails, onSelectionChange }: Rec
           <ChoiceRow
             key={email}
             role="checkbox"
-            title={isSameEmail(email, user.email) ? t('send.userName', { name }) : name}
+            title={getSignerLabel(participant)}
             subtitle={email}
             leading={
               signer ? (

@@ -58,7 +58,7 @@ test('prepare a new draft', async ({ app, page }) => {
 
   await failNextRecordWrite(page);
   await getButton(page, 'Place in the center').click();
-  await expect(page.getByText('Your latest changes are not saved')).toBeVisible();
+  await expect(page.getByText('Your latest changes aren’t saved')).toBeVisible();
   await captureScreen(page, 'prepare-save-failed');
 
   await getButton(page, 'Undo').click();

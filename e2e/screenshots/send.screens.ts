@@ -108,7 +108,7 @@ test('download', async ({ app, page, fakeBackend }) => {
   await captureScreen(page, 'download-offline');
 
   await app.setOnline(true);
-  await expectHeading(page, 'Downloading your document');
+  await expectHeading(page, 'Downloading your document…');
   await captureScreen(page, 'download-progress');
 
   await app.launch(UNKNOWN_LINK);

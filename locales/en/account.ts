@@ -3,8 +3,9 @@ export const account = {
   summaryLabel: 'Account: {{displayName}}, {{email}}',
   memberSince: 'Member since {{date}}',
   signIn: 'Sign in',
-  sessionEnded: 'Sign in again to change your name or delete your account.',
-  offline: 'Offline. Changing your name and deleting your account need a connection.',
+  sendingPaused: 'Your session ended. Sending is paused.',
+  sessionEnded: 'Sign in again to change your account.',
+  offline: 'Offline. Connect to change your account.',
   name: {
     action: 'Change name',
     description: 'The name that recipients see',
@@ -18,7 +19,7 @@ export const account = {
     description:
       'Your documents and identities stay on this device. To open them again you’ll need a connection and your email.',
     unsentDescription:
-      'Unsent work stays on this device, but can’t be opened or sent until you sign in again, which needs a connection.',
+      'Unsent work stays on this device. To open or send it, you’ll need to sign in again online.',
     unsentAction: 'Sign out anyway',
   },
   deletion: {

@@ -56,7 +56,7 @@ export const billing = {
   },
   checkOverdue: {
     lastChecked: 'Last checked {{time}}',
-    checking: 'Checking your subscription',
+    checking: 'Checking your subscription…',
     description:
       'Cachet Sign needs to check your subscription once every {{dayCount}} days. Until then you can still view, verify and export.',
   },

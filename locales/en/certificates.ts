@@ -3,7 +3,7 @@ export const certificates = {
   email: 'Email',
   subject: 'Subject',
   issuer: 'Issuer',
-  validity: 'Valid',
+  validity: 'Validity',
   validityPeriod: '{{notBefore}} – {{notAfter}}',
   serialNumber: 'Serial number',
   key: 'Key',

@@ -4,16 +4,16 @@ export const exportTexts = {
   formats: {
     signed: {
       label: 'Signed PDF',
-      description: 'The official record. Its digital signatures can be verified.',
+      description: 'The official record, with verifiable signatures.',
     },
     flattened: {
       label: 'Flattened copy',
       description: 'For printing and viewing. It carries no digital signatures.',
     },
     prepared: {
-      label: 'Package for signing',
-      description: 'With your fields and signers, which can’t be changed afterwards.',
+      label: 'PDF for signing',
+      description: 'With your fields and signers, which become final.',
     },
-    original: { label: 'Original PDF', description: 'As you imported it, without your fields and signers.' },
+    original: { label: 'Original PDF', description: 'As you imported it, without your fields.' },
   },
 } as const;

@@ -22,7 +22,7 @@ export const identities = {
   },
   advice: {
     expiringSoon: 'Replace it before {{notAfter}} to keep signing.',
-    expired: 'It can’t sign any more. Add a renewed card or certificate.',
+    expired: 'It can’t sign anymore. Add a renewed card or certificate.',
     notYetValid: 'It can sign from {{notBefore}}. If that day has passed, check this device’s date.',
     keyMissing: '$t(errors.identityKeyMissing.description)',
   },

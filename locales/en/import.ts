@@ -1,7 +1,7 @@
 export const importTexts = {
   title: 'Import',
   files: { title: 'Files', description: 'PDFs up to 50 MB and 200 pages' },
-  photoLibrary: { title: 'Photo library', description: 'Each photo becomes a page' },
+  photoLibrary: { title: 'Photo library', description: 'Each photo becomes one PDF page' },
   openIn: {
     title: 'Open in Cachet Sign',
     description: 'In your mail or storage app, tap a PDF, then Share or Open with, and choose Cachet Sign.',
@@ -12,7 +12,7 @@ export const importTexts = {
   clearList: 'Clear list',
   documentTitle: 'Document title',
   discard: 'Discard',
-  opening: 'Opening your document',
+  opening: 'Opening your document…',
   waitingForSignIn_one: 'Your document will open once you sign in.',
   waitingForSignIn_other: 'Your {{count}} documents will open once you sign in.',
   states: { queued: 'Waiting', importing: 'Checking the document…' },
@@ -25,7 +25,7 @@ export const importTexts = {
   },
   outcomes: {
     draftCreated: { title: 'Added to your Library' },
-    received: { title: 'Document received', description: 'It has been added to your Library.' },
+    received: { title: 'Document received', description: 'It’s in your Library.' },
     identical: { title: 'Already in your Library', description: 'This file is the same as your copy.' },
     updated: { title: 'Document updated', description: 'Your copy now has everything in this newer one.' },
     earlier: {

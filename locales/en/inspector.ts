@@ -49,7 +49,6 @@ export const inspector = {
     timeOutOfOrder: 'Stated time is earlier than the previous signature’s',
     revocationNotChecked: 'Revocation not checked',
   },
-  validity: 'Validity',
   signed: 'Signed',
   signingTime: '{{time}} (signer’s clock)',
   noSigningTime: 'No time stated',

@@ -30,8 +30,6 @@ export const library = {
     offline: 'Offline.',
     canSign: 'You can still sign.',
     unsentCount: '{{count}} waiting to send.',
-    sessionEnded: 'Your session ended. Sending is paused.',
-    signIn: 'Sign in',
     unreadable_one: '{{count}} document can’t be shown',
     unreadable_other: '{{count}} documents can’t be shown',
     unreadableAdvice: 'Nothing was deleted. Update the app, or import your copy again.',
@@ -65,7 +63,7 @@ export const library = {
     action: 'Duplicate',
     description: 'A new draft with the same fields and signers',
     title: '{{title}} (copy)',
-    progress: 'Creating the draft',
+    progress: 'Creating the draft…',
     done: 'Draft created',
   },
   delete: {
@@ -75,7 +73,7 @@ export const library = {
       title: 'It has a signature that was never sent',
       description: 'Unless you exported it, this is the only copy.',
     },
-    unsentItem: { title: 'It is still in the Outbox', description: 'If you delete it, it won’t be sent.' },
+    unsentItem: { title: 'It’s still in the Outbox', description: 'If you delete it, it won’t be sent.' },
     done: 'Document deleted',
   },
 } as const;

@@ -3,9 +3,7 @@ export const outbox = {
     title: 'Nothing waiting to send',
     description: 'What you send while offline waits here, and goes out by itself when you reconnect.',
   },
-  offline: 'You’re offline',
-  signInRequired: 'Your session has ended',
-  signIn: 'Sign in',
+  offline: 'Offline. Sending resumes when you reconnect.',
   sections: { failed: 'Needs attention', waiting: 'Waiting', sent: 'Recently sent' },
   states: { queued: 'Queued', sending: 'Sending', sent: 'Sent', failed: 'Failed' },
   statuses: {

@@ -13,9 +13,9 @@ export const photos = {
   },
   add: 'Add photos',
   create: 'Create PDF',
-  creating: 'Creating your PDF',
+  creating: 'Creating your PDF…',
   pageLimit: 'A document holds up to {{pageCount}} pages.',
-  empty: { title: 'No photos yet', description: 'Each photo you add becomes one page of the PDF.' },
+  empty: { title: 'No photos yet', description: 'Each photo becomes one PDF page.' },
   discard: {
     title: 'Discard this PDF?',
     description: 'The photos stay in your photo library.',

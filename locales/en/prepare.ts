@@ -51,16 +51,16 @@ export const prepare = {
     publisherRestricted: {
       title: 'Fill and sign only',
       description:
-        'The publisher does not allow new text, date, initials or checkbox fields. You can use the fields that the form has.',
+        'The publisher doesn’t allow new text, date, initials or checkbox fields. You can use the fields that the form has.',
     },
     noNewSignatureFields: {
-      title: 'Signature fields cannot be added',
+      title: 'Signature fields can’t be added',
       description: 'Give each signer one of the signature fields that the form has.',
     },
     calculations: {
-      title: 'Totals will not calculate',
+      title: 'Totals won’t calculate',
       description:
-        'This form adds up some fields with scripts, which this app does not run. Work out totals and type them in.',
+        'This form adds up some fields with scripts, which this app doesn’t run. Work out totals and type them in.',
     },
   },
   palette: {
@@ -89,7 +89,7 @@ export const prepare = {
     unassigned: 'Unassigned',
     locked: 'Locked',
     lockedTitle: 'This field is locked',
-    lockedDescription: 'The form or an earlier signature does not allow it to change.',
+    lockedDescription: 'The form or an earlier signature doesn’t allow it to change.',
     value: 'Fill in now (optional)',
     checked: 'Check it now',
     dateSigned: 'Date signed',
@@ -150,9 +150,9 @@ export const prepare = {
     showField: 'Show the field',
   },
   save: {
-    failed: 'Your latest changes are not saved',
+    failed: 'Your latest changes aren’t saved',
     leaveTitle: 'Leave without saving?',
-    leaveDescription: 'Your latest changes could not be saved and will be lost.',
+    leaveDescription: 'Your latest changes couldn’t be saved and will be lost.',
     leave: 'Leave',
   },
 } as const;

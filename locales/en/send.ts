@@ -1,7 +1,6 @@
 export const send = {
   title: 'Send',
   recipients: 'To',
-  userName: '{{name}} (me)',
   roles: { next: 'Signs next', declined: 'Declined', owner: 'Prepared it' },
   otherAddresses: 'Also send to (optional)',
   otherAddressesPlaceholder: 'Add other email addresses',

@@ -125,7 +125,7 @@ export const sign = {
     },
     declined: {
       title: 'This document was declined',
-      description: 'It can’t be signed any more. Duplicate it to start again.',
+      description: 'It can’t be signed anymore. Duplicate it to start again.',
     },
     completed: {
       title: 'Everyone has signed',

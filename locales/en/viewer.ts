@@ -9,7 +9,7 @@ export const viewer = {
   zoomOut: 'Zoom out',
   scroll: { up: 'Scroll up', down: 'Scroll down', left: 'Scroll left', right: 'Scroll right' },
   pageError: {
-    title: 'This page could not be shown',
+    title: 'This page couldn’t be shown',
     description: 'The document is unchanged. Try again, or export it and open it in another app.',
   },
 } as const;

@@ -29,6 +29,12 @@ describe('searchPackages', () => {
     expect(listTitles(searchPackages(records, query))).toEqual([expectedTitle]);
   });
 
+  it('finds a sender who is not a signer', () => {
+    const receivedRecords = records.slice(0, 1).map((record) => ({ ...record, ownerName: 'Priya Raman' }));
+
+    expect(searchPackages(receivedRecords, 'raman')).toEqual(receivedRecords);
+  });
+
   it('returns every package for a blank query', () => {
     expect(searchPackages(records, '  ')).toEqual(records);
   });

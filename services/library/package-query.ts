@@ -12,13 +12,13 @@ function getSearchText(record: PackageRecord): string {
   let searchText = searchTextCache.get(record);
   if (searchText === undefined) {
     const signerTexts = record.signers.map(({ name, email }) => `${name} ${email}`);
-    searchText = foldText(`${record.title} ${signerTexts.join(' ')}`);
+    searchText = foldText(`${record.title} ${record.ownerName} ${signerTexts.join(' ')}`);
     searchTextCache.set(record, searchText);
   }
   return searchText;
 }
 
-/** Returns the packages that have every word of `query` in their title or signers. */
+/** Returns the packages that have every word of `query` in their title, sender or signers. */
 export function searchPackages(records: readonly PackageRecord[], query: string): readonly PackageRecord[] {
   const words: string[] = foldText(query).match(/[^\s,]+/g) ?? [];
   return words.reduce(

@@ -42,7 +42,7 @@ export const apiErrors = {
     description: 'It may be mistyped, already used, older than 15 minutes or for another address.',
   },
   unauthorized: {
-    title: 'Please sign in again',
+    title: 'Sign in again',
     description: 'Your session has ended. Your documents are still on this device.',
   },
   subscriptionExpired: {

@@ -34,7 +34,7 @@ export const cardErrors = {
   },
   nfcUnsupported: {
     title: 'This device has no NFC',
-    description: 'It can’t read a card by tapping. Use a card reader instead.',
+    description: 'Use a card reader instead of tapping.',
   },
   cardMissing: {
     title: 'Insert your card',
@@ -50,7 +50,7 @@ export const cardErrors = {
   },
   cardScanCancelled: {
     title: 'The card wasn’t read',
-    description: 'The scan was cancelled. Try again when your card is ready.',
+    description: 'The scan was canceled. Try again when your card is ready.',
   },
   cardScanTimeout: {
     title: 'No card was found',
@@ -79,7 +79,7 @@ export const cardErrors = {
   },
   cardUnsupported: {
     title: 'This isn’t a CAC or PIV card',
-    description: 'Check that you are using the right card, and keep other cards away from the phone.',
+    description: 'Check that you’re using the right card, and keep other cards away from the phone.',
   },
   cardKeyUnsupported: {
     title: 'This card’s key isn’t supported',
@@ -95,8 +95,7 @@ export const cardErrors = {
   },
   cardMismatch: {
     title: 'This is a different card',
-    description:
-      'Your PIN was not sent to it. Use the card for this identity. If your card was replaced, add the new one.',
+    description: 'Your PIN wasn’t sent to it. Use this identity’s card, or add your new one in Identities.',
   },
   contactReaderRequired: {
     title: 'This card needs a reader',
@@ -142,7 +141,6 @@ export const cardErrors = {
   },
   cardLocked: {
     title: 'Your card is locked',
-    description:
-      'It locked itself after too many wrong PINs. Take it to your ID card office to reset the PIN.',
+    description: 'It locked itself after too many wrong PINs. Take it to your card office to reset the PIN.',
   },
 } satisfies Record<CardErrorCode, ErrorText>;

@@ -24,6 +24,6 @@ export const importErrors = {
   },
   templateFileMissing: {
     title: 'This template’s file is missing',
-    description: 'It is no longer on this device. Delete the template and save it again.',
+    description: 'It’s no longer on this device. Delete the template and save it again.',
   },
 } satisfies Record<ImportErrorCode, ErrorText>;

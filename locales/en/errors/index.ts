@@ -25,6 +25,6 @@ export const errors = {
   ...storageErrors,
   unexpected: {
     title: 'Something went wrong',
-    description: 'Your documents are unchanged. Please try again.',
+    description: 'Your documents are unchanged. Try again.',
   },
 };

@@ -5,7 +5,7 @@ import type { ErrorText } from './error-text.type';
 export const libraryErrors = {
   packageFileMissing: {
     title: 'This document’s file is missing',
-    description: 'It is no longer on this device. Open your copy of it again, or delete this entry.',
+    description: 'It’s no longer on this device. Open your copy of it again, or delete this entry.',
   },
   layoutFinal: {
     title: 'The fields can no longer be changed',

@@ -39,7 +39,7 @@ export const packageErrors = {
   },
   packageDeclined: {
     title: 'This document was declined',
-    description: 'It can’t be signed any more. Duplicate it to start again.',
+    description: 'It can’t be signed anymore. Duplicate it to start again.',
   },
   signerNotPending: {
     title: 'There’s nothing left to sign',

@@ -20,7 +20,7 @@ export const pdfErrors = {
   dynamicXfa: {
     title: 'This form opens only in Adobe Acrobat',
     description:
-      'It is a dynamic XFA form, which other apps can’t display. Open it on a computer, print it to PDF, then import that copy.',
+      'It’s a dynamic XFA form, which other apps can’t display. Open it on a computer, print it to PDF, then import that copy.',
   },
   fileSizeExceeded: {
     title: 'This file is over 50 MB',

@@ -5,7 +5,7 @@ import type { ErrorText } from './error-text.type';
 export const pkiErrors = {
   malformedAsn1: {
     title: 'This certificate is damaged',
-    description: 'It is incomplete or was changed. Get a new copy from whoever issued it.',
+    description: 'It’s incomplete or was changed. Get a new copy from whoever issued it.',
   },
   unsupportedAlgorithm: {
     title: 'This file’s protection isn’t supported',
@@ -58,7 +58,7 @@ export const pkiErrors = {
   },
   identityExists: {
     title: 'You already have this identity',
-    description: 'It is in your list as “{{label}}”.',
+    description: 'It’s in your list as “{{label}}”.',
   },
   identityKeyMissing: {
     title: 'This identity’s key is missing',
