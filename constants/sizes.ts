@@ -11,7 +11,10 @@ export const SIZES = {
   tabBar: 56,
   navigationRail: 88,
   maxDialogWidth: 400,
+  maxNarrowContentWidth: 480,
   maxSheetWidth: 560,
   maxContentWidth: 720,
+  maxWideContentWidth: 1080,
+  maxLandscapePhoneHeight: 500,
   minTabletWidth: 768,
 } as const;

@@ -26,7 +26,6 @@ import { MarkPreview } from './MarkPreview';
 import { TypedStylePicker } from './TypedStylePicker';
 
 const HANDWRITING_KINDS = ['drawn', 'typed'] as const;
-const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 
 interface HandwritingEditorProps extends HandwritingEditorOptions {
   /** Whether `onSubmit` stores the handwriting as the user's appearance, which the screen then says. */
@@ -70,7 +69,7 @@ export function HandwritingEditor({ isSaved, onSubmit, onClose, ...options }: Ha
     />
   );
 
-  if (kind === 'drawn' && width > height && height <= MAX_LANDSCAPE_PHONE_HEIGHT) {
+  if (kind === 'drawn' && width > height && height <= SIZES.maxLandscapePhoneHeight) {
     const canvasHeight = height - insets.top - SIZES.headerBar - insets.bottom - 2 * SPACING.md;
     return (
       <Screen {...headerProps} isScrollable={false}>

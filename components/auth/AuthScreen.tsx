@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
-import { Seal } from '@/components/ui/Seal';
+import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { usePendingFiles } from '@/hooks/import/use-incoming-files';
 import { useDeferredDownload } from '@/hooks/use-deferred-download';
@@ -19,8 +19,8 @@ import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-const SEAL_SIZE = 88;
-const MAX_FORM_WIDTH = 480;
+import { Emblem } from './Emblem';
+
 const CARD_OVERLAP = SPACING.huge;
 
 interface AuthScreenProps {
@@ -55,11 +55,23 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
       footerVariant="plain"
       footer={!isTablet && actions}
     >
-      <ScrollView ref={scrollViewRef} bounces={false} keyboardShouldPersistTaps="handled">
-        <View style={[styles.hero, isTablet && styles.tabletHero]}>
-          <Seal size={SEAL_SIZE} />
+      <ScrollView
+        ref={scrollViewRef}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
+      >
+        <View style={isTablet ? styles.tabletHero : styles.hero}>
+          <View style={isTablet ? styles.tabletEmblem : styles.emblem}>
+            <Emblem />
+          </View>
+          {isTablet && (
+            <AppText variant="title" color="onHeader" align="center">
+              {t('auth.tagline')}
+            </AppText>
+          )}
         </View>
-        <View style={styles.column}>
+        <View style={[styles.column, isTablet ? styles.tabletColumn : styles.phoneColumn]}>
           <Card style={styles.card}>
             <View style={styles.heading}>
               <AppText role="heading" variant="title" align="center">
@@ -91,21 +103,27 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: {
+  content: { flexGrow: 1 },
+  tabletContent: {
+    flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.sm,
+    justifyContent: 'space-evenly',
+    paddingVertical: SPACING.lg,
+    backgroundColor: colors.headerBottom,
+  },
+  // The hero takes the spare height, which keeps the form next to its button.
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
     paddingBottom: CARD_OVERLAP + SPACING.xl,
     backgroundColor: colors.headerBottom,
   },
-  tabletHero: { paddingTop: SPACING.huge, paddingBottom: CARD_OVERLAP + SPACING.huge },
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
-    marginTop: -CARD_OVERLAP,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xxl,
-  },
+  tabletHero: { gap: SPACING.xxl, width: '36%' },
+  emblem: { flexGrow: 1, minHeight: 96, maxHeight: 280 },
+  tabletEmblem: { aspectRatio: 1 },
+  column: { alignSelf: 'center', maxWidth: SIZES.maxNarrowContentWidth, paddingHorizontal: SPACING.lg },
+  phoneColumn: { width: '100%', marginTop: -CARD_OVERLAP, paddingBottom: SPACING.sm },
+  tabletColumn: { width: '54%' },
   card: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xl },
   heading: { gap: SPACING.xs },
   actions: { gap: SPACING.sm },

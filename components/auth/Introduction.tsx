@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { Illustration } from '@/components/illustrations/Illustration';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -12,17 +13,18 @@ import { RADII, SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-import { IntroductionIllustration } from './IntroductionIllustration';
+import { IntroductionOverview, TOPICS } from './IntroductionOverview';
 
-const TOPICS = ['card', 'prepare', 'offline'] as const;
 const MIN_SWIPE_DISTANCE = 24;
 const ILLUSTRATION_HEIGHT_RATIO = 0.38;
 
 export function Introduction({ onComplete }: { onComplete: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTablet = useIsTablet();
   const windowHeight = useWindowDimensions().height;
   const [topic, setTopic] = useState<(typeof TOPICS)[number]>(TOPICS[0]);
   const pageIndex = TOPICS.indexOf(topic);
@@ -35,9 +37,10 @@ export function Introduction({ onComplete }: { onComplete: () => void }) {
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .onEnd(({ translationX }) => (translationX < 0 ? showNextPage() : showPreviousPage()));
 
-  useHardwareBack(showPreviousPage, pageIndex > 0);
+  useHardwareBack(showPreviousPage, pageIndex > 0 && !isTablet);
   useAnnouncement(title);
 
+  if (isTablet) return <IntroductionOverview onComplete={onComplete} />;
   return (
     <Screen
       title={t('common.appName')}
@@ -56,7 +59,7 @@ export function Introduction({ onComplete }: { onComplete: () => void }) {
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.swipeArea}>
           <Animated.View key={topic} entering={FadeIn} style={styles.page}>
-            <IntroductionIllustration topic={topic} height={windowHeight * ILLUSTRATION_HEIGHT_RATIO} />
+            <Illustration name={topic} height={windowHeight * ILLUSTRATION_HEIGHT_RATIO} />
             <AppText role="heading" variant="title" align="center">
               {title}
             </AppText>

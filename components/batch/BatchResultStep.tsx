@@ -67,7 +67,7 @@ export function BatchResultStep({ packageIds }: { packageIds: readonly string[] 
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} columnWidth="narrow">
       <View style={styles.content}>
         <ResultHeading
           icon={signedCount > 0 ? Check : Ban}

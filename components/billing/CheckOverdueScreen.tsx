@@ -31,6 +31,7 @@ export function CheckOverdueScreen() {
           <Banner variant="strip" tone="warning" title={getErrorText(refresh.error).title} />
         )
       }
+      columnWidth="narrow"
       footer={<Button {...retryAction} isLoading={isChecking} />}
     >
       <EmptyState

@@ -15,6 +15,7 @@ export interface StepFrame {
 interface StepScreenProps extends StepFrame {
   primaryAction?: ButtonAction;
   headerActions?: ReactNode;
+  preview?: ReactNode;
   children?: ReactNode;
 }
 
@@ -25,6 +26,7 @@ export function StepScreen({
   primaryAction,
   secondaryAction,
   headerActions,
+  preview,
   children,
 }: StepScreenProps) {
   useHardwareBack(() => onBack?.());
@@ -41,8 +43,10 @@ export function StepScreen({
       leading={onBack ? 'back' : 'none'}
       onLeadingPress={onBack}
       actions={headerActions}
+      preview={preview}
       footer={footer}
       footerVariant="plain"
+      columnWidth="narrow"
     >
       {children}
     </Screen>

@@ -7,13 +7,12 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Screen } from '@/components/ui/Screen';
 import type { AsyncAction } from '@/hooks/use-async-action';
 
-import { IDENTITY_ICONS } from './identity-icons';
-
 export function FileSelectionStep({ fileSelection }: { fileSelection: AsyncAction }) {
   const { t } = useTranslation();
   return (
     <Screen
       title={t('identities.types.caIssued')}
+      columnWidth="narrow"
       footer={
         <Button
           icon={FolderOpen}
@@ -25,7 +24,7 @@ export function FileSelectionStep({ fileSelection }: { fileSelection: AsyncActio
     >
       <ErrorBanner error={fileSelection.error} />
       <EmptyState
-        icon={IDENTITY_ICONS.caIssued}
+        illustration="certificate"
         title={t('identities.file.chooseTitle')}
         description={t('identities.file.chooseDescription')}
       />

@@ -8,7 +8,6 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import type { IdentityRecord } from '@/types/identity.type';
 
 import { AddIdentityOptions } from './AddIdentityOptions';
-import { IDENTITY_ICONS } from './identity-icons';
 import { IdentityCard } from './IdentityCard';
 
 interface IdentityListScreenProps {
@@ -21,11 +20,11 @@ interface IdentityListScreenProps {
 export function IdentityListScreen({ identities, selectedIdentityId, onSelect }: IdentityListScreenProps) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('navigation.identities')} leading="none">
+    <Screen title={t('navigation.identities')} leading="none" columnWidth="narrow">
       {identities.length === 0 && (
         <View>
           <EmptyState
-            icon={IDENTITY_ICONS.card}
+            illustration="card"
             title={t('identities.empty.title')}
             description={t('identities.empty.description')}
           />

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CertificateReviewSheet } from '@/components/certificates/CertificateReviewSheet';
+import { PackagePreview } from '@/components/reader/PackagePreview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconText } from '@/components/ui/IconText';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useSignatureReport } from '@/hooks/library/use-signature-report';
 import type { ReportedSignature, SignatureReport } from '@/services/library/signature-report';
-import type { FieldRecord } from '@/types/package-content.type';
+import type { LoadedPackage } from '@/services/packages/package-content';
 
 import { ChainSheet } from './ChainSheet';
 import { ChangesSheet } from './ChangesSheet';
@@ -55,13 +56,9 @@ function ReportContent({ packageId, report, onOpenSheet }: ReportContentProps) {
   );
 }
 
-export function InspectorScreen({
-  packageId,
-  fields,
-}: {
-  packageId: string;
-  fields: readonly FieldRecord[];
-}) {
+export function InspectorScreen({ loadedPackage }: { loadedPackage: LoadedPackage }) {
+  const packageId = loadedPackage.record.id;
+  const { fields, pages } = loadedPackage.content;
   const { t } = useTranslation();
   const report = useSignatureReport(packageId);
   const [sheet, setSheet] = useState<SignatureSheet | null>(null);
@@ -74,7 +71,10 @@ export function InspectorScreen({
   }
 
   return (
-    <Screen title={t('inspector.title')}>
+    <Screen
+      title={t('inspector.title')}
+      preview={pages.length > 0 && <PackagePreview loadedPackage={loadedPackage} />}
+    >
       {report.status === 'loading' && <SkeletonList rowCount={3} />}
       {report.status === 'error' && <ErrorState error={report.error} onRetry={report.retry} />}
       {report.status === 'ready' && (

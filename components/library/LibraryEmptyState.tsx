@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,7 @@ export function LibraryEmptyState({ list }: { list: PackageListState }) {
   if (list.totalCount === 0) {
     return (
       <EmptyState
-        icon={FilePlus}
+        illustration="import"
         title={t('library.empty.all.title')}
         description={t('library.empty.all.description')}
         action={{ label: t('library.empty.import'), icon: Plus, onPress: () => router.navigate('/import') }}

@@ -1,4 +1,3 @@
-import Send from 'lucide-react-native/icons/send';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +37,11 @@ export function OutboxListScreen({ sections, selectedItemId, onSelect, onCancel 
       actions={hasSentItems && <HeaderButton label={t('outbox.clearSent')} onPress={clearing.run} />}
     >
       {sections.length === 0 && (
-        <EmptyState icon={Send} title={t('outbox.empty.title')} description={t('outbox.empty.description')} />
+        <EmptyState
+          illustration="outbox"
+          title={t('outbox.empty.title')}
+          description={t('outbox.empty.description')}
+        />
       )}
       {sections.map(({ name, items }) => (
         <Fragment key={name}>

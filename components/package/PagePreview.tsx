@@ -20,7 +20,7 @@ import type { PackageRecord } from '@/types/package.type';
 /** Each thumbnail opens the document in the platform's renderer. */
 const MAX_THUMBNAIL_COUNT = 2;
 const THUMBNAIL_HEIGHT = 168;
-const LARGE_THUMBNAIL_HEIGHT = 300;
+const LARGE_THUMBNAIL_HEIGHT = 332;
 
 interface PagePreviewProps {
   record: PackageRecord;

@@ -41,12 +41,7 @@ export function ReaderScreen({
   const { pageIndex, targetTransform } = viewport;
 
   const pageOverlay = listPageWidgets(draftFields, pages, pageIndex).map((pageWidget) => (
-    <ReadOnlyWidget
-      key={pageWidget.key}
-      pageWidget={pageWidget}
-      scale={targetTransform.scale}
-      dateText={undefined}
-    />
+    <ReadOnlyWidget key={pageWidget.key} pageWidget={pageWidget} scale={targetTransform.scale} />
   ));
 
   return (

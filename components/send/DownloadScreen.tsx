@@ -31,6 +31,7 @@ export function DownloadScreen({ version }: { version: PackageVersion }) {
       title={t('download.title')}
       leading="close"
       footerVariant="plain"
+      columnWidth="narrow"
       footer={<Button variant="secondary" label={t('common.cancel')} onPress={goBack} />}
     >
       <View style={styles.content}>

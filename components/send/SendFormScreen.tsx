@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 
+import { PackagePreview } from '@/components/reader/PackagePreview';
 import { PackageSummaryRow } from '@/components/sign/PackageSummaryRow';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +19,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { usePackageExport } from '@/hooks/use-package-export';
 import { type SendResult, useSendForm } from '@/hooks/use-send-form';
-import type { PackageRecord } from '@/types/package.type';
+import type { LoadedPackage } from '@/services/packages/package-content';
 import { MAX_MESSAGE_LENGTH } from '@/validation/send.schema';
 
 import { ExportSheet } from './ExportSheet';
@@ -27,11 +28,12 @@ import { RouteOptions } from './RouteOptions';
 import { SendFooter } from './SendFooter';
 
 interface SendFormScreenProps {
-  record: PackageRecord;
+  loadedPackage: LoadedPackage;
   onFinish: (result: SendResult) => void;
 }
 
-export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
+export function SendFormScreen({ loadedPackage, onFinish }: SendFormScreenProps) {
+  const { record, content } = loadedPackage;
   const { t } = useTranslation();
   const { control, formState, submission, routeSelection } = useSendForm(record, onFinish);
   const selection = useController({
@@ -63,6 +65,7 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
           onPress={() => packageExport.start(record.id)}
         />
       }
+      preview={content.pages.length > 0 && <PackagePreview loadedPackage={loadedPackage} />}
       footer={<SendFooter routeSelection={routeSelection} submission={submission} />}
       scrollViewRef={scrollViewRef}
     >

@@ -32,7 +32,7 @@ export function SendResultScreen({ record, result }: { record: PackageRecord; re
   );
 
   return (
-    <Screen footer={footer} footerVariant="plain">
+    <Screen footer={footer} footerVariant="plain" columnWidth="narrow">
       {item && <ItemDetails item={item} />}
       {result.kind !== 'queued' && (
         <DeliverySummary

@@ -23,7 +23,8 @@ function SendFlow({ record, content }: LoadedPackage) {
     : findSignersWithoutSignatureField(record.signers, content.fields);
 
   if (result) return <SendResultScreen record={record} result={result} />;
-  if (incompleteSigners.length === 0) return <SendFormScreen record={record} onFinish={setResult} />;
+  if (incompleteSigners.length === 0)
+    return <SendFormScreen loadedPackage={{ record, content }} onFinish={setResult} />;
   return (
     <Screen title={t('send.title')}>
       <EmptyState

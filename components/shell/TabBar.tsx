@@ -17,6 +17,7 @@ import { SPACING } from '@/constants/spacing';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+import { RailHeader } from './RailHeader';
 import { TabButton } from './TabButton';
 
 const IMPORT_BUTTON_SIZE = 60;
@@ -72,7 +73,7 @@ export function TabBar({ state, navigation, badgeCounts }: TabBarProps) {
   if (isTablet) {
     return (
       <View>
-        <View style={[styles.statusBarBackground, { height: insets.top }]} />
+        <RailHeader />
         <View style={[styles.rail, { paddingLeft: insets.left }]}>
           {importButton}
           {tabList}
@@ -108,6 +109,4 @@ const useStyles = createThemedStyles((colors) => ({
   rail: { flex: 1, borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
   railTabs: { width: SIZES.navigationRail, gap: SPACING.sm },
   railImportButton: { marginVertical: SPACING.lg },
-  // The status bar's text is white, for the header beside the rail.
-  statusBarBackground: { backgroundColor: colors.headerTop },
 }));

@@ -22,6 +22,7 @@ export function OutOfTurnScreen({ nextSigner, isWaiting, onSignAs }: OutOfTurnSc
       title={t('sign.title')}
       leading="close"
       footerVariant="plain"
+      columnWidth="narrow"
       footer={<Button variant="secondary" label={t('sign.signAs.action')} onPress={onSignAs} />}
     >
       <EmptyState

@@ -9,18 +9,18 @@ import type { PageWidget } from '@/services/viewer/page-widgets';
 interface ReadOnlyWidgetProps {
   pageWidget: PageWidget;
   scale: number;
-  /** What signing will write, when this is one of the signer's Date signed fields. */
-  dateText: string | undefined;
+  /** What signing will write in this field. */
+  pendingValue?: string;
 }
 
 /** The gray outline of a field that the signer cannot edit. */
 export const ReadOnlyWidget = memo(function ReadOnlyWidget({
   pageWidget,
   scale,
-  dateText,
+  pendingValue,
 }: ReadOnlyWidgetProps) {
   const { field, widget, rect } = pageWidget;
-  const value = dateText ?? (field.isValueEdited ? field.value : undefined);
+  const value = pendingValue ?? (field.isValueEdited ? field.value : undefined);
   return (
     <View style={[getOverlayFrame(rect, scale), styles.outline, value !== undefined && styles.cover]}>
       {value !== undefined && (

@@ -26,7 +26,7 @@ interface SignAsScreenProps {
 export function SignAsScreen({ signer, onChoose }: SignAsScreenProps) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('sign.title')} leading="close">
+    <Screen title={t('sign.title')} leading="close" columnWidth="narrow">
       <View style={styles.heading}>
         <SignerAvatar order={signer.order} />
         <AppText role="heading" variant="title" align="center">

@@ -63,7 +63,7 @@ export function SigningCanvas({ form, markActions }: FormProps) {
     if (!isFillableField(field, signerId)) {
       const isOwnDate = field.type === 'date' && field.signerId === signerId;
       const dateText = isOwnDate ? formatDateSigned(field, currentTime) : undefined;
-      return <ReadOnlyWidget key={key} pageWidget={pageWidget} scale={scale} dateText={dateText} />;
+      return <ReadOnlyWidget key={key} pageWidget={pageWidget} scale={scale} pendingValue={dateText} />;
     }
     return (
       <FillableWidget

@@ -2,11 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { ICON_SIZES, RADII } from '@/constants/sizes';
-import { SPACING } from '@/constants/spacing';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Lets the Library's five filters fit a 390 pt window. */
+const HORIZONTAL_PADDING = 10;
 
 interface ChipProps {
   label: string;
@@ -51,14 +53,14 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: HORIZONTAL_PADDING,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
-  outlined: { borderWidth: 2, paddingHorizontal: SPACING.md - 1 },
+  outlined: { borderWidth: 2, paddingHorizontal: HORIZONTAL_PADDING - 1 },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
   label: { maxWidth: 220 },
 }));

@@ -6,9 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const COLUMN_WIDTHS = {
+  narrow: SIZES.maxNarrowContentWidth,
+  regular: SIZES.maxContentWidth,
+  wide: SIZES.maxWideContentWidth,
+};
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'title'> {
   /** Without a title the screen has no header. */
@@ -17,6 +24,10 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'title'> {
   banner?: ReactNode;
   /** When false, `children` fill the body without padding or a width limit: for lists and the page viewer. */
   isScrollable?: boolean;
+  /** Limits the body and the footer on a tablet. `narrow` is for steps, results and short forms. */
+  columnWidth?: keyof typeof COLUMN_WIDTHS;
+  /** Shown only on a tablet, where the body and the footer become a side panel next to it. */
+  preview?: ReactNode;
   scrollViewRef?: Ref<ScrollView>;
   /** Pinned above the keyboard and the bottom safe area. */
   footer?: ReactNode;
@@ -28,6 +39,8 @@ export function Screen({
   title,
   banner,
   isScrollable = true,
+  columnWidth = 'regular',
+  preview,
   scrollViewRef,
   footer,
   footerVariant = 'bar',
@@ -38,7 +51,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasHeader = title !== undefined;
-  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const hasPreview = useIsTablet() && Boolean(preview);
+  const sideInsets = { paddingLeft: hasPreview ? 0 : insets.left, paddingRight: insets.right };
+  const columnStyle = [styles.column, { maxWidth: COLUMN_WIDTHS[columnWidth] }];
 
   return (
     // Edge-to-edge Android does not resize the window, so both platforms need the padding behavior.
@@ -47,30 +62,43 @@ export function Screen({
       {isFocused && <StatusBar style={hasHeader ? 'light' : 'auto'} />}
       {hasHeader ? <ScreenHeader title={title} {...headerProps} /> : <View style={{ height: insets.top }} />}
       {banner}
-      <View style={[styles.body, sideInsets]}>
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.column,
-              styles.content,
-              !footer && { paddingBottom: insets.bottom + SPACING.xxxl },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
+      <View style={styles.panes}>
+        {hasPreview && (
+          <View style={[styles.preview, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
+            {preview}
+          </View>
         )}
-      </View>
-      {footer ? (
-        <View
-          style={[footerVariant === 'bar' && styles.footerBar, sideInsets, { paddingBottom: insets.bottom }]}
-        >
-          <View style={[styles.column, styles.footer]}>{footer}</View>
+        <View style={hasPreview ? styles.sidePanel : styles.body}>
+          <View style={[styles.body, sideInsets]}>
+            {isScrollable ? (
+              <ScrollView
+                ref={scrollViewRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[
+                  columnStyle,
+                  styles.content,
+                  !footer && { paddingBottom: insets.bottom + SPACING.xxxl },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+          {footer ? (
+            <View
+              style={[
+                footerVariant === 'bar' && styles.footerBar,
+                sideInsets,
+                { paddingBottom: insets.bottom },
+              ]}
+            >
+              <View style={[columnStyle, styles.footer]}>{footer}</View>
+            </View>
+          ) : null}
         </View>
-      ) : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -78,7 +106,10 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  column: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+  panes: { flex: 1, flexDirection: 'row' },
+  preview: { flex: 1, backgroundColor: colors.canvas },
+  sidePanel: { width: '50%', maxWidth: SIZES.maxNarrowContentWidth },
+  column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },

@@ -10,13 +10,15 @@ import { useTheme } from '@/hooks/use-theme';
 
 export function StatusCircles({ icon: Icon, tone }: { icon: LucideIcon; tone: Tone }) {
   const { colors } = useTheme();
+  // The warning color is a brown that is meant for text.
+  const isWarning = tone === 'warning';
   return (
     <View style={[styles.outerCircle, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Animated.View
         entering={ZoomIn.duration(TRANSITION_DURATION_MS)}
-        style={[styles.innerCircle, { backgroundColor: colors[tone] }]}
+        style={[styles.innerCircle, { backgroundColor: isWarning ? colors.accent : colors[tone] }]}
       >
-        <Icon size={ICON_SIZES.xl} color={colors.onPrimary} />
+        <Icon size={ICON_SIZES.xl} color={isWarning ? colors.onAccent : colors.onPrimary} />
       </Animated.View>
     </View>
   );

@@ -6,7 +6,7 @@ import type { AppInstance } from './app-instance';
 
 export async function openSignIn(app: AppInstance): Promise<void> {
   await app.launch();
-  await app.page.getByRole('button', { name: 'Skip' }).click();
+  await app.page.getByRole('button', { name: /Skip|Get started/ }).click();
 }
 
 export async function submitEmail({ page }: AppInstance, email: string): Promise<void> {

@@ -1,4 +1,5 @@
 export const auth = {
+  tagline: 'Your signature, wherever duty takes you',
   introduction: {
     skip: 'Skip',
     start: 'Get started',

@@ -37,6 +37,7 @@ export default function AddSelfSignedRoute() {
   return (
     <Screen
       title={t('identities.selfSigned.title')}
+      columnWidth="narrow"
       footer={
         <>
           <ErrorBanner error={submission.error} />

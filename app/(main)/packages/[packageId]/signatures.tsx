@@ -11,5 +11,5 @@ export default function SignaturesRoute() {
   const state = usePackage(packageId);
 
   if (state.status !== 'ready') return <PackageFallbackScreen title={t('inspector.title')} state={state} />;
-  return <InspectorScreen key={state.record.pdfPath} packageId={packageId} fields={state.content.fields} />;
+  return <InspectorScreen key={state.record.pdfPath} loadedPackage={state} />;
 }

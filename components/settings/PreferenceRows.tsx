@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signature from 'lucide-react-native/icons/signature';
@@ -6,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MarkImage } from '@/components/appearance/MarkImage';
-import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppearance } from '@/hooks/appearance/use-appearance';
 import { useAccountContext } from '@/hooks/use-account-context';
@@ -18,34 +15,37 @@ import { useTheme } from '@/hooks/use-theme';
 import { useTrustedCertificates } from '@/hooks/use-trusted-certificates';
 import { setAppLockEnabled } from '@/services/app-lock/app-lock';
 
-function SigningRows() {
+export function AppearanceRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const router = useRouter();
   const { signature } = useAppearance();
-  const rootCount = useTrustedCertificates('root').length;
   return (
-    <>
-      <ListRow
-        icon={Signature}
-        title={t('appearance.title')}
-        subtitle={t(`settings.appearance.${signature?.kind ?? 'missing'}`)}
-        trailing={
-          signature ? <MarkImage mark={signature.mark} color={colors.text} style={styles.mark} /> : undefined
-        }
-        onPress={() => router.push('/settings/appearance')}
-      />
-      <ListRow
-        icon={ShieldCheck}
-        title={t('trust.title')}
-        subtitle={rootCount > 0 ? t('settings.rootCount', { count: rootCount }) : t('settings.noRoots')}
-        onPress={() => router.push('/settings/trusted-roots')}
-      />
-    </>
+    <ListRow
+      icon={Signature}
+      title={t('appearance.title')}
+      subtitle={t(`settings.appearance.${signature?.kind ?? 'missing'}`)}
+      trailing={
+        signature ? <MarkImage mark={signature.mark} color={colors.text} style={styles.mark} /> : undefined
+      }
+      onPress={onPress}
+    />
   );
 }
 
-function AppLockRow() {
+export function TrustedRootsRow({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const rootCount = useTrustedCertificates('root').length;
+  return (
+    <ListRow
+      icon={ShieldCheck}
+      title={t('trust.title')}
+      subtitle={rootCount > 0 ? t('settings.rootCount', { count: rootCount }) : t('settings.noRoots')}
+      onPress={onPress}
+    />
+  );
+}
+
+export function AppLockRow() {
   const { t } = useTranslation();
   const context = useAccountContext();
   const isEnabled = useIsAppLockEnabled();
@@ -64,22 +64,6 @@ function AppLockRow() {
       value={isEnabled}
       onValueChange={change.run}
     />
-  );
-}
-
-export function PreferenceSections() {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionTitle title={t('settings.signing')} />
-      <Card variant="rows">
-        <SigningRows />
-      </Card>
-      <SectionTitle title={t('settings.security')} />
-      <Card variant="rows">
-        <AppLockRow />
-      </Card>
-    </>
   );
 }
 
