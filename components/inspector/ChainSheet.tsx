@@ -1,11 +1,19 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CertificateDetails } from '@/components/certificates/CertificateDetails';
+import { TRUST_ROLE_ICONS } from '@/components/trust/trust-icons';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Certificate } from '@/core/pki/certificate.type';
+
+const ROLE_ICONS = {
+  signer: UserRound,
+  authority: TRUST_ROLE_ICONS.intermediate,
+  root: TRUST_ROLE_ICONS.root,
+};
 
 interface ChainSheetProps {
   isOpen: boolean;
@@ -29,6 +37,7 @@ function ChainContent({ chain }: Pick<ChainSheetProps, 'chain'>) {
           <ChoiceRow
             key={index}
             role="radio"
+            icon={ROLE_ICONS[getChainRole(certificate, index)]}
             title={certificate.displayName}
             subtitle={t(`inspector.chain.${getChainRole(certificate, index)}`)}
             isChecked={certificate === selectedCertificate}
