@@ -15,7 +15,6 @@ export interface StepFrame {
 interface StepScreenProps extends StepFrame {
   primaryAction?: ButtonAction;
   headerActions?: ReactNode;
-  preview?: ReactNode;
   children?: ReactNode;
 }
 
@@ -26,7 +25,6 @@ export function StepScreen({
   primaryAction,
   secondaryAction,
   headerActions,
-  preview,
   children,
 }: StepScreenProps) {
   useHardwareBack(() => onBack?.());
@@ -43,7 +41,6 @@ export function StepScreen({
       leading={onBack ? 'back' : 'none'}
       onLeadingPress={onBack}
       actions={headerActions}
-      preview={preview}
       footer={footer}
       footerVariant="plain"
       columnWidth="narrow"

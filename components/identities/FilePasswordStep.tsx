@@ -32,7 +32,6 @@ export function FilePasswordStep({ fileName, onChangeFile, onSubmit }: FilePassw
   return (
     <Screen
       title={t('identities.types.caIssued')}
-      columnWidth="narrow"
       footer={
         <Button
           label={t('identities.file.import')}

@@ -12,7 +12,6 @@ export function FileSelectionStep({ fileSelection }: { fileSelection: AsyncActio
   return (
     <Screen
       title={t('identities.types.caIssued')}
-      columnWidth="narrow"
       footer={
         <Button
           icon={FolderOpen}

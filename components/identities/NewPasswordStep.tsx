@@ -31,7 +31,6 @@ export function NewPasswordStep({ certificate, onSubmit }: NewPasswordStepProps)
   return (
     <Screen
       title={t('identities.types.caIssued')}
-      columnWidth="narrow"
       footer={
         <>
           <ErrorBanner error={submission.error} />

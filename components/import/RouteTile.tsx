@@ -43,6 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.md,
     backgroundColor: colors.primaryTint,
   },
-  tabletArtwork: { height: 144 },
+  tabletArtwork: { height: 216 },
   text: { padding: SPACING.sm },
 }));

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CertificateReviewSheet } from '@/components/certificates/CertificateReviewSheet';
-import { PackagePreview } from '@/components/reader/PackagePreview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconText } from '@/components/ui/IconText';
@@ -13,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useSignatureReport } from '@/hooks/library/use-signature-report';
 import type { ReportedSignature, SignatureReport } from '@/services/library/signature-report';
-import type { LoadedPackage } from '@/services/packages/package-content';
+import type { FieldRecord } from '@/types/package-content.type';
 
 import { ChainSheet } from './ChainSheet';
 import { ChangesSheet } from './ChangesSheet';
@@ -56,9 +55,13 @@ function ReportContent({ packageId, report, onOpenSheet }: ReportContentProps) {
   );
 }
 
-export function InspectorScreen({ loadedPackage }: { loadedPackage: LoadedPackage }) {
-  const packageId = loadedPackage.record.id;
-  const { fields, pages } = loadedPackage.content;
+export function InspectorScreen({
+  packageId,
+  fields,
+}: {
+  packageId: string;
+  fields: readonly FieldRecord[];
+}) {
   const { t } = useTranslation();
   const report = useSignatureReport(packageId);
   const [sheet, setSheet] = useState<SignatureSheet | null>(null);
@@ -71,10 +74,7 @@ export function InspectorScreen({ loadedPackage }: { loadedPackage: LoadedPackag
   }
 
   return (
-    <Screen
-      title={t('inspector.title')}
-      preview={pages.length > 0 && <PackagePreview loadedPackage={loadedPackage} />}
-    >
+    <Screen title={t('inspector.title')}>
       {report.status === 'loading' && <SkeletonList rowCount={3} />}
       {report.status === 'error' && <ErrorState error={report.error} onRetry={report.retry} />}
       {report.status === 'ready' && (

@@ -49,7 +49,7 @@ export function LibraryScreen() {
 
   return (
     <SplitPanes
-      list={<LibraryListPane list={list} selectedId={selectedId} onOpenPackage={openPackage} />}
+      primary={<LibraryListPane list={list} selectedId={selectedId} onOpenPackage={openPackage} />}
       detail={hasDetailPane && detail}
     />
   );

@@ -28,7 +28,7 @@ export function CurrentVersionReader({ packageId, initialPageIndex }: CurrentVer
       path={record.pdfPath}
       pages={content.pages}
       initialPageIndex={initialPageIndex in content.pages ? initialPageIndex : 0}
-      draftFields={content.fields.filter(({ isNew, isValueEdited }) => isNew || isValueEdited)}
+      fields={content.fields}
       banner={
         record.isModified && <Banner variant="strip" tone="error" title={t('inspector.results.modified')} />
       }

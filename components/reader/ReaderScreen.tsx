@@ -11,41 +11,54 @@ import { useAppContext } from '@/hooks/use-app-context';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useViewport } from '@/hooks/use-viewport';
-import { listPageWidgets } from '@/services/viewer/page-widgets';
+import { listPageWidgets, type PageWidget } from '@/services/viewer/page-widgets';
 import type { FieldRecord } from '@/types/package-content.type';
 
-interface ReaderScreenProps {
-  title: string;
+export interface ReaderScreenProps {
+  /** Without a title the screen has no header. */
+  title?: string;
+  /** Shown beside another screen, without the Close button and the thumbnails. */
+  isPane?: boolean;
   path: string;
   /** Not empty. */
   pages: PageGeometry[];
   initialPageIndex?: number;
-  /** A draft's fields and values that the file does not hold yet. */
-  draftFields?: FieldRecord[];
+  fields?: FieldRecord[];
+  /** By default, draws the fields and values of a draft that the file does not hold yet. */
+  renderWidget?: (pageWidget: PageWidget, scale: number) => ReactNode;
   banner?: ReactNode;
+}
+
+function renderDraftWidget(pageWidget: PageWidget, scale: number): ReactNode {
+  const { key, field } = pageWidget;
+  return (
+    (field.isNew || field.isValueEdited) && <ReadOnlyWidget key={key} pageWidget={pageWidget} scale={scale} />
+  );
 }
 
 export function ReaderScreen({
   title,
+  isPane = false,
   path,
   pages,
   initialPageIndex,
-  draftFields = [],
+  fields = [],
+  renderWidget = renderDraftWidget,
   banner,
 }: ReaderScreenProps) {
   const styles = useStyles();
   const bottomInset = { paddingBottom: useSafeAreaInsets().bottom };
-  const hasThumbnails = useIsTablet() && pages.length > 1;
+  const hasThumbnails = useIsTablet() && !isPane && pages.length > 1;
   const uri = useAppContext().fileSystem.getUri(path);
   const viewport = useViewport(pages, initialPageIndex);
   const { pageIndex, targetTransform } = viewport;
 
-  const pageOverlay = listPageWidgets(draftFields, pages, pageIndex).map((pageWidget) => (
-    <ReadOnlyWidget key={pageWidget.key} pageWidget={pageWidget} scale={targetTransform.scale} />
-  ));
+  const pageOverlay = listPageWidgets(fields, pages, pageIndex).map((pageWidget) =>
+    renderWidget(pageWidget, targetTransform.scale),
+  );
 
   return (
-    <Screen title={title} leading="close" banner={banner} isScrollable={false}>
+    <Screen title={title} leading={isPane ? 'none' : 'close'} banner={banner} isScrollable={false}>
       <View style={styles.body}>
         {hasThumbnails && (
           <View style={[styles.thumbnails, bottomInset]}>

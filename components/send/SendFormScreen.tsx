@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 
-import { PackagePreview } from '@/components/reader/PackagePreview';
 import { PackageSummaryRow } from '@/components/sign/PackageSummaryRow';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -19,7 +18,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { usePackageExport } from '@/hooks/use-package-export';
 import { type SendResult, useSendForm } from '@/hooks/use-send-form';
-import type { LoadedPackage } from '@/services/packages/package-content';
+import type { PackageRecord } from '@/types/package.type';
 import { MAX_MESSAGE_LENGTH } from '@/validation/send.schema';
 
 import { ExportSheet } from './ExportSheet';
@@ -28,12 +27,11 @@ import { RouteOptions } from './RouteOptions';
 import { SendFooter } from './SendFooter';
 
 interface SendFormScreenProps {
-  loadedPackage: LoadedPackage;
+  record: PackageRecord;
   onFinish: (result: SendResult) => void;
 }
 
-export function SendFormScreen({ loadedPackage, onFinish }: SendFormScreenProps) {
-  const { record, content } = loadedPackage;
+export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
   const { t } = useTranslation();
   const { control, formState, submission, routeSelection } = useSendForm(record, onFinish);
   const selection = useController({
@@ -65,7 +63,6 @@ export function SendFormScreen({ loadedPackage, onFinish }: SendFormScreenProps)
           onPress={() => packageExport.start(record.id)}
         />
       }
-      preview={content.pages.length > 0 && <PackagePreview loadedPackage={loadedPackage} />}
       footer={<SendFooter routeSelection={routeSelection} submission={submission} />}
       scrollViewRef={scrollViewRef}
     >

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PackageFallbackScreen } from '@/components/package/PackageFallbackScreen';
+import { PreviewPane } from '@/components/reader/PreviewPane';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { SplitPanes } from '@/components/ui/SplitPanes';
 import { usePackage } from '@/hooks/use-package';
 import type { SendResult } from '@/hooks/use-send-form';
 import { findSignersWithoutSignatureField } from '@/services/packages/draft-layout';
@@ -23,8 +25,16 @@ function SendFlow({ record, content }: LoadedPackage) {
     : findSignersWithoutSignatureField(record.signers, content.fields);
 
   if (result) return <SendResultScreen record={record} result={result} />;
-  if (incompleteSigners.length === 0)
-    return <SendFormScreen loadedPackage={{ record, content }} onFinish={setResult} />;
+  if (incompleteSigners.length === 0) {
+    return (
+      <SplitPanes
+        primary={<SendFormScreen record={record} onFinish={setResult} />}
+        detail={
+          content.pages.length > 0 && <PreviewPane title={record.title} loadedPackage={{ record, content }} />
+        }
+      />
+    );
+  }
   return (
     <Screen title={t('send.title')}>
       <EmptyState

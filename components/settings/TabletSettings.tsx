@@ -43,5 +43,5 @@ export function TabletSettings() {
       }
     />
   );
-  return <SplitPanes list={list} detail={<Pane leading="none" />} />;
+  return <SplitPanes primary={list} detail={<Pane leading="none" />} />;
 }

@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIdentityRowProps } from '@/components/authenticate/IdentitySummary';
 import { VerifyResultBadge } from '@/components/inspector/VerifyResultBadge';
-import { PackagePreview } from '@/components/reader/PackagePreview';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
@@ -69,11 +68,7 @@ export function ResultStep({ form, onNextTurn }: ResultStepProps) {
   const onSignNext = nextSigner && isUserNext ? () => onNextTurn(nextSigner.id) : undefined;
 
   return (
-    <Screen
-      preview={<PackagePreview loadedPackage={form} signerId={turn.signer.id} />}
-      footerVariant="plain"
-      footer={<ResultActions record={record} onSignNext={onSignNext} />}
-    >
+    <Screen footerVariant="plain" footer={<ResultActions record={record} onSignNext={onSignNext} />}>
       <View style={styles.content}>
         {isDeclined ? (
           <ResultHeading

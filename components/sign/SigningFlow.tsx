@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PreviewPane } from '@/components/reader/PreviewPane';
+import { SplitPanes } from '@/components/ui/SplitPanes';
 import { useIdentityChoice } from '@/hooks/sign/use-identity-choice';
 import { type SignablePackage, useSigningForm } from '@/hooks/sign/use-signing-form';
 import { useAuthenticationSession } from '@/hooks/use-authentication-session';
@@ -9,6 +11,7 @@ import { useIsTablet } from '@/hooks/use-is-tablet';
 import type { SigningTurn } from '@/services/signing/signing-access';
 
 import { AuthenticationStep } from './AuthenticationStep';
+import { EntriesPane } from './EntriesPane';
 import { FillStep } from './FillStep';
 import { ResultStep } from './ResultStep';
 import { SummaryStep } from './SummaryStep';
@@ -44,24 +47,39 @@ export function SigningFlow({ signablePackage, turn, onNextTurn }: SigningFlowPr
       );
     case 'summary':
       return (
-        <SummaryStep
-          form={form}
-          identitySelection={identitySelection}
-          onContinue={() => setStep('authenticate')}
-          onBack={() => setStep('fill')}
+        <SplitPanes
+          primary={
+            <SummaryStep
+              form={form}
+              identitySelection={identitySelection}
+              onContinue={() => setStep('authenticate')}
+              onBack={() => setStep('fill')}
+            />
+          }
+          detail={<EntriesPane form={form} />}
         />
       );
     case 'authenticate':
       return (
-        <AuthenticationStep
-          form={form}
-          session={session}
-          identitySelection={identitySelection}
-          onSigned={() => setStep('result')}
-          onCancel={() => setStep('summary')}
+        <SplitPanes
+          primary={
+            <AuthenticationStep
+              form={form}
+              session={session}
+              identitySelection={identitySelection}
+              onSigned={() => setStep('result')}
+              onCancel={() => setStep('summary')}
+            />
+          }
+          detail={<EntriesPane form={form} />}
         />
       );
     case 'result':
-      return <ResultStep form={form} onNextTurn={onNextTurn} />;
+      return (
+        <SplitPanes
+          primary={<ResultStep form={form} onNextTurn={onNextTurn} />}
+          detail={<PreviewPane loadedPackage={form} signerId={turn.signer.id} />}
+        />
+      );
   }
 }

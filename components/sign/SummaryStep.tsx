@@ -18,7 +18,6 @@ import { formatDate } from '@/locales/format-date';
 import { findAppliedMark, isFieldFilled } from '@/services/signing/signing-draft';
 import { getStoredCertificate } from '@/services/trust/stored-certificate';
 
-import { EntriesPreview } from './EntriesPreview';
 import { IdentitySection } from './IdentitySection';
 import { PackageSummaryRow } from './PackageSummaryRow';
 
@@ -73,7 +72,6 @@ export function SummaryStep({ form, identitySelection, onContinue, onBack }: Sum
     <StepScreen
       title={t('sign.summary.title')}
       onBack={onBack}
-      preview={<EntriesPreview form={form} />}
       primaryAction={
         identity ? { label: t('common.continue'), isDisabled: isGuarded, onPress: onContinue } : undefined
       }

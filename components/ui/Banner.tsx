@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   action: { justifyContent: 'center' },
   cardAction: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
-  stripAction: { marginVertical: -SPACING.sm },
+  stripAction: { alignItems: 'flex-end', marginVertical: -SPACING.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
-import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -24,10 +23,8 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'title'> {
   banner?: ReactNode;
   /** When false, `children` fill the body without padding or a width limit: for lists and the page viewer. */
   isScrollable?: boolean;
-  /** Limits the body and the footer on a tablet. `narrow` is for steps, results and short forms. */
+  /** Limits the body and the footer on a tablet. `narrow` is for steps and results. */
   columnWidth?: keyof typeof COLUMN_WIDTHS;
-  /** Shown only on a tablet, where the body and the footer become a side panel next to it. */
-  preview?: ReactNode;
   scrollViewRef?: Ref<ScrollView>;
   /** Pinned above the keyboard and the bottom safe area. */
   footer?: ReactNode;
@@ -40,7 +37,6 @@ export function Screen({
   banner,
   isScrollable = true,
   columnWidth = 'regular',
-  preview,
   scrollViewRef,
   footer,
   footerVariant = 'bar',
@@ -51,8 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasHeader = title !== undefined;
-  const hasPreview = useIsTablet() && Boolean(preview);
-  const sideInsets = { paddingLeft: hasPreview ? 0 : insets.left, paddingRight: insets.right };
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const columnStyle = [styles.column, { maxWidth: COLUMN_WIDTHS[columnWidth] }];
 
   return (
@@ -62,43 +57,30 @@ export function Screen({
       {isFocused && <StatusBar style={hasHeader ? 'light' : 'auto'} />}
       {hasHeader ? <ScreenHeader title={title} {...headerProps} /> : <View style={{ height: insets.top }} />}
       {banner}
-      <View style={styles.panes}>
-        {hasPreview && (
-          <View style={[styles.preview, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
-            {preview}
-          </View>
+      <View style={[styles.body, sideInsets]}>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              columnStyle,
+              styles.content,
+              !footer && { paddingBottom: insets.bottom + SPACING.xxxl },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
         )}
-        <View style={hasPreview ? styles.sidePanel : styles.body}>
-          <View style={[styles.body, sideInsets]}>
-            {isScrollable ? (
-              <ScrollView
-                ref={scrollViewRef}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  columnStyle,
-                  styles.content,
-                  !footer && { paddingBottom: insets.bottom + SPACING.xxxl },
-                ]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-          </View>
-          {footer ? (
-            <View
-              style={[
-                footerVariant === 'bar' && styles.footerBar,
-                sideInsets,
-                { paddingBottom: insets.bottom },
-              ]}
-            >
-              <View style={[columnStyle, styles.footer]}>{footer}</View>
-            </View>
-          ) : null}
-        </View>
       </View>
+      {footer ? (
+        <View
+          style={[footerVariant === 'bar' && styles.footerBar, sideInsets, { paddingBottom: insets.bottom }]}
+        >
+          <View style={[columnStyle, styles.footer]}>{footer}</View>
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -106,9 +88,6 @@ export function Screen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  panes: { flex: 1, flexDirection: 'row' },
-  preview: { flex: 1, backgroundColor: colors.canvas },
-  sidePanel: { width: '50%', maxWidth: SIZES.maxNarrowContentWidth },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   footerBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-/** The tablet layout of a tab: two `Screen`s side by side. Without `detail`, the list fills the window. */
-export function SplitPanes({ list, detail }: { list: ReactNode; detail: ReactNode }) {
+/** Two `Screen`s side by side on a tablet. On a phone, or without `detail`, `primary` fills the window. */
+export function SplitPanes({ primary, detail }: { primary: ReactNode; detail: ReactNode }) {
   const styles = useStyles();
+  const hasDetail = useIsTablet() && Boolean(detail);
   return (
     <View style={styles.panes}>
-      <View style={detail ? styles.listPane : styles.fullPane}>{list}</View>
-      {detail}
+      <View style={hasDetail ? styles.primaryPane : styles.fullPane}>{primary}</View>
+      {hasDetail && detail}
     </View>
   );
 }
@@ -17,5 +19,5 @@ export function SplitPanes({ list, detail }: { list: ReactNode; detail: ReactNod
 const useStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   fullPane: { flex: 1 },
-  listPane: { width: '50%', maxWidth: 400, borderRightWidth: 1, borderRightColor: colors.border },
+  primaryPane: { width: '50%', maxWidth: 400, borderRightWidth: 1, borderRightColor: colors.border },
 }));

@@ -2,8 +2,7 @@ export const appearance = {
   title: 'Signature appearance',
   intro: {
     title: 'Set it once, then tap to sign',
-    description:
-      'This is what people see on the page. Your card or certificate is what proves that you signed.',
+    description: 'People see this on the page. Your card or certificate is the proof.',
   },
   createHint: 'Draw it, or choose a typed style',
   removeDescription: 'Documents that you already signed don’t change.',

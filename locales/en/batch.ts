@@ -3,7 +3,7 @@ export const batch = {
   intro: 'Enter your PIN or password once. Then read each document and sign it with one tap.',
   empty: {
     title: 'Nothing awaits your signature',
-    description: 'Documents that reach your turn appear here, so that you can sign them all with one PIN.',
+    description: 'Documents that reach your turn appear here, ready to sign in one go.',
   },
   selectedCount: '{{selectedCount}} of {{total}} selected',
   selectAll: 'Select all',

@@ -16,7 +16,7 @@ export const cards = {
     description: 'Some PIV cards and security keys work by tapping. Most CACs need a card reader.',
   },
   tap: {
-    title: 'Hold your card to the back of your phone',
+    title: 'Hold your card to the back of this device',
     description: 'Keep it flat and still, near the camera, until the app has finished.',
   },
   pairing: {

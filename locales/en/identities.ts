@@ -4,13 +4,34 @@ export const identities = {
   added: 'Identity added',
   empty: {
     title: 'No identities yet',
-    description: 'An identity proves that a signature is yours. Add one to start signing, even offline.',
+    description: 'An identity proves that a signature is yours. Add one to start signing.',
   },
   add: {
     title: 'Add an identity',
-    card: 'CAC or PIV, with a reader or by tapping',
-    caIssued: 'A .p12 or .pfx file from your organization',
+    card: 'CAC or PIV, by reader or tap',
+    caIssued: 'Your organization’s .p12 or .pfx',
     selfSigned: 'Create one on this device',
+  },
+  guide: {
+    title: 'How it works',
+    card: {
+      source: { title: 'Plug in a reader, or tap', description: 'Standard USB smart card readers work.' },
+      confirmation: { title: 'Pick a certificate', description: 'Adding it takes no PIN.' },
+      signing: { title: 'Sign anywhere, even offline', description: 'The card itself makes each signature.' },
+    },
+    caIssued: {
+      source: { title: 'Find the file', description: 'It holds your certificate and its key.' },
+      confirmation: { title: 'Unlock it', description: 'Its key stays encrypted on this device.' },
+      signing: { title: 'Sign anywhere, even offline', description: 'No card or reader is needed.' },
+    },
+    selfSigned: {
+      source: { title: 'Say who you are', description: 'Your name appears on each signature.' },
+      confirmation: { title: 'Protect your key', description: 'It’s made here, and stays on this device.' },
+      signing: {
+        title: 'Sign anywhere, even offline',
+        description: 'Share its fingerprint so that others can trust it.',
+      },
+    },
   },
   status: {
     expiresToday: 'Expires today',

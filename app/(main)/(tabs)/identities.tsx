@@ -19,7 +19,7 @@ export default function IdentitiesRoute() {
   }
   return (
     <SplitPanes
-      list={
+      primary={
         <IdentityListScreen
           identities={identities}
           selectedIdentityId={selectedIdentity.id}

@@ -24,7 +24,7 @@ export default function OutboxRoute() {
     <>
       {isTablet && selectedItem ? (
         <SplitPanes
-          list={
+          primary={
             <OutboxListScreen
               sections={sections}
               selectedItemId={selectedId}

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CardReadingFlow } from '@/components/cards/CardReadingFlow';
 import { CertificateChoiceStep } from '@/components/cards/CertificateChoiceStep';
+import { IdentityGuideLayout } from '@/components/identities/IdentityGuideLayout';
 import { useAddCard } from '@/hooks/use-add-card';
 import { useGoBack } from '@/hooks/use-go-back';
 
-export default function AddCardScreen() {
+function AddCardFlow() {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { candidates, showCandidates, clearCandidates, saving } = useAddCard();
@@ -19,5 +20,13 @@ export default function AddCardScreen() {
       isSaving={saving.isPending}
       onConfirm={saving.run}
     />
+  );
+}
+
+export default function AddCardRoute() {
+  return (
+    <IdentityGuideLayout type="card">
+      <AddCardFlow />
+    </IdentityGuideLayout>
   );
 }

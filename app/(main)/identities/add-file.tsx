@@ -1,10 +1,11 @@
 import { FilePasswordStep } from '@/components/identities/FilePasswordStep';
 import { FileSelectionStep } from '@/components/identities/FileSelectionStep';
+import { IdentityGuideLayout } from '@/components/identities/IdentityGuideLayout';
 import { NewPasswordStep } from '@/components/identities/NewPasswordStep';
 import { usePkcs12Import } from '@/hooks/use-pkcs12-import';
 import { useScreenCaptureGuard } from '@/hooks/use-screen-capture-guard';
 
-export default function AddFileRoute() {
+function AddFileFlow() {
   const { step, fileSelection, submitFilePassword, saveCredential } = usePkcs12Import();
   useScreenCaptureGuard();
 
@@ -27,4 +28,12 @@ export default function AddFileRoute() {
         />
       );
   }
+}
+
+export default function AddFileRoute() {
+  return (
+    <IdentityGuideLayout type="caIssued">
+      <AddFileFlow />
+    </IdentityGuideLayout>
+  );
 }

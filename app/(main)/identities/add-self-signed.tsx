@@ -2,6 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IDENTITY_ICONS } from '@/components/identities/identity-icons';
+import { IdentityGuideLayout } from '@/components/identities/IdentityGuideLayout';
 import { NewPasswordFields } from '@/components/identities/NewPasswordFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -35,48 +36,49 @@ export default function AddSelfSignedRoute() {
   useScreenCaptureGuard();
 
   return (
-    <Screen
-      title={t('identities.selfSigned.title')}
-      columnWidth="narrow"
-      footer={
-        <>
-          <ErrorBanner error={submission.error} />
-          <Button
-            label={t('identities.selfSigned.create')}
-            isLoading={submission.isPending}
-            onPress={submission.run}
+    <IdentityGuideLayout type="selfSigned">
+      <Screen
+        title={t('identities.selfSigned.title')}
+        footer={
+          <>
+            <ErrorBanner error={submission.error} />
+            <Button
+              label={t('identities.selfSigned.create')}
+              isLoading={submission.isPending}
+              onPress={submission.run}
+            />
+          </>
+        }
+      >
+        <Banner
+          title={t('identities.selfSigned.noticeTitle')}
+          description={t('identities.selfSigned.noticeDescription')}
+        />
+        <Card>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('identities.selfSigned.nameLabel')}
+            {...NAME_INPUT_PROPS}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('email')}
           />
-        </>
-      }
-    >
-      <Banner
-        title={t('identities.selfSigned.noticeTitle')}
-        description={t('identities.selfSigned.noticeDescription')}
-      />
-      <Card>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('identities.selfSigned.nameLabel')}
-          {...NAME_INPUT_PROPS}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('email')}
-        />
-        <FormTextField
-          control={form.control}
-          name="email"
-          label={t('identities.selfSigned.emailLabel')}
-          {...EMAIL_INPUT_PROPS}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormProvider {...form}>
-          <NewPasswordFields onSubmit={submission.run} />
-        </FormProvider>
-        <IconText icon={IDENTITY_ICONS.selfSigned} text={t('identities.selfSigned.specification')} />
-      </Card>
-    </Screen>
+          <FormTextField
+            control={form.control}
+            name="email"
+            label={t('identities.selfSigned.emailLabel')}
+            {...EMAIL_INPUT_PROPS}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <FormProvider {...form}>
+            <NewPasswordFields onSubmit={submission.run} />
+          </FormProvider>
+          <IconText icon={IDENTITY_ICONS.selfSigned} text={t('identities.selfSigned.specification')} />
+        </Card>
+      </Screen>
+    </IdentityGuideLayout>
   );
 }

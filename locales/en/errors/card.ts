@@ -54,7 +54,7 @@ export const cardErrors = {
   },
   cardScanTimeout: {
     title: 'No card was found',
-    description: 'Take the card out of its holder and hold it flat against the back of your phone.',
+    description: 'Take the card out of its holder and hold it flat against the back of this device.',
   },
   cardAccessDenied: {
     title: 'The card refused access',
@@ -79,7 +79,7 @@ export const cardErrors = {
   },
   cardUnsupported: {
     title: 'This isn’t a CAC or PIV card',
-    description: 'Check that you’re using the right card, and keep other cards away from the phone.',
+    description: 'Check that you’re using the right card, and keep other cards away from this device.',
   },
   cardKeyUnsupported: {
     title: 'This card’s key isn’t supported',

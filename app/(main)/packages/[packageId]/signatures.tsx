@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { InspectorScreen } from '@/components/inspector/InspectorScreen';
 import { PackageFallbackScreen } from '@/components/package/PackageFallbackScreen';
+import { PreviewPane } from '@/components/reader/PreviewPane';
+import { SplitPanes } from '@/components/ui/SplitPanes';
 import { usePackage } from '@/hooks/use-package';
 
 export default function SignaturesRoute() {
@@ -11,5 +13,13 @@ export default function SignaturesRoute() {
   const state = usePackage(packageId);
 
   if (state.status !== 'ready') return <PackageFallbackScreen title={t('inspector.title')} state={state} />;
-  return <InspectorScreen key={state.record.pdfPath} loadedPackage={state} />;
+
+  const { record, content } = state;
+  return (
+    <SplitPanes
+      key={record.pdfPath}
+      primary={<InspectorScreen packageId={packageId} fields={content.fields} />}
+      detail={content.pages.length > 0 && <PreviewPane title={record.title} loadedPackage={state} />}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { MarkImage } from '@/components/appearance/MarkImage';
-import { PackagePreview } from '@/components/reader/PackagePreview';
+import { PreviewPane } from '@/components/reader/PreviewPane';
 import { getOverlayFrame } from '@/components/viewer/overlay-frame';
 import type { SigningForm } from '@/hooks/sign/use-signing-form';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -9,7 +9,7 @@ import type { PageWidget } from '@/services/viewer/page-widgets';
 import { ReadOnlyWidget } from './ReadOnlyWidget';
 
 /** The pages with the signer's entries, which cannot be edited here. */
-export function EntriesPreview({ form }: { form: SigningForm }) {
+export function EntriesPane({ form }: { form: SigningForm }) {
   const currentTime = useCurrentTime();
   const signerId = form.turn.signer.id;
 
@@ -25,5 +25,12 @@ export function EntriesPreview({ form }: { form: SigningForm }) {
     return <ReadOnlyWidget key={key} pageWidget={pageWidget} scale={scale} pendingValue={value} />;
   }
 
-  return <PackagePreview loadedPackage={form} signerId={signerId} renderWidget={renderWidget} />;
+  return (
+    <PreviewPane
+      title={form.record.title}
+      loadedPackage={form}
+      signerId={signerId}
+      renderWidget={renderWidget}
+    />
+  );
 }
