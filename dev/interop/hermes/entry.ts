@@ -1,0 +1,11 @@
+export { createMemorySource } from '@/core/byte-source';
+export { computeSourceHash } from '@/core/digest';
+export { createFlattenedCopy } from '@/core/package/flatten-package';
+export { appendPrepareRevision } from '@/core/package/prepare-package';
+export { createSignerRevisions } from '@/core/package/sign-package';
+export { verifyDocument } from '@/core/package/verify-document';
+export { createCryptoProvider } from '@/core/pki/crypto-provider';
+export { readPkcs12 } from '@/core/pki/pkcs12';
+export { createSoftwareSigningKey } from '@/core/pki/software-key';
+export { i18n } from '@/locales/i18n';
+export { createTypedMark, loadStyleFont } from '@/services/appearance/typed-mark';
