@@ -30,9 +30,9 @@ export const library = {
     offline: 'Offline.',
     canSign: 'You can still sign.',
     unsentCount: '{{count}} waiting to send.',
-    unreadable_one: '{{count}} document can’t be shown',
-    unreadable_other: '{{count}} documents can’t be shown',
-    unreadableAdvice: 'Nothing was deleted. Update the app, or import your copy again.',
+    unreadable_one: '{{count}} saved item can’t be read',
+    unreadable_other: '{{count}} saved items can’t be read',
+    unreadableAdvice: 'Nothing was deleted. Update the app, or add or send again what’s missing.',
   },
   empty: {
     import: 'Import a document',
