@@ -1,14 +1,13 @@
 import { z } from 'zod';
 
 import { createMemoryKeyValueStore } from '@/dev/fakes/memory-key-value-store';
-import type { KeyValueStore } from '@/types/storage.type';
 
 import { createRecordCollection } from './record-collection';
 
 const counterSchema = z.object({ id: z.string(), count: z.int() });
 const NEWER_FORMAT_TEXT = JSON.stringify({ formatVersion: 99, value: { id: 'a', count: 1 } });
 
-function createCounters(keyValueStore: KeyValueStore = createMemoryKeyValueStore(), keyPrefix = 'counters/') {
+function createCounters(keyValueStore = createMemoryKeyValueStore(), keyPrefix = 'counters/') {
   return createRecordCollection(keyValueStore, keyPrefix, counterSchema);
 }
 

@@ -67,7 +67,7 @@ describe.each(FIXTURE_VERSIONS)('the storage of version %s', (version) => {
     return getFirstElement(account.stores.packages.listRecords().filter((record) => record.title === title));
   }
 
-  it('has no record that is unreadable or ignored', async () => {
+  it('has no record that is unreadable or ignored', () => {
     const loadedCount = [...countLoadedRecords(account).values()].reduce((sum, count) => sum + count);
 
     expect(loadedCount).toBe(readFixture(version).records.entries.size);

@@ -1,13 +1,9 @@
-import { createSignerRecord, type DraftLayout } from '@/services/packages/draft-layout';
+import { createSignerRecord, type DraftLayout, renumberSigners } from '@/services/packages/draft-layout';
 import type { SignerRecord } from '@/types/package.type';
 
 import { withSigner } from './field-assignment';
 
 export type Person = Pick<SignerRecord, 'name' | 'email'>;
-
-function renumberSigners(signers: readonly SignerRecord[]): SignerRecord[] {
-  return signers.map((signer, index) => ({ ...signer, order: index + 1 }));
-}
 
 export function addSigner(layout: DraftLayout, signerId: string, person: Person): DraftLayout {
   return {
