@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Emblem } from '@/components/illustrations/Emblem';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Seal } from '@/components/ui/Seal';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import type { AsyncAction } from '@/hooks/use-async-action';
@@ -30,7 +30,9 @@ export function LockScreen({ unlock }: { unlock: AsyncAction }) {
       <StatusBar style="light" />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, insetPadding]}>
         <View style={styles.message}>
-          <Seal size={112} />
+          <View style={styles.emblem}>
+            <Emblem />
+          </View>
           <AppText role="heading" variant="display" color="onHeader" align="center" style={styles.title}>
             {t('settings.appLock.lockedTitle')}
           </AppText>
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xxl,
   },
+  emblem: { width: 240, height: 240 },
   title: { marginTop: SPACING.lg },
 });

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
+import { Emblem } from '@/components/illustrations/Emblem';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -18,8 +19,6 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
-
-import { Emblem } from './Emblem';
 
 const CARD_OVERLAP = SPACING.huge;
 

@@ -60,7 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    maxHeight: ROW_COUNT * KEY_SIZE + (ROW_COUNT - 1) * SPACING.lg,
+    maxHeight: ROW_COUNT * KEY_SIZE + (ROW_COUNT - 1) * SPACING.md,
+    marginTop: SPACING.xs,
   },
   row: {
     flexGrow: 1,

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
-import Signature from 'lucide-react-native/icons/signature';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +32,7 @@ function ReportContent({ packageId, report, onOpenSheet }: ReportContentProps) {
   if (!hasSignatures && report.modifications.length === 0) {
     return (
       <EmptyState
-        icon={Signature}
+        illustration="prepare"
         title={t('inspector.empty.title')}
         description={t('inspector.empty.description')}
       />

@@ -1,5 +1,4 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -85,7 +84,7 @@ export function PhotoDocumentScreen() {
         </PhotoEditorLayout>
       ) : (
         <EmptyState
-          icon={Images}
+          illustration="import"
           title={t('photos.empty.title')}
           description={t('photos.empty.description')}
           action={addAction}

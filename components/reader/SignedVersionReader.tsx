@@ -28,12 +28,13 @@ export function SignedVersionReader({
   const title = t('inspector.signedVersion.title');
   if (state.status !== 'ready') return <PackageFallbackScreen title={title} leading="close" state={state} />;
 
-  const { path, pages, signerName } = state.value;
+  const { path, pages, signaturePageIndex, signerName } = state.value;
   return (
     <ReaderScreen
       title={title}
       path={path}
       pages={pages}
+      initialPageIndex={signaturePageIndex}
       banner={
         <Banner
           variant="strip"

@@ -93,6 +93,8 @@ const useStyles = createThemedStyles((colors) => ({
     width: '88%',
     maxWidth: SIZES.maxDialogWidth,
     marginTop: SPACING.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADII.xl,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.overlay,

@@ -1,13 +1,12 @@
 export const auth = {
-  tagline: 'Your signature, wherever duty takes you',
+  tagline: 'Sign wherever duty takes you',
   introduction: {
     skip: 'Skip',
     start: 'Get started',
     position: 'Page {{pageNumber}} of {{pageCount}}',
     card: {
       title: 'Sign with your CAC or PIV card',
-      description:
-        'Connect a reader or tap a contactless card, then enter your PIN. Your key never leaves the card.',
+      description: 'Insert or tap your card, then enter your PIN. Your key never leaves the card.',
     },
     prepare: {
       title: 'Prepare any form by touch',
@@ -15,7 +14,7 @@ export const auth = {
     },
     offline: {
       title: 'No signal needed',
-      description: 'Sign and verify entirely on this device. Whatever you send goes out when you reconnect.',
+      description: 'Sign and verify on this device. What you send goes out when you reconnect.',
     },
   },
   signIn: {

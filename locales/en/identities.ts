@@ -16,7 +16,7 @@ export const identities = {
     title: 'How it works',
     card: {
       source: { title: 'Plug in a reader, or tap', description: 'Standard USB smart card readers work.' },
-      confirmation: { title: 'Pick a certificate', description: 'Adding it takes no PIN.' },
+      confirmation: { title: 'Pick a certificate', description: 'The app recommends the one for signing.' },
       signing: { title: 'Sign anywhere, even offline', description: 'The card itself makes each signature.' },
     },
     caIssued: {
@@ -29,7 +29,7 @@ export const identities = {
       confirmation: { title: 'Protect your key', description: 'It’s made here, and stays on this device.' },
       signing: {
         title: 'Sign anywhere, even offline',
-        description: 'Share its fingerprint so that others can trust it.',
+        description: 'Others trust it by checking its certificate.',
       },
     },
   },
@@ -104,6 +104,6 @@ export const identities = {
     passwordNote: 'You enter this same password when you sign.',
     import: 'Import identity',
     unprotectedTitle: 'This file has no password',
-    unprotectedDescription: 'Choose one so that only you can sign with it.',
+    unprotectedDescription: 'Choose one, so that only you can sign.',
   },
 } as const;

@@ -51,7 +51,7 @@ export const library = {
       title: 'Nothing completed yet',
       description: 'Documents appear here once everyone has signed.',
     },
-    search: { title: 'No matches', description: 'Check the spelling, or try a signer’s name or email.' },
+    search: { title: 'No matches', description: 'Check the spelling, or try a signer’s name.' },
   },
   noSelection: 'No document selected',
   rename: {

@@ -1,6 +1,6 @@
 import { appendSignature, buildSignedPackage } from '@/dev/testing/package-builder';
 import { appendEdit, setFieldText } from '@/dev/testing/pdf-edits';
-import { buildTamperedPackage } from '@/dev/testing/seed-library';
+import { buildTamperedPackage, seedLibrary } from '@/dev/testing/seed-library';
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { createTestAccount, type TestAccount } from '@/dev/testing/test-account';
 import { deletePackage } from '@/services/packages/delete-package';
@@ -35,6 +35,12 @@ describe('extractSignedVersion', () => {
     await expect(readFirstSignedVersion(await buildTamperedPackage(account))).rejects.toMatchObject({
       code: 'documentModified',
     });
+  });
+
+  it('names the page that holds the signature', async () => {
+    const { completed } = await seedLibrary(account);
+
+    expect(await extractSignedVersion(account, completed, 0)).toMatchObject({ signaturePageIndex: 1 });
   });
 
   it('reuses its file when asked again', async () => {

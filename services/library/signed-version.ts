@@ -14,6 +14,7 @@ interface SignedVersion {
   /** Deleted with the package, or at the next start. */
   path: string;
   pages: PageGeometry[];
+  signaturePageIndex: number;
   signerName: string;
 }
 
@@ -41,8 +42,10 @@ export function extractSignedVersion(
           await fileSystem.moveFile(temporaryPath, path);
         });
       }
-      const { pages } = readDocumentInfo(crypto, signedSource);
-      return { path, pages, signerName: signature.certificate.displayName };
+      const { pages, formFields } = readDocumentInfo(crypto, signedSource);
+      const signatureField = formFields.find(({ name }) => name === signature.fieldName);
+      const signaturePageIndex = signatureField?.widgets[0]?.pageIndex ?? 0;
+      return { path, pages, signaturePageIndex, signerName: signature.certificate.displayName };
     }),
   );
 }
