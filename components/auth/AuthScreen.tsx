@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 
@@ -15,9 +15,9 @@ import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { usePendingFiles } from '@/hooks/import/use-incoming-files';
 import { useDeferredDownload } from '@/hooks/use-deferred-download';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsTablet } from '@/hooks/use-is-tablet';
-import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const CARD_OVERLAP = SPACING.huge;
@@ -38,7 +38,8 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
   const isOnline = useIsOnline();
   const pendingDocumentCount = usePendingFiles().length + (useDeferredDownload() ? 1 : 0);
   const isTablet = useIsTablet();
-  const scrollViewRef = useKeyboardScroll();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
 
   // On a small phone the keyboard leaves no room for the error.
   useEffect(() => {
@@ -57,7 +58,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
       <ScrollView
         ref={scrollViewRef}
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+        {...inputScrollProps}
         contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
       >
         <View style={isTablet ? styles.tabletHero : styles.hero}>

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { PackageSummaryRow } from '@/components/sign/PackageSummaryRow';
 import { Banner } from '@/components/ui/Banner';
@@ -15,7 +15,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/spacing';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 import { usePackageExport } from '@/hooks/use-package-export';
 import { type SendResult, useSendForm } from '@/hooks/use-send-form';
 import type { PackageRecord } from '@/types/package.type';
@@ -40,8 +39,7 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
     rules: { deps: 'otherAddresses' },
   }).field;
   const packageExport = usePackageExport();
-  const [isNoteFocused, setIsNoteFocused] = useState(false);
-  const scrollViewRef = useKeyboardScroll(isNoteFocused);
+  const scrollViewRef = useRef<ScrollView>(null);
   const hasTypedText =
     Boolean(formState.dirtyFields.message) || Boolean(formState.dirtyFields.otherAddresses);
   const hasAddressError = formState.errors.otherAddresses !== undefined;
@@ -99,8 +97,6 @@ export function SendFormScreen({ record, onFinish }: SendFormScreenProps) {
         placeholder={t('send.notePlaceholder')}
         maxLength={MAX_MESSAGE_LENGTH}
         multiline
-        onFocus={() => setIsNoteFocused(true)}
-        onEndEditing={() => setIsNoteFocused(false)}
       />
       <ExportSheet packageExport={packageExport} />
       <Dialog

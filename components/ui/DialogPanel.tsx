@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { SHADOWS } from '@/constants/shadows';
 import { RADII, SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -46,6 +47,8 @@ export function DialogPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
   useAnnouncement(title);
 
   return (
@@ -55,7 +58,8 @@ export function DialogPanel({
       style={[styles.panel, { marginBottom: insets.bottom + SPACING.lg }]}
     >
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        ref={scrollViewRef}
+        {...inputScrollProps}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >

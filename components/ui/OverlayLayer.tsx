@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TRANSITION_DURATION_MS } from '@/constants/motion';
 import { createThemedStyles } from '@/hooks/use-theme';
+
+import { KeyboardSafeView } from './KeyboardSafeView';
 
 interface OverlayLayerProps {
   id: string;
@@ -42,13 +44,7 @@ export function OverlayLayer({ id, isOpen, isTopmost, onClose, onHidden, childre
         onPress={() => onClose?.()}
         style={[StyleSheet.absoluteFill, !isOpen && styles.touchBlocker]}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.content, { paddingTop: insets.top }]}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      <KeyboardSafeView style={[styles.content, { paddingTop: insets.top }]}>{children}</KeyboardSafeView>
     </Animated.View>
   );
 }

@@ -1,13 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type ReactNode, type RefObject, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const COLUMN_WIDTHS = {
@@ -25,7 +27,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'title'> {
   isScrollable?: boolean;
   /** Limits the body and the footer on a tablet. `narrow` is for steps and results. */
   columnWidth?: keyof typeof COLUMN_WIDTHS;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
   /** Pinned above the keyboard and the bottom safe area. */
   footer?: ReactNode;
   footerVariant?: 'bar' | 'plain';
@@ -37,7 +39,7 @@ export function Screen({
   banner,
   isScrollable = true,
   columnWidth = 'regular',
-  scrollViewRef,
+  scrollViewRef: callerScrollViewRef,
   footer,
   footerVariant = 'bar',
   children,
@@ -46,14 +48,15 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const ownScrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = callerScrollViewRef ?? ownScrollViewRef;
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
   const hasHeader = title !== undefined;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const columnStyle = [styles.column, { maxWidth: COLUMN_WIDTHS[columnWidth] }];
 
   return (
-    // Edge-to-edge Android does not resize the window, so both platforms need the padding behavior.
-    // The keyboard covers the bottom inset, which the negative offset removes.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+    <KeyboardSafeView style={styles.screen}>
       {isFocused && <StatusBar style={hasHeader ? 'light' : 'auto'} />}
       {hasHeader ? <ScreenHeader title={title} {...headerProps} /> : <View style={{ height: insets.top }} />}
       {banner}
@@ -61,7 +64,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
+            {...inputScrollProps}
             contentContainerStyle={[
               columnStyle,
               styles.content,
@@ -81,7 +84,7 @@ export function Screen({
           <View style={[columnStyle, styles.footer]}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

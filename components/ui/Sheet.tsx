@@ -1,4 +1,8 @@
-import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSITION_DURATION_MS } from '@/constants/motion';
 import { RADII, SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -35,6 +40,8 @@ export function Sheet({ isOpen, onClose, title, footer, hasContentGestures = fal
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
   const isOpenRef = useRef(isOpen);
   const [contentHeight, setContentHeight] = useState(0);
   // BottomSheet limits a snap point to the available height.
@@ -73,7 +80,8 @@ export function Sheet({ isOpen, onClose, title, footer, hasContentGestures = fal
             onClose={handleSheetClosed}
           >
             <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
+              ref={scrollViewRef}
+              {...inputScrollProps}
               stickyHeaderIndices={[0]}
               onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
             >
