@@ -7,7 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -74,10 +74,15 @@ export function TabBar({ state, navigation, badgeCounts }: TabBarProps) {
     return (
       <View>
         <RailHeader />
-        <View style={[styles.rail, { paddingLeft: insets.left }]}>
+        {/* A phone in landscape can be shorter than the rail. */}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.rail}
+          contentContainerStyle={{ paddingLeft: insets.left, paddingBottom: insets.bottom }}
+        >
           {importButton}
           {tabList}
-        </View>
+        </ScrollView>
       </View>
     );
   }

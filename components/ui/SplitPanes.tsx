@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -8,9 +9,14 @@ import { createThemedStyles } from '@/hooks/use-theme';
 export function SplitPanes({ primary, detail }: { primary: ReactNode; detail: ReactNode }) {
   const styles = useStyles();
   const hasDetail = useIsTablet() && Boolean(detail);
+  const insets = useSafeAreaInsets();
   return (
     <View style={styles.panes}>
-      <View style={hasDetail ? styles.primaryPane : styles.fullPane}>{primary}</View>
+      <View style={hasDetail ? styles.primaryPane : styles.fullPane}>
+        <SafeAreaInsetsContext value={hasDetail ? { ...insets, right: 0 } : insets}>
+          {primary}
+        </SafeAreaInsetsContext>
+      </View>
       {hasDetail && detail}
     </View>
   );
