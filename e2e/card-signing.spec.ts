@@ -71,6 +71,7 @@ test.describe('with a CAC', () => {
     await startSigningAs(app, 'Someone else, in person');
     await drawSignature(page);
     await finishFields(page);
+    await expect(page.getByRole('button', { name: 'Sign document' })).toBeVisible();
     await app.updateSettings({ isCardInserted: false });
     await expectHeading(page, 'Insert your card');
 

@@ -26,8 +26,19 @@ it('ignores a second tap while the action runs', async () => {
     fireEvent.press(getSaveButton());
     fireEvent.press(getSaveButton());
   });
+  await act(() => jest.runOnlyPendingTimersAsync());
 
   expect(action).toHaveBeenCalledTimes(1);
+});
+
+it('starts the action in a later task than the tap', async () => {
+  const action = jest.fn(() => Promise.resolve());
+  await renderComponent(<SaveButton action={action} />);
+
+  fireEvent.press(getSaveButton());
+  await act(() => Promise.resolve());
+
+  expect(action).not.toHaveBeenCalled();
 });
 
 it('runs again after a failure', async () => {

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { isCodedError } from '@/core/coded-error';
+import { yieldToEventLoop } from '@/core/yield-to-event-loop';
 
 import { useAppContext } from './use-app-context';
 import { useErrorText } from './use-error-text';
@@ -41,6 +42,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
     setIsPending(true);
     setError(null);
     try {
+      // A phone paints `isPending` only between tasks, and an action may compute before its first I/O.
+      await yieldToEventLoop();
       await action(...actionArguments);
     } catch (thrownValue) {
       handleError(thrownValue);

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { CodedError } from '@/core/coded-error';
@@ -33,6 +33,7 @@ async function openDialog(onSubmit: SubmitHandler = jest.fn()) {
 async function submitText(text: string) {
   await userEvent.paste(screen.getByLabelText('Title'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 it('submits trimmed text', async () => {

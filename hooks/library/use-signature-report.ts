@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { yieldToEventLoop } from '@/core/yield-to-event-loop';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { type AsyncValue, useAsyncValue } from '@/hooks/use-async-value';
 import { useRecords } from '@/hooks/use-records';
@@ -13,7 +14,11 @@ export function useSignatureReport(packageId: string): AsyncValue<SignatureRepor
   const trustedCertificates = useRecords(context.stores.trustedCertificates);
   const [reportCertificates, setReportCertificates] = useState(trustedCertificates);
   const report = useAsyncValue(
-    useCallback(() => createSignatureReport(context, packageId), [context, packageId]),
+    useCallback(async () => {
+      // Lets the screen appear first.
+      await yieldToEventLoop();
+      return createSignatureReport(context, packageId);
+    }, [context, packageId]),
   );
 
   // A bundle imported on another screen is saved one certificate at a time, so verification waits for focus.
