@@ -11,6 +11,8 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/output'],
@@ -19,7 +21,7 @@ const sharedOptions = {
 const nodeOptions = {
   ...sharedOptions,
   testEnvironment: 'node',
-  transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.(ts|m?js)$': SWC_TRANSFORM },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
 };
 
@@ -38,9 +40,16 @@ module.exports = {
       ...sharedOptions,
       displayName: 'native',
       preset: 'jest-expo',
+      moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // The entry that Metro resolves. In the CommonJS one, the gesture's callbacks are not worklets.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      // Expo's Babel preset leaves `import()` to Metro, and Jest cannot run it.
+      transform: { '\\.mjs$': 'babel-jest', '^(?!.*node_modules).*/(core|services)/.+\\.ts$': SWC_TRANSFORM },
       transformIgnorePatterns: [
         `/node_modules/(?!${[...REACT_NATIVE_PACKAGES, ...ESM_ONLY_PACKAGES].join('|')})`,
       ],
