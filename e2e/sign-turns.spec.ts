@@ -1,6 +1,7 @@
 import { buildTamperedPackage, seedReceivedPackage } from '@/dev/testing/seed-library';
 import { REQUESTER, SECURITY_MANAGER, seedAppearance, seedReceivedRequest } from '@/dev/testing/seed-signing';
-import { receiveBytes } from '@/dev/testing/stored-packages';
+import { readPackageBytes, receiveBytes, signAsNextSigner } from '@/dev/testing/stored-packages';
+import { createTestAccount } from '@/dev/testing/test-account';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { EMPTY_APPEARANCE } from '@/types/signature-appearance.type';
 
@@ -36,6 +37,25 @@ test('a modified package cannot be signed', async ({ app, page }) => {
   await app.launch(`/packages/${packageId}/sign`);
 
   await expectHeading(page, 'Document changed');
+});
+
+test('a newer copy that arrives at the PIN step ends the turn', async ({ app, page }) => {
+  await app.withAccount((account) => Promise.all([seedAppearance(account), addTestCardIdentity(account)]));
+  const otherDevice = await createTestAccount({
+    user: await app.withAccount((account) => account.getUser()),
+  });
+  const otherId = await seedReceivedRequest(otherDevice);
+  const { packageId } = await app.withAccount((account) =>
+    receiveBytes(account, readPackageBytes(otherDevice, otherId)),
+  );
+  await signAsNextSigner(otherDevice, otherId);
+  await launchSign(app, packageId);
+  await tapToSign(page);
+  await finishFields(page);
+
+  await app.openFiles([{ name: 'signed.pdf', bytes: readPackageBytes(otherDevice, otherId) }]);
+
+  await expectHeading(page, 'Everyone has signed');
 });
 
 test.describe('declining', () => {

@@ -1,2 +1,7 @@
 export type LibraryErrorCode =
-  'packageFileMissing' | 'layoutFinal' | 'signerWithoutSignatureField' | 'revisionNotVerified';
+  | 'packageFileMissing'
+  | 'packageUpdated'
+  | 'signatureSpaceExceeded'
+  | 'layoutFinal'
+  | 'signerWithoutSignatureField'
+  | 'revisionNotVerified';

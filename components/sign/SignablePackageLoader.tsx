@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import { Fragment, type ReactNode, useCallback } from 'react';
 
 import { PackageFallbackScreen } from '@/components/package/PackageFallbackScreen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
@@ -6,10 +6,16 @@ import type { SignablePackage } from '@/hooks/sign/use-signing-form';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncValue } from '@/hooks/use-async-value';
 import { usePackage } from '@/hooks/use-package';
+import type { PackageRecord } from '@/types/package.type';
 
 interface SignablePackageLoaderProps extends ScreenHeaderProps {
   packageId: string;
   children: (signablePackage: SignablePackage) => ReactNode;
+}
+
+/** Changes when a newer copy is received, or another copy replaces this one. Signing does not change it. */
+function getReviewKey({ copyKind, events }: PackageRecord): string {
+  return `${copyKind}:${events.filter(({ kind }) => kind === 'received').length}`;
 }
 
 /** Renders `children` once the package and its stored draft are loaded. The header props apply until then. */
@@ -24,9 +30,12 @@ export function SignablePackageLoader({ packageId, children, ...headerProps }: S
     return <PackageFallbackScreen leading="close" {...headerProps} state={packageState} />;
   if (draftState.status !== 'ready')
     return <PackageFallbackScreen leading="close" {...headerProps} state={draftState} />;
-  return children({
-    record: packageState.record,
-    content: packageState.content,
-    storedDraft: draftState.value,
-  });
+
+  const { record, content } = packageState;
+  return (
+    // Remounting restarts the review from the latest entries, and decides again whose turn it is.
+    <Fragment key={getReviewKey(record)}>
+      {children({ record, content, storedDraft: signingDrafts.findRecord(packageId) })}
+    </Fragment>
+  );
 }

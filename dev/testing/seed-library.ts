@@ -98,6 +98,7 @@ export async function signSamplePackage(
   });
   await signPackage(account, {
     packageId,
+    fileHash: account.stores.packages.getRecord(packageId).fileHash,
     signerId: id,
     values: {},
     marks: { [`cachet-signature-${order}`]: (await createTypedSignature(account, name)).mark },

@@ -72,13 +72,14 @@ export async function createSigningRequest(
 ): Promise<SigningRequest> {
   const signer = findNextSigner(account.stores.packages.getRecord(packageId));
   if (!signer) throw new Error(`Package ${packageId} has no pending signer`);
-  const { fields } = await loadPackageContent(account, packageId);
+  const { fields, fileHash } = await loadPackageContent(account, packageId);
   const signatureFields = fields.filter(
     ({ signerId, type }) => signerId === signer.id && type === 'signature',
   );
   const credential = await issueTestCredential(account.crypto, { commonName: signer.name });
   return {
     packageId,
+    fileHash,
     signerId: signer.id,
     values: {},
     marks: Object.fromEntries(signatureFields.map(({ name }) => [name, SIGNATURE_MARK])),

@@ -11,7 +11,7 @@ import { restoreSigningDraft, saveSigningDraft } from '@/services/signing/draft-
 import type { SigningTurn } from '@/services/signing/signing-access';
 import {
   type AppliedMark,
-  findEmptyRequiredFields,
+  findInitialField,
   getSigningEntries,
   type SigningDraft,
   withMark,
@@ -95,10 +95,7 @@ export function useSigningForm(
     return isPrefilled ? withSavedAppearance(restoredDraft, fields, appearance) : restoredDraft;
   });
   const autosave = useAutosave(editing.draft, (draft) => saveSigningDraft(context, record.id, turn, draft));
-  const navigation = useFieldSelection(
-    content.pages,
-    findEmptyRequiredFields(editing.draft, fields)[0] ?? fields[0],
-  );
+  const navigation = useFieldSelection(content.pages, findInitialField(editing.draft, fields));
 
   return {
     ...editing,
@@ -110,7 +107,12 @@ export function useSigningForm(
     fields,
     autosave,
     activeField: fields.find(({ name }) => name === navigation.selection.fieldName),
-    getSigningInput: () => ({ packageId: record.id, signerId, ...getSigningEntries(editing.draft, fields) }),
+    getSigningInput: () => ({
+      packageId: record.id,
+      fileHash: record.fileHash,
+      signerId,
+      ...getSigningEntries(editing.draft, fields),
+    }),
   };
 }
 

@@ -54,6 +54,14 @@ describe('signPackage', () => {
     expect((await loadPackageContent(account, packageId)).signatures).toHaveLength(1);
   });
 
+  it('refuses a version other than the one that the signer reviewed', async () => {
+    const { fileHash } = account.stores.packages.getRecord(packageId);
+    await signAsNextSigner(account, packageId);
+    const request = { ...(await createSigningRequest(account, packageId)), fileHash };
+
+    await expect(signPackage(account, request)).rejects.toMatchObject({ code: 'packageUpdated' });
+  });
+
   it('leaves the draft unchanged when the key fails', async () => {
     const recordBefore = account.stores.packages.getRecord(packageId);
     const key = { ...(await createKey({})), signMessage: () => Promise.reject(new Error('key failed')) };

@@ -9,11 +9,14 @@ import type { SignatureMethod } from '@/types/package-content.type';
 import type { PackageRecord } from '@/types/package.type';
 
 import { appendRevisions } from './append-revisions';
+import { LibraryError } from './library-error';
 import { type LoadedPackage, type PackageDependencies, withLockedPackage } from './package-content';
 import { getWriterDependencies, withPreparedSource } from './prepared-source';
 
 export interface SigningInput extends Omit<SignerInput, 'signingTime'> {
   packageId: string;
+  /** Identifies the version of the file that the signer reviewed. */
+  fileHash: string;
 }
 
 export interface SigningRequest extends SigningInput {
@@ -49,6 +52,11 @@ function endSigningTurn(
   });
 }
 
+function assertVersionReviewed({ record }: LoadedPackage, { fileHash }: SigningInput): void {
+  if (record.fileHash !== fileHash)
+    throw new LibraryError('packageUpdated', `fileHash ${fileHash} is not the current ${record.fileHash}`);
+}
+
 function createSignerInput(
   { clock }: PackageDependencies,
   { signerId, values, marks }: SigningInput,
@@ -62,11 +70,12 @@ export async function findSigningProblems(
   input: SigningInput,
 ): Promise<FieldProblem[]> {
   assertEntitled(context);
-  return withUnmodifiedPackage(context, input.packageId, (loadedPackage) =>
-    withPreparedSource(context, loadedPackage, (source) =>
+  return withUnmodifiedPackage(context, input.packageId, (loadedPackage) => {
+    assertVersionReviewed(loadedPackage, input);
+    return withPreparedSource(context, loadedPackage, (source) =>
       findFieldProblems(getWriterDependencies(context), source, createSignerInput(context, input)),
-    ),
-  );
+    );
+  });
 }
 
 export async function signPackage(
@@ -75,8 +84,9 @@ export async function signPackage(
 ): Promise<PackageRecord> {
   assertEntitled(context);
   const { packageId, signerId, identityId, method, key } = request;
-  return endSigningTurn(context, packageId, (loadedPackage) =>
-    appendRevisions(context, loadedPackage, {
+  return endSigningTurn(context, packageId, (loadedPackage) => {
+    assertVersionReviewed(loadedPackage, request);
+    return appendRevisions(context, loadedPackage, {
       createRevisions: (source) =>
         createSignerRevisions(
           getWriterDependencies(context),
@@ -85,8 +95,8 @@ export async function signPackage(
           key,
         ),
       signatureOrigin: { signerId, identityId, method },
-    }),
-  );
+    });
+  });
 }
 
 export function declinePackage(

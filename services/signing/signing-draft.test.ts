@@ -6,6 +6,7 @@ import {
   type AppliedMark,
   EMPTY_DRAFT,
   findEmptyRequiredFields,
+  findInitialField,
   findReusableMark,
   getDraftProgress,
   getSigningEntries,
@@ -36,6 +37,16 @@ describe('required fields', () => {
 
   it('measures progress by them alone', () => {
     expect(getDraftProgress(signedDraft, fields)).toBe(0.5);
+  });
+});
+
+describe('findInitialField', () => {
+  it('does not skip an optional field that precedes the signature', () => {
+    expect(findInitialField(EMPTY_DRAFT, [initialsField, signatureField])).toBe(initialsField);
+  });
+
+  it('resumes after the filled fields', () => {
+    expect(findInitialField(signedDraft, [signatureField, nameField])).toBe(nameField);
   });
 });
 

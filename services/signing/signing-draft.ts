@@ -30,6 +30,14 @@ export function findEmptyRequiredFields(draft: SigningDraft, fields: readonly Fi
   return fields.filter((field) => isRequiredField(field) && !isFieldFilled(draft, field));
 }
 
+/** Returns the signer's first empty field, optional or not: starting later would skip fields that signing locks. */
+export function findInitialField(
+  draft: SigningDraft,
+  fields: readonly FieldRecord[],
+): FieldRecord | undefined {
+  return fields.find((field) => field.signerId !== null && !isFieldFilled(draft, field)) ?? fields[0];
+}
+
 /** Returns the fraction of required fields that are filled, from 0 to 1. */
 export function getDraftProgress(draft: SigningDraft, fields: readonly FieldRecord[]): number {
   const requiredCount = fields.filter(isRequiredField).length;
