@@ -12,7 +12,10 @@ export function getFieldLabel({ reader, fields }: DocumentEditor, fieldName: str
 /** Its `details` hold `fieldName`, `fieldLabel` and, for unsupported characters, `characters`. */
 export function createFieldError(
   editor: DocumentEditor,
-  { code, ...details }: FieldProblem | { code: 'fieldNotEditable'; fieldName: string },
+  {
+    code,
+    ...details
+  }: FieldProblem | { code: 'fieldNotEditable' | 'requiredFieldUnfillable'; fieldName: string },
 ): PackageError {
   return new PackageError(code, `Field "${details.fieldName}" was refused: ${code}`, {
     details: { ...details, fieldLabel: getFieldLabel(editor, details.fieldName) },

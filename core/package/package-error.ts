@@ -13,6 +13,7 @@ export type PackageErrorCode =
   | 'signerOutOfOrder'
   | 'lockConflict'
   | 'fieldCoversContent'
+  | 'requiredFieldUnfillable'
   | 'fieldNotEditable';
 
 export class PackageError extends CodedError<PackageErrorCode> {}

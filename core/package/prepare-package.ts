@@ -19,6 +19,7 @@ import { assertCanPrepare, assertFieldsFillable, assertSignedContentVisible } fr
 import { type Manifest, MANIFEST_VERSION, manifestSchema, MAX_LABEL_LENGTH } from './manifest.schema';
 import { MANIFEST_KEY } from './package-entries';
 import type { LayoutField, PrepareRequest, WriterDependencies } from './package.type';
+import { assertRequiredFieldsAcceptValues } from './required-fields';
 import { assignScriptedDates } from './scripted-dates';
 import { assertSigningDatesFit } from './signing-date';
 import { writePackageEntry } from './write-package-entry';
@@ -116,6 +117,7 @@ export async function appendPrepareRevision(
   if (problem) throw createFieldError(editor, problem);
 
   await fillForm(editor, senderChanges);
+  await assertRequiredFieldsAcceptValues(editor, manifest.fields);
   writePackageEntry(editor.file, MANIFEST_KEY, manifest);
   editor.fonts.embedFonts();
   return new RevisedSource(editor.file, serializeRevision(crypto, editor.file).bytes);

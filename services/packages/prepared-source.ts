@@ -1,4 +1,6 @@
 import type { ByteSource } from '@/core/byte-source';
+import { isSameEmail } from '@/core/email-address';
+import { MAX_FILE_SIZE_BYTES } from '@/core/package/limits';
 import type { LayoutField, PrepareRequest, WriterDependencies } from '@/core/package/package.type';
 import { appendPrepareRevision } from '@/core/package/prepare-package';
 import type { AccountContext } from '@/services/account-context';
@@ -8,6 +10,10 @@ import { findSignersWithoutSignatureField } from './draft-layout';
 import { LibraryError } from './library-error';
 import type { LoadedPackage, PackageDependencies } from './package-content';
 import { withPackageFile } from './package-file';
+
+/** Generous estimates: a signature with its certificates, handwriting and font subset, and a field's appearance. */
+const RESERVED_BYTES_PER_SIGNER = 128 * 1024;
+const RESERVED_BYTES_PER_FIELD = 2 * 1024;
 
 export function getWriterDependencies(
   context: Pick<AccountContext, 'crypto' | 'readFont'>,
@@ -43,6 +49,18 @@ function createPrepareRequest({ record, content }: LoadedPackage, preparedAt: Da
   };
 }
 
+/** A package that outgrows the limit cannot be received. That does not matter when only its owner signs. */
+function assertSignaturesFit(preparedSize: number, { owner, signers, fields }: PrepareRequest): void {
+  if (signers.every(({ email }) => isSameEmail(email, owner.email))) return;
+  const reservedSize = signers.length * RESERVED_BYTES_PER_SIGNER + fields.length * RESERVED_BYTES_PER_FIELD;
+  if (preparedSize + reservedSize > MAX_FILE_SIZE_BYTES) {
+    throw new LibraryError(
+      'signatureSpaceExceeded',
+      `preparedSize ${preparedSize} plus reservedSize ${reservedSize} exceeds ${MAX_FILE_SIZE_BYTES} bytes`,
+    );
+  }
+}
+
 /** Runs `task` on the package's file. For a draft, its prepare revision is appended in memory only. */
 export function withPreparedSource<Result>(
   context: PackageDependencies,
@@ -52,6 +70,8 @@ export function withPreparedSource<Result>(
   return withPackageFile(context, loadedPackage.record, async (source) => {
     if (loadedPackage.record.isPrepared) return task(source);
     const request = createPrepareRequest(loadedPackage, context.clock.getCurrentTime());
-    return task(await appendPrepareRevision(getWriterDependencies(context), source, request));
+    const preparedSource = await appendPrepareRevision(getWriterDependencies(context), source, request);
+    assertSignaturesFit(preparedSource.size, request);
+    return task(preparedSource);
   });
 }

@@ -58,6 +58,10 @@ export const packageErrors = {
     title: 'A signature would cover signed content',
     description: 'Make “{{fieldLabel}}” smaller, or move it off the answers that earlier signers gave.',
   },
+  requiredFieldUnfillable: {
+    title: 'A required field can’t be filled in',
+    description: '“{{fieldLabel}}” is too small or has no usable choices. Make it optional.',
+  },
   fieldNotEditable: {
     title: 'That field can’t be changed',
     description: '“{{fieldLabel}}” is locked, or belongs to another signer.',
