@@ -15,7 +15,7 @@ export function formatDate(date: DateInput): string {
 }
 
 /** "09:29" */
-export function formatTime(date: DateInput): string {
+function formatTime(date: DateInput): string {
   return format(date, 'HH:mm');
 }
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 /** Appended to the key of an unreadable record to name its backup. */
 export const BACKUP_KEY_SUFFIX = '.unreadable';
 
-export type DecodeResult<Value> = { isReadable: true; value: Value } | { isReadable: false; error: unknown };
+type DecodeResult<Value> = { isReadable: true; value: Value } | { isReadable: false; error: unknown };
 
 export interface RecordCodec<Value> {
   /** Throws when `value` does not match the schema, since such a record could not be read back. */

@@ -8,7 +8,7 @@ export const incomingFileRecordSchema = z.object({
   receivedAt: z.iso.datetime(),
 });
 
-export type IncomingFileRecord = z.infer<typeof incomingFileRecordSchema>;
+type IncomingFileRecord = z.infer<typeof incomingFileRecordSchema>;
 
 export interface PendingFile extends IncomingFileRecord {
   /** Why the file could not be copied. */

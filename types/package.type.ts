@@ -4,7 +4,7 @@ import { SIGNER_STATES } from '@/core/package/verification.type';
 
 import { packageEventSchema } from './package-event.type';
 
-export const signerRecordSchema = z.object({
+const signerRecordSchema = z.object({
   id: z.string(),
   name: z.string(),
   email: z.string(),

@@ -21,5 +21,4 @@ export const templateRecordSchema = z.object({
   fields: z.array(fieldRecordSchema),
 });
 
-export type TemplateRole = z.infer<typeof templateRoleSchema>;
 export type TemplateRecord = z.infer<typeof templateRecordSchema>;

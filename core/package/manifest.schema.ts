@@ -4,7 +4,7 @@ import { DATE_FORMATS } from './date-format';
 
 export const MANIFEST_VERSION = 1;
 export const MAX_SIGNER_COUNT = 20;
-export const MAX_FIELD_COUNT = 5000;
+const MAX_FIELD_COUNT = 5000;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_PERSON_NAME_LENGTH = 100;
 export const MAX_EMAIL_LENGTH = 254;

@@ -11,7 +11,7 @@ export interface WriterDependencies {
 }
 
 export const DOCUMENT_PERMISSIONS = ['edit', 'fillAndSign', 'readOnly'] as const;
-export type DocumentPermission = (typeof DOCUMENT_PERMISSIONS)[number];
+type DocumentPermission = (typeof DOCUMENT_PERMISSIONS)[number];
 
 /** What a file's latest revision declares. Nothing in it is verified. */
 export interface DocumentInfo {

@@ -13,7 +13,7 @@ export const VERIFY_RESULTS = ['valid', 'modified', 'untrusted', 'expired'] as c
 export type VerifyResult = (typeof VERIFY_RESULTS)[number];
 
 export const SIGNER_STATES = ['pending', 'signed', 'declined'] as const;
-export type SignerState = (typeof SIGNER_STATES)[number];
+type SignerState = (typeof SIGNER_STATES)[number];
 
 export type ModificationKind =
   | 'signedBytesChanged'

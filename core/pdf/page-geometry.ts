@@ -16,7 +16,7 @@ export type DisplayRect = Point & Size;
 /** Only this much of a tall rectangle's top, in points, decides which row it belongs to. */
 const MAX_ROW_HEIGHT = 24;
 
-export function scaleRect({ x, y, width, height }: DisplayRect, factor: number): DisplayRect {
+function scaleRect({ x, y, width, height }: DisplayRect, factor: number): DisplayRect {
   return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
 }
 

@@ -17,7 +17,7 @@ import type { SoftwareCredential } from '@/core/pki/software-key';
 
 import testKeys from './test-keys.json';
 
-export type TestKeyType = keyof typeof testKeys;
+type TestKeyType = keyof typeof testKeys;
 
 export interface TestCertificateOptions {
   commonName: string;

@@ -16,7 +16,7 @@ export function describeWithCorpus(suiteName: string, defineTests: () => void): 
   else it.skip(`${suiteName} (CORPUS_DIRECTORY is not set)`, defineTests);
 }
 
-export function getCorpusPath(...pathSegments: string[]): string {
+function getCorpusPath(...pathSegments: string[]): string {
   if (!corpusDirectory) throw new Error('CORPUS_DIRECTORY is not set');
   return path.resolve(corpusDirectory, ...pathSegments);
 }

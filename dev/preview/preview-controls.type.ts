@@ -15,7 +15,7 @@ export interface LaunchOptions {
   showsDevPanel?: boolean;
 }
 
-export interface PreviewControls {
+interface PreviewControls {
   device: FakeDevice;
   environment: DevEnvironment;
   openDeepLink(url: string): void;

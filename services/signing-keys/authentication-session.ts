@@ -17,7 +17,7 @@ export type SessionScope = 'single' | 'batch';
 
 export type SigningOperation = (key: SigningKey) => Promise<unknown>;
 
-export interface CardSigningRequest {
+interface CardSigningRequest {
   identity: IdentityRecord;
   access: CardAccess;
   isLastAttemptConfirmed: boolean;

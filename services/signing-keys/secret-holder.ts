@@ -7,7 +7,7 @@ import type { AppLifecycle, Unsubscribe } from '@/types/adapters.type';
 
 export const SECRET_IDLE_TIMEOUT_MS = 2 * 60 * 1000;
 
-export interface HeldSecret {
+interface HeldSecret {
   /** The PIN or the password. */
   readonly text: string;
   isAccepted: boolean;

@@ -2,7 +2,7 @@ import { type DateScript, findDateScript } from './date-script';
 import { PathScope } from './path-scope';
 import { parseTemplateTree, type TemplateNode } from './template-tree';
 
-export type XfaBinding =
+type XfaBinding =
   /** `dataPath` is relative to the data root, such as `/Page1[0]/name[0]`. */
   { kind: 'bound'; dataPath: string; node: TemplateNode } | { kind: 'unbound' } | { kind: 'unsupported' };
 

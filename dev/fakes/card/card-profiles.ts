@@ -7,7 +7,7 @@ export const WRONG_PIN = '999999';
 export const TEST_PAIRING_CODE = '12345678';
 
 export const CARD_KEY_TYPES = ['rsa2048', 'rsa3072', 'p256', 'p384'] as const;
-export type CardKeyType = (typeof CARD_KEY_TYPES)[number];
+type CardKeyType = (typeof CARD_KEY_TYPES)[number];
 
 export interface VciProfile {
   suiteName: keyof typeof CIPHER_SUITES;

@@ -9,7 +9,7 @@ import { createSimulatedCard, type SimulatedCard } from './simulated-card';
 import { createSimulatedNfcTransport } from './simulated-nfc-transport';
 import { createSimulatedUsbHost } from './simulated-usb-host';
 
-export interface CardRemoval {
+interface CardRemoval {
   /** Counts the APDUs from the call of `scheduleRemoval`, starting at 0. */
   commandIndex: number;
   /** After execution, the card has acted on the command but its response is lost. */
