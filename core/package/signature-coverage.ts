@@ -1,8 +1,7 @@
-import { insetRect } from '@/core/pdf/appearance/content-operators';
-import type { FormWidget, PdfRect } from '@/core/pdf/document.type';
+import type { FormWidget } from '@/core/pdf/document.type';
 import { readFieldValue } from '@/core/pdf/form/field-value';
 import { readVisibleWidgets } from '@/core/pdf/form/form-fields';
-import { hasArea, intersectRects } from '@/core/pdf/pages/page-tree';
+import { getArea, hasArea, insetRect, intersectRects } from '@/core/pdf/pdf-rect';
 
 import type { DocumentSnapshot } from './document-snapshot';
 
@@ -13,10 +12,6 @@ const ORDINARY_BOX_AREA = 288 * 144;
 const FIELD_MARGIN_FRACTION = 0.25;
 
 type Placement = Pick<FormWidget, 'pageIndex' | 'rect'>;
-
-function getArea({ width, height }: PdfRect): number {
-  return width * height;
-}
 
 function coversPage({ pages }: DocumentSnapshot, placements: readonly Placement[]): boolean {
   return pages.some(({ geometry }, pageIndex) => {

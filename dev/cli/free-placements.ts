@@ -1,7 +1,7 @@
 import type { DocumentInfo } from '@/core/package/package.type';
 import type { FormField, PdfRect } from '@/core/pdf/document.type';
 import { getDisplaySize, toPdfRect } from '@/core/pdf/page-geometry';
-import { hasArea, intersectRects } from '@/core/pdf/pages/page-tree';
+import { hasArea, intersectRects } from '@/core/pdf/pdf-rect';
 
 /** In points. A small page gets smaller boxes, so that its grid always has at least this many cells. */
 const MAX_CELL_SIZE = { width: 188, height: 42 };

@@ -7,7 +7,7 @@ import { readFieldLabel } from '@/core/pdf/form/field-label';
 import { PERMISSION_LEVELS } from '@/core/pdf/form/field-locks';
 import type { FieldNode, WidgetNode } from '@/core/pdf/form/field-tree';
 import type { PdfSignature } from '@/core/pdf/form/signature-fields';
-import { readRect } from '@/core/pdf/pages/page-tree';
+import { readRect } from '@/core/pdf/pdf-rect';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 import { assertNestingDepth } from '@/core/pdf/reader/read-limits';
 

@@ -1,5 +1,5 @@
 import type { FieldNode, WidgetNode } from '@/core/pdf/form/field-tree';
-import { hasArea, readRect } from '@/core/pdf/pages/page-tree';
+import { hasArea, readRect } from '@/core/pdf/pdf-rect';
 import { decodeLatin1 } from '@/core/pdf/reader/latin1';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 

@@ -1,6 +1,7 @@
 import type { PDFDict } from 'pdf-lib';
 
 import type { Modification, ModificationKind } from '@/core/package/verification.type';
+import { ANNOTATION_FLAGS } from '@/core/pdf/form/annotation-flags';
 import { readFieldLabel } from '@/core/pdf/form/field-label';
 import { PERMISSION_LEVELS } from '@/core/pdf/form/field-locks';
 import { FIELD_FLAGS, type FieldNode, hasFieldFlag } from '@/core/pdf/form/field-tree';
@@ -14,9 +15,8 @@ const CONTENT_KEYS = ['V', 'I', 'RV', 'AP', 'AS', 'DA', 'Q', 'DR', 'MK', 'Lock']
 const IGNORED_KEYS = ['M', 'Ff', 'F', 'Kids'];
 /** Optional entries that other software supplies when it rewrites a widget. */
 const REDUNDANT_KEYS = ['P', 'Type'];
-/** ReadOnly, Locked and LockedContents: ISO 32000-2 table 167. */
-const ANNOTATION_LOCK_FLAGS = (1 << 6) | (1 << 7) | (1 << 9);
-const ANNOTATION_PRINT_FLAG = 1 << 2;
+const ANNOTATION_LOCK_FLAGS =
+  ANNOTATION_FLAGS.readOnly | ANNOTATION_FLAGS.locked | ANNOTATION_FLAGS.lockedContents;
 
 type FieldAspect = 'structure' | 'content' | 'readOnlyFlag';
 
@@ -48,7 +48,7 @@ function compareFlags(
   if (fieldBits !== 0) aspects.push(fieldBits === FIELD_FLAGS.readOnly ? 'readOnlyFlag' : 'structure');
   if (annotationBits !== 0) {
     const makesSignaturePrintable =
-      earlierField.kind === 'signature' && annotationBits === ANNOTATION_PRINT_FLAG;
+      earlierField.kind === 'signature' && annotationBits === ANNOTATION_FLAGS.print;
     aspects.push(makesSignaturePrintable ? 'content' : 'structure');
   }
   return aspects;

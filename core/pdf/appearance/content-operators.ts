@@ -22,15 +22,6 @@ export function formatStrokeColor(color: Color): string {
   return formatFillColor(color).toUpperCase();
 }
 
-export function insetRect(rect: PdfRect, horizontalInset: number, verticalInset = horizontalInset): PdfRect {
-  return {
-    x: rect.x + horizontalInset,
-    y: rect.y + verticalInset,
-    width: Math.max(0, rect.width - 2 * horizontalInset),
-    height: Math.max(0, rect.height - 2 * verticalInset),
-  };
-}
-
 export function formatRectPath({ x, y, width, height }: PdfRect): string {
   return `${formatNumbers(x, y, width, height)} re`;
 }

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 
 import type { PdfRect, VectorMark } from '@/core/pdf/document.type';
 import type { FieldNode } from '@/core/pdf/form/field-tree';
+import { insetRect } from '@/core/pdf/pdf-rect';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { updateEntries } from '@/core/pdf/writer/object-editing';
 
 import { AppearanceBuilder } from './appearance-builder';
-import { insetRect } from './content-operators';
 import { getMarkAspectRatio, INK_COLOR } from './mark-drawing';
 import { layOutSignature } from './signature-layout';
 import { layOutUnwrappedText, LINE_HEIGHT } from './text-layout';

@@ -2,11 +2,12 @@ import type { TextFont } from '@/core/pdf/fonts/text-font.type';
 import { type FieldNode, hasFieldFlag } from '@/core/pdf/form/field-tree';
 import { readMaxLength } from '@/core/pdf/form/form-fields';
 import { findUnsupportedCharacters } from '@/core/pdf/fonts/font-set';
+import { insetRect } from '@/core/pdf/pdf-rect';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { updateEntries } from '@/core/pdf/writer/object-editing';
 
 import { AppearanceBuilder } from './appearance-builder';
-import { type Color, insetRect } from './content-operators';
+import type { Color } from './content-operators';
 import { layOutCombText, layOutUnwrappedText, layOutWrappedText, type TextLayout } from './text-layout';
 import { readTextStyle, type TextStyle } from './text-style';
 import { drawCombDividers, drawFrame, readWidgetFrames, type WidgetFrame } from './widget-frame';

@@ -2,7 +2,8 @@ import type { PDFDict } from 'pdf-lib';
 
 import type { PageRotation, PdfRect } from '@/core/pdf/document.type';
 import type { WidgetNode } from '@/core/pdf/form/field-tree';
-import { hasArea, normalizeRotation, readRect } from '@/core/pdf/pages/page-tree';
+import { normalizeRotation } from '@/core/pdf/pages/page-tree';
+import { hasArea, insetRect, readRect } from '@/core/pdf/pdf-rect';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 
@@ -12,7 +13,6 @@ import {
   formatNumbers,
   formatRectPath,
   formatStrokeColor,
-  insetRect,
   isColor,
 } from './content-operators';
 

@@ -2,9 +2,11 @@ import { writeMarkAppearances } from '@/core/pdf/appearance/signature-appearance
 import { formatNumbers } from '@/core/pdf/appearance/content-operators';
 import { getUprightBox } from '@/core/pdf/appearance/widget-frame';
 import type { PdfRect } from '@/core/pdf/document.type';
+import { ANNOTATION_FLAGS } from '@/core/pdf/form/annotation-flags';
 import { FIELD_FLAGS, type FieldNode } from '@/core/pdf/form/field-tree';
 import { OFF_STATE } from '@/core/pdf/form/field-value';
-import { hasArea, type PageNode } from '@/core/pdf/pages/page-tree';
+import type { PageNode } from '@/core/pdf/pages/page-tree';
+import { hasArea } from '@/core/pdf/pdf-rect';
 import type { IndirectDictionary } from '@/core/pdf/reader/object-reader';
 import { toName } from '@/core/pdf/reader/pdf-name';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
@@ -29,8 +31,6 @@ export interface FieldDefinition {
 }
 
 const FIELD_TYPE_NAMES = { text: 'Tx', checkbox: 'Btn', pushButton: 'Btn', signature: 'Sig' };
-/** ISO 32000-2 table 167. */
-const PRINT_ANNOTATION_FLAG = 1 << 2;
 const DEFAULT_FONT_NAME = 'Helv';
 /** In points, like the minimum height below. */
 const FONT_SIZE = 11;
@@ -56,7 +56,7 @@ function registerField({ context }: DocumentEditor, definition: FieldDefinition,
     T: createTextString(name),
     TU: createTextString(label),
     Ff: flags,
-    F: PRINT_ANNOTATION_FLAG,
+    F: ANNOTATION_FLAGS.print,
     P: page.reference,
     Rect: [rect.x, rect.y, rect.x + rect.width, rect.y + rect.height],
     MK: { R: page.geometry.rotation, BC: kind === 'checkbox' ? CHECKBOX_BORDER_COLOR : undefined },

@@ -1,10 +1,11 @@
 import { PDFArray, PDFNull, PDFRef } from 'pdf-lib';
 
 import { AppearanceBuilder } from '@/core/pdf/appearance/appearance-builder';
-import { formatNumbers, insetRect } from '@/core/pdf/appearance/content-operators';
+import { formatNumbers } from '@/core/pdf/appearance/content-operators';
 import { layOutUnwrappedText } from '@/core/pdf/appearance/text-layout';
 import { getUprightBox } from '@/core/pdf/appearance/widget-frame';
 import { findAttributeOwner, type PageNode } from '@/core/pdf/pages/page-tree';
+import { insetRect } from '@/core/pdf/pdf-rect';
 import { toName } from '@/core/pdf/reader/pdf-name';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { assignEntries } from '@/core/pdf/writer/object-editing';

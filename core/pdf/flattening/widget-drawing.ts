@@ -4,7 +4,7 @@ import type { PdfRect } from '@/core/pdf/document.type';
 import { getAcroForm } from '@/core/pdf/form/field-tree';
 import { OFF_STATE } from '@/core/pdf/form/field-value';
 import { isHiddenAnnotation } from '@/core/pdf/form/form-fields';
-import { hasArea, readRect } from '@/core/pdf/pages/page-tree';
+import { hasArea, readRect, transformRect } from '@/core/pdf/pdf-rect';
 import { toName } from '@/core/pdf/reader/pdf-name';
 import type { DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { assignEntries } from '@/core/pdf/writer/object-editing';
@@ -13,16 +13,6 @@ import { assignEntries } from '@/core/pdf/writer/object-editing';
 export interface PageDrawing {
   reference: PDFRef;
   matrix: number[];
-}
-
-function transformRect({ x, y, width, height }: PdfRect, matrix: readonly number[]): PdfRect {
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = matrix;
-  return {
-    x: a * x + c * y + e + Math.min(0, a * width) + Math.min(0, c * height),
-    y: b * x + d * y + f + Math.min(0, b * width) + Math.min(0, d * height),
-    width: Math.abs(a * width) + Math.abs(c * height),
-    height: Math.abs(b * width) + Math.abs(d * height),
-  };
 }
 
 /** Fits an appearance stream to `rect` as a viewer does: ISO 32000-2 section 12.5.5. */

@@ -1,16 +1,17 @@
 import type { PDFDict } from 'pdf-lib';
 
 import type { FormField, FormWidget } from '@/core/pdf/document.type';
-import { findAttributeOwner, hasArea, readRect } from '@/core/pdf/pages/page-tree';
+import { findAttributeOwner } from '@/core/pdf/pages/page-tree';
+import { hasArea, readRect } from '@/core/pdf/pdf-rect';
 import type { ObjectReader } from '@/core/pdf/reader/object-reader';
 
+import { ANNOTATION_FLAGS } from './annotation-flags';
 import { readFieldLabel } from './field-label';
 import { isCoveredByLock, readPendingLock, readRestrictions } from './field-locks';
 import { type FieldNode, hasFieldFlag } from './field-tree';
 import { isToggleField, readFieldOptions, readFieldValue, readOnValue } from './field-value';
 
-/** Hidden and NoView: ISO 32000-2 table 167. */
-const INVISIBLE_ANNOTATION_FLAGS = (1 << 1) | (1 << 5);
+const INVISIBLE_ANNOTATION_FLAGS = ANNOTATION_FLAGS.hidden | ANNOTATION_FLAGS.noView;
 
 export function isHiddenAnnotation(reader: ObjectReader, annotation: PDFDict): boolean {
   return ((reader.getNumber(annotation, 'F') ?? 0) & INVISIBLE_ANNOTATION_FLAGS) !== 0;

@@ -2,6 +2,7 @@ import type { PDFDict } from 'pdf-lib';
 
 import type { PageGeometry, PageRotation, PdfRect } from '@/core/pdf/document.type';
 import { PdfError } from '@/core/pdf/pdf-error';
+import { hasArea, intersectRects, readRect } from '@/core/pdf/pdf-rect';
 import { getReference, type IndirectDictionary, type ObjectReader } from '@/core/pdf/reader/object-reader';
 import { toName } from '@/core/pdf/reader/pdf-name';
 import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
@@ -28,29 +29,9 @@ export function findAttributeOwner(node: TreeNode, key: string): PDFDict | undef
   return node.ancestors.find(({ dictionary }) => dictionary.has(name))?.dictionary;
 }
 
-/** Reads a rectangle, whose corners may be in any order. */
-export function readRect(reader: ObjectReader, dictionary: PDFDict | undefined, key: string): PdfRect | null {
-  const coordinates = reader.getNumbers(dictionary, key);
-  if (coordinates.length < 4) return null;
-  const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = coordinates;
-  return { x: Math.min(x1, x2), y: Math.min(y1, y2), width: Math.abs(x2 - x1), height: Math.abs(y2 - y1) };
-}
-
-export function hasArea(rect: PdfRect | null): rect is PdfRect {
-  return rect !== null && rect.width > 0 && rect.height > 0;
-}
-
 /** Viewers ignore an angle that is not a multiple of 90 degrees. */
 export function normalizeRotation(degrees: number): PageRotation {
   return ROTATIONS.find((rotation) => (degrees - rotation) % 360 === 0) ?? 0;
-}
-
-export function intersectRects(first: PdfRect, second: PdfRect): PdfRect {
-  const x = Math.max(first.x, second.x);
-  const y = Math.max(first.y, second.y);
-  const right = Math.min(first.x + first.width, second.x + second.width);
-  const top = Math.min(first.y + first.height, second.y + second.height);
-  return { x, y, width: right - x, height: top - y };
 }
 
 function readGeometry(reader: ObjectReader, page: TreeNode): PageGeometry {

@@ -8,7 +8,7 @@ export const MAX_OBJECT_SIZE_BYTES = 8 * MEBIBYTE;
 export const MAX_OBJECT_ELEMENT_COUNT = 250_000;
 export const MAX_DECODED_STREAM_SIZE_BYTES = 16 * MEBIBYTE;
 
-const MAX_NESTING_DEPTH = 100;
+export const MAX_NESTING_DEPTH = 100;
 const MAX_WORK_BYTES = 128 * MEBIBYTE;
 
 export function assertNestingDepth(depth: number): void {

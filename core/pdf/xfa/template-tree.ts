@@ -1,3 +1,5 @@
+import { MAX_NESTING_DEPTH } from '@/core/pdf/reader/read-limits';
+
 /** A container of the XFA template: a subform, area, page set, exclusion group or field. */
 export interface TemplateNode {
   tagName: string;
@@ -12,7 +14,6 @@ export interface TemplateNode {
   children: TemplateNode[];
 }
 
-const MAX_NESTING_DEPTH = 100;
 const ATTRIBUTES_PATTERN = `(?:[^>"']|"[^"]*"|'[^']*')*`;
 const TAG_NAMES_PATTERN = 'subform|subformSet|area|pageSet|pageArea|exclGroup|field|draw|proto|bind';
 const TAG_PATTERN = `<(/?)(${TAG_NAMES_PATTERN})(?=[\\s/>])(${ATTRIBUTES_PATTERN})>?`;
