@@ -76,6 +76,9 @@ export const DARK_COLORS: ThemeColors = {
 /** Each tone names a foreground color and, with the suffix `Tint`, its background. */
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error';
 
+/** Appended to a six-digit color for 12% opacity. */
+export const TINT_ALPHA = '1F';
+
 const SIGNER_COLORS = ['#1D4ED8', '#7E22CE', '#0F766E', '#BE185D', '#4D7C0F', '#0E7490'] as const;
 
 /** `order` starts at 1. The colors repeat after the sixth signer. */

@@ -17,4 +17,6 @@ export const SIZES = {
   maxWideContentWidth: 1080,
   maxLandscapePhoneHeight: 500,
   minTabletWidth: 768,
+  /** In a narrower window with a side panel, only the page pill opens the thumbnails. */
+  minWidthWithThumbnails: 1000,
 } as const;

@@ -1,10 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { useAppContext } from './use-app-context';
 
-const MINUTE_MS = 60_000;
-
-export function useCurrentTime(refreshIntervalMs = MINUTE_MS): Date {
+export function useCurrentTime(refreshIntervalMs = millisecondsInMinute): Date {
   const { appLifecycle, clock } = useAppContext();
   const [currentTime, setCurrentTime] = useState(() => clock.getCurrentTime());
 

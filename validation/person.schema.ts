@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-const MAX_EMAIL_LENGTH = 254;
-export const MAX_NAME_LENGTH = 100;
+import { MAX_EMAIL_LENGTH, MAX_PERSON_NAME_LENGTH } from '@/core/package/manifest.schema';
 
 export const emailSchema = z
   .string()
@@ -12,4 +11,4 @@ export const personNameSchema = z
   .string()
   .trim()
   .min(1, 'validation.nameRequired')
-  .max(MAX_NAME_LENGTH, 'validation.nameTooLong');
+  .max(MAX_PERSON_NAME_LENGTH, 'validation.nameTooLong');

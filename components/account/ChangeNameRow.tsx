@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { PromptDialog } from '@/components/ui/PromptDialog';
+import { MAX_PERSON_NAME_LENGTH } from '@/core/package/manifest.schema';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 import { changeDisplayName } from '@/services/session/account';
-import { MAX_NAME_LENGTH } from '@/validation/person.schema';
 
 export function ChangeNameRow({ isDisabled }: { isDisabled: boolean }) {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function ChangeNameRow({ isDisabled }: { isDisabled: boolean }) {
         title={t('account.name.action')}
         label={t('account.name.label')}
         initialValue={displayName}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_PERSON_NAME_LENGTH}
         onSubmit={saveName}
       />
     </>

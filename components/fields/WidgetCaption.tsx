@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/typography';
 import type { Size } from '@/core/pdf/page-geometry';
+import { clampNumber } from '@/services/viewer/rect-math';
 
 const MAX_FONT_SIZE = 16;
 const MIN_FONT_SIZE = 7;
@@ -29,7 +30,7 @@ export function WidgetCaption({ icon: Icon, text, color, size, scale }: WidgetCa
     7 + height * 0.18,
     width / (text.length * CHARACTER_WIDTH + ICON_WIDTH),
   );
-  const fontSize = Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, fittingFontSize));
+  const fontSize = clampNumber(fittingFontSize, MIN_FONT_SIZE, MAX_FONT_SIZE);
   const hasText = height > fontSize && width > 2 * ICON_WIDTH * fontSize;
   const iconSize = Math.min(hasText ? fontSize * 1.15 : MAX_FONT_SIZE, width * 0.75, height * 0.75);
 

@@ -4,21 +4,19 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThumbnailList } from '@/components/viewer/ThumbnailList';
+import { SIZES } from '@/constants/sizes';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { HintBar } from './HintBar';
 import { PrepareCanvas, type PrepareCanvasProps } from './PrepareCanvas';
 import { SidePanel } from './SidePanel';
 
-/** In a narrower window the page needs the space, and the page pill still opens the thumbnails. */
-const MIN_WIDTH_WITH_THUMBNAILS = 1000;
-
 /** Thumbnails, the page and the side panel. */
 export function TabletLayout({ uri, editor, drag }: PrepareCanvasProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom };
-  const hasThumbnails = useWindowDimensions().width >= MIN_WIDTH_WITH_THUMBNAILS;
+  const hasThumbnails = useWindowDimensions().width >= SIZES.minWidthWithThumbnails;
   const { pages, pageIndex, showPage } = editor.viewport;
   const { fields } = editor.layout;
 

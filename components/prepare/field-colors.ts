@@ -1,8 +1,5 @@
-import { getSignerColor, LIGHT_COLORS } from '@/constants/colors';
+import { getSignerColor, LIGHT_COLORS, TINT_ALPHA } from '@/constants/colors';
 import type { SignerRecord } from '@/types/package.type';
-
-/** Appended to a six-digit color for 12% opacity. */
-const TINT_ALPHA = '1F';
 
 export function getFieldColors(signer: SignerRecord | undefined): {
   borderColor: string;

@@ -8,7 +8,7 @@ import { WidgetButton } from '@/components/fields/WidgetButton';
 import { WidgetCaption } from '@/components/fields/WidgetCaption';
 import { WidgetValue } from '@/components/fields/WidgetValue';
 import { getOverlayFrame } from '@/components/viewer/overlay-frame';
-import { LIGHT_COLORS } from '@/constants/colors';
+import { LIGHT_COLORS, TINT_ALPHA } from '@/constants/colors';
 import type { VectorMark } from '@/core/pdf/document.type';
 import { isMarkType } from '@/services/signing/signing-fields';
 import type { PageWidget } from '@/services/viewer/page-widgets';
@@ -18,8 +18,7 @@ const PALETTES = {
   unassigned: { border: LIGHT_COLORS.primary, fill: LIGHT_COLORS.primaryTint, text: LIGHT_COLORS.primary },
   invalid: { border: LIGHT_COLORS.error, fill: LIGHT_COLORS.errorTint, text: LIGHT_COLORS.error },
 };
-/** Alpha suffixes for a six-digit color. */
-const TINT_ALPHA = '1F';
+/** Appended to a six-digit color for 28% opacity. */
 const FOCUS_RING_ALPHA = '47';
 
 interface FillableWidgetProps {

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThumbnailList } from '@/components/viewer/ThumbnailList';
+import { SIZES } from '@/constants/sizes';
 import { useAppContext } from '@/hooks/use-app-context';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -11,15 +12,13 @@ import type { FillLayoutProps } from './fill-layout-props.type';
 import { SigningCanvas } from './SigningCanvas';
 import { StepButtons } from './StepButtons';
 
-const MIN_WIDTH_WITH_THUMBNAILS = 1000;
-
 /** For tablets and phones in landscape: thumbnails, the page, and the field list in a side panel. */
 export function WideFillLayout({ finishAction, ...formProps }: FillLayoutProps) {
   const styles = useStyles();
   const { form } = formProps;
   const { pages, pageIndex, showPage } = form.viewport;
   const uri = useAppContext().fileSystem.getUri(form.record.pdfPath);
-  const hasThumbnails = useWindowDimensions().width >= MIN_WIDTH_WITH_THUMBNAILS && pages.length > 1;
+  const hasThumbnails = useWindowDimensions().width >= SIZES.minWidthWithThumbnails && pages.length > 1;
   const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom };
 
   return (

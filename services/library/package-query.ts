@@ -50,7 +50,9 @@ export function filterPackages(
 }
 
 /** `updatedAt` is UTC in one format, so its text sorts chronologically. */
-export function sortNewestFirst(records: readonly PackageRecord[]): PackageRecord[] {
+export function sortNewestFirst<Item extends Pick<PackageRecord, 'updatedAt'>>(
+  records: readonly Item[],
+): Item[] {
   return [...records].sort(({ updatedAt: first }, { updatedAt: second }) => {
     if (first === second) return 0;
     return first < second ? 1 : -1;

@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { StorageError } from '@/core/storage-error';
 import { listEventKinds, queueDraft } from '@/dev/testing/queued-packages';
 import { createTestAccount, createTestUser, type TestAccount } from '@/dev/testing/test-account';
@@ -12,8 +14,6 @@ import { SIGNED_OUT_SESSION } from '@/types/session.type';
 import { getItemFilePath } from './outbox-items';
 import { OutboxRunner, STORAGE_RETRY_DELAY_MS } from './outbox-runner';
 import { cancelItem, queuePackage, retryItem } from './queue-package';
-
-const HOUR_MS = 3_600_000;
 
 let account: TestAccount;
 let queuedItem: OutboxItem;
@@ -83,7 +83,7 @@ describe('server errors', () => {
   it('waits 5, 15, 45 and 135 s between attempts', async () => {
     const initialTimeMs = Date.now();
 
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     expect(uploads.map(({ startTimeMs }) => (startTimeMs - initialTimeMs) / 1000)).toEqual([
       0, 5, 20, 65, 200,
@@ -91,26 +91,26 @@ describe('server errors', () => {
   });
 
   it('fails the item after five attempts', async () => {
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     expect(getItem()).toMatchObject({ state: 'failed', attempts: 5, lastError: 'serviceUnavailable' });
     expect(listEventKinds(account, queuedItem.packageId)).toContain('sendFailed');
   });
 
   it('gives a retried item five new attempts', async () => {
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     await retryItem(account, queuedItem.id);
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(uploads).toHaveLength(10);
   });
 
   it('does not resume a failed item by itself', async () => {
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     account.appLifecycle.enterForeground();
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(uploads).toHaveLength(5);
   });
@@ -146,7 +146,7 @@ describe('permanent errors', () => {
   ])('fails the item at once on status %i', async (status, code) => {
     refuseUploads(status, code);
 
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     expect(getItem()).toMatchObject({ state: 'failed', attempts: 1, lastError: code });
   });
@@ -172,7 +172,7 @@ describe('interruptions', () => {
   it('makes no attempt while offline', async () => {
     account.network.setOnline(false);
 
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     expect(uploads).toEqual([]);
   });
@@ -181,7 +181,7 @@ describe('interruptions', () => {
     await runOutbox();
 
     account.network.setOnline(false);
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(getItem()).toMatchObject({ state: 'queued', attempts: 0, lastError: null });
   });
@@ -226,7 +226,7 @@ describe('session', () => {
   it('waits for sign-in after a 401, without counting the attempt', async () => {
     refuseUploads(401, 'unauthorized');
 
-    await runOutbox(HOUR_MS);
+    await runOutbox(millisecondsInHour);
 
     expect(uploads).toHaveLength(1);
     expect(getItem()).toMatchObject({ state: 'queued', attempts: 0 });
@@ -245,7 +245,7 @@ describe('session', () => {
     await runOutbox();
 
     await account.deviceStores.session.updateValue(SIGNED_OUT_SESSION);
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(uploads.map(({ signal }) => signal.aborted)).toEqual([true]);
     expect(getItem()).toMatchObject({ state: 'queued', attempts: 0 });
@@ -259,7 +259,7 @@ describe('session', () => {
     };
 
     await startSession(account, { sessionToken: 'other-token', user: createTestUser('Jo Park') });
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
 
     expect(uploads).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { normalizeEmail } from '@/core/email-address';
+import { sortNewestFirst } from '@/services/library/package-query';
 import type { PackageRecord } from '@/types/package.type';
 
 import type { Person } from './signer-editing';
@@ -10,10 +11,8 @@ export function listRecentSigners(
   user: Person,
   packages: readonly Pick<PackageRecord, 'signers' | 'updatedAt'>[],
 ): Person[] {
-  // ISO timestamps sort as text, which is much faster on Hermes than localeCompare.
-  const sortedPackages = [...packages].sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
   const peopleByEmail = new Map<string, Person>();
-  for (const { name, email } of [user, ...sortedPackages.flatMap(({ signers }) => signers)]) {
+  for (const { name, email } of [user, ...sortNewestFirst(packages).flatMap(({ signers }) => signers)]) {
     const key = normalizeEmail(email);
     if (!peopleByEmail.has(key)) peopleByEmail.set(key, { name, email });
   }
