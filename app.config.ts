@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.cachetsign.app';
-const NAVY = '#11294D';
+const BRAND_COLOR = '#11294D';
 const FACE_ID_USAGE = 'Cachet Sign uses Face ID to unlock the app.';
 
 /** The PIV application's identifier, truncated and in full (NIST SP 800-73-4, part 1, section 2.2). */
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     intentFilters: [
@@ -62,7 +62,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
     ['expo-dev-client', { addGeneratedScheme: false }],
     [
       'expo-image-picker',

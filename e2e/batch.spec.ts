@@ -54,7 +54,7 @@ test.describe('with two packages', () => {
     await confirmDocument(page, 1);
   });
 
-  test('a mistyped PIN costs exactly one attempt', { tag: '@tablet' }, async ({ page }) => {
+  test('a mistyped PIN consumes exactly one attempt', { tag: '@tablet' }, async ({ page }) => {
     await submitPin(page, '000000');
     await expect(page.getByText('2 attempts left')).toBeVisible();
     await submitPin(page);

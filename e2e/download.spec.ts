@@ -42,7 +42,7 @@ test('a link that arrives before sign-in opens afterwards, across a restart', as
   await expectPackageOpen(page);
 });
 
-test('a download that meets a 401 continues after the next sign-in', async ({ app, page, backend }) => {
+test('a download that receives a 401 continues after the next sign-in', async ({ app, page, backend }) => {
   await app.withAccount(({ api }) => api.DELETE('/auth/session'));
   await app.launch(getDownloadLink(await mailPackage(backend, app.login)));
 

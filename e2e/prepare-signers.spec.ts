@@ -140,7 +140,7 @@ test.describe('on a form with its own fields', () => {
     await expect(page).toHaveURL(/\/sign$/);
   });
 
-  test('a signature field takes along the fields that it locks', async ({ page }) => {
+  test('assigning a signature field also assigns the fields that it locks', async ({ page }) => {
     await addSigner(page, SAM);
 
     await getButton(page, 'Supervisor signature, Unassigned').click();

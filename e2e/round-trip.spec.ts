@@ -24,7 +24,7 @@ test('a package signed offline on three devices returns to its owner completed',
   await expect(getPackageCards(owner.page)).toHaveText([/Completed.*3 of 3 signed/]);
 });
 
-test('a decline travels back to the owner with its reason', async ({ installApp, backend }) => {
+test('a decline is returned to the owner with its reason', async ({ installApp, backend }) => {
   const supervisor = await installApp({ name: 'Marcus Okafor' });
   const owner = await startRoundTrip(installApp, [supervisor]);
   await openAttachment(supervisor, backend.inboxUrl, 'Signature requested');

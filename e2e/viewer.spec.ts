@@ -13,7 +13,7 @@ async function createLongDocument(): Promise<Uint8Array> {
 }
 
 /** Spreads two fingers from 80 to 280 points apart. The pinch is recognized only partway through. */
-async function pinchOpen(page: Page, { x, y }: Point): Promise<void> {
+async function dispatchPinchGesture(page: Page, { x, y }: Point): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (let radius = 40; radius <= 140; radius += 10) {
     await session.send('Input.dispatchTouchEvent', {
@@ -45,7 +45,7 @@ test.describe('with a two-page document', () => {
   test('a pinch zooms in', async ({ page }) => {
     const fitWidth = await getPageWidth(page);
 
-    await pinchOpen(page, await getPointIn(getViewerPage(page)));
+    await dispatchPinchGesture(page, await getPointIn(getViewerPage(page)));
 
     await expect.poll(() => getPageWidth(page)).toBeGreaterThan(1.5 * fitWidth);
   });

@@ -13,7 +13,7 @@ export function useAddCard() {
   const handleIdentityAdded = useIdentityAddedHandler();
   const [candidates, setCandidates] = useState<CardCandidate[] | null>(null);
 
-  const saving = useAsyncAction(async (identity: IdentityRecord) => {
+  const saveAction = useAsyncAction(async (identity: IdentityRecord) => {
     await saveIdentity(context, identity);
     handleIdentityAdded();
   });
@@ -24,6 +24,6 @@ export function useAddCard() {
     showCandidates: (readCandidates: CardCandidate[]) =>
       setCandidates(readCandidates.map((candidate) => refuseIfAlreadySaved(context, candidate))),
     clearCandidates: () => setCandidates(null),
-    saving,
+    saveAction,
   };
 }

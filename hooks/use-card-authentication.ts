@@ -20,7 +20,7 @@ export function useCardAuthentication(
   const context = useAccountContext();
   const cardAccess = useCardAccess(identity.contactless);
   const { access, transportError } = cardAccess;
-  const signing = useSessionSigning({
+  const sessionSigning = useSessionSigning({
     session,
     identityId: identity.id,
     isKeyReachable: access !== null,
@@ -29,7 +29,7 @@ export function useCardAuthentication(
   });
 
   // A card in a reader is checked while the user types. Over NFC the same checks follow the tap.
-  const idleWiredAccess = access?.transport.kind === 'wired' && !signing.isSigning ? access : null;
+  const idleWiredAccess = access?.transport.kind === 'wired' && !sessionSigning.isSigning ? access : null;
   const cardCheck = useAsyncValue(
     useCallback(
       async () =>
@@ -42,36 +42,36 @@ export function useCardAuthentication(
   const pairing = useAsyncAction(async (pairingCode: string) => {
     await savePairingCode(context, identity.id, pairingCode);
     cardAccess.setPairingCode(pairingCode);
-    signing.clearError();
+    sessionSigning.clearError();
   });
 
-  const pinRejection = isCardError(signing.error, 'pinIncorrect') ? signing.error : null;
-  const signingError = pinRejection ? null : signing.error;
+  const pinRejection = isCardError(sessionSigning.error, 'pinIncorrect') ? sessionSigning.error : null;
+  const signingError = pinRejection ? null : sessionSigning.error;
   const checkError = cardCheck.status === 'error' ? cardCheck.error : null;
 
   return {
     cardAccess: {
       ...cardAccess,
       chooseTransportKind(kind) {
-        signing.clearError();
+        sessionSigning.clearError();
         cardAccess.chooseTransportKind(kind);
       },
     } satisfies typeof cardAccess,
-    isSigning: signing.isSigning,
+    isSigning: sessionSigning.isSigning,
     /** What keeps the keypad from being shown, or null. */
     error: signingError ?? transportError ?? checkError,
     isPinRejected: pinRejection !== null,
     /** Null while it is unknown. */
     retryCount: cardCheck.value ?? (pinRejection && Number(pinRejection.details.retryCount)),
-    submitPin: signing.submitSecret,
+    submitPin: sessionSigning.submitSecret,
     submitPairingCode: pairing.run,
-    confirmLastAttempt: signing.confirmLastAttempt,
+    confirmLastAttempt: sessionSigning.confirmLastAttempt,
     discardPin: () => {
       session.dropSecret();
-      signing.clearError();
+      sessionSigning.clearError();
     },
     retry: () => {
-      signing.clearError();
+      sessionSigning.clearError();
       cardCheck.retry();
     },
   };

@@ -13,7 +13,7 @@ export function useCardReading(onRead: (candidates: CardCandidate[]) => void) {
   const { t } = useTranslation();
   const context = useAccountContext();
   const cardAccess = useCardAccess();
-  const reading = useAsyncAction(
+  const readAction = useAsyncAction(
     async (enteredPairingCode?: string) => {
       const access = cardAccess.beginScan();
       const pairingCode = enteredPairingCode ?? access.pairingCode;
@@ -28,26 +28,26 @@ export function useCardReading(onRead: (candidates: CardCandidate[]) => void) {
   );
 
   const isCardInserted = cardAccess.access?.transport.kind === 'wired';
-  const readInsertedCard = useEffectEvent(() => reading.run());
+  const readInsertedCard = useEffectEvent(() => readAction.run());
   useEffect(() => {
     if (isCardInserted) readInsertedCard();
   }, [isCardInserted]);
 
-  const readingError = isCardError(reading.error, 'cardScanCancelled') ? null : reading.error;
+  const readingError = isCardError(readAction.error, 'cardScanCancelled') ? null : readAction.error;
   return {
     cardAccess: {
       ...cardAccess,
       chooseTransportKind(kind) {
-        reading.clearError();
+        readAction.clearError();
         cardAccess.chooseTransportKind(kind);
       },
     } satisfies typeof cardAccess,
-    isReading: reading.isPending,
-    error: reading.isPending ? null : (cardAccess.transportError ?? readingError),
-    readCard: () => reading.run(),
+    isReading: readAction.isPending,
+    error: readAction.isPending ? null : (cardAccess.transportError ?? readingError),
+    readCard: () => readAction.run(),
     submitPairingCode: (pairingCode: string) => {
       cardAccess.setPairingCode(pairingCode);
-      reading.run(pairingCode);
+      readAction.run(pairingCode);
     },
   };
 }

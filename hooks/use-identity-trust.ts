@@ -10,7 +10,7 @@ import { useAccountContext } from './use-account-context';
 import { useAsyncValue } from './use-async-value';
 import { useRecords } from './use-records';
 
-/** Returns how this device judges the identity's certificate, or undefined while that is computed. */
+/** Returns the trust evaluation of the identity's certificate, or undefined while that is computed. */
 export function useIdentityTrust(identity: IdentityRecord): TrustEvaluation | undefined {
   const { clock, crypto, stores } = useAccountContext();
   const trustedCertificates = useRecords(stores.trustedCertificates);

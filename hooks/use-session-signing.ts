@@ -21,7 +21,7 @@ export function useSessionSigning({
 }: SessionSigningOptions) {
   const hasSecret = useStore(session.ownerStore, (owner) => owner.identityId === identityId);
   const [isSigned, setIsSigned] = useState(false);
-  const signing = useAsyncAction(
+  const signAction = useAsyncAction(
     async (isLastAttemptConfirmed: boolean) => {
       await signDocument(isLastAttemptConfirmed);
       setIsSigned(true);
@@ -29,9 +29,9 @@ export function useSessionSigning({
     { errorDisplay: 'inline' },
   );
 
-  const hasStarted = signing.isPending || isSigned;
-  const shouldStart = hasSecret && isKeyReachable && !hasStarted && signing.error === null;
-  const startSigning = useEffectEvent(() => signing.run(false));
+  const hasStarted = signAction.isPending || isSigned;
+  const shouldStart = hasSecret && isKeyReachable && !hasStarted && signAction.error === null;
+  const startSigning = useEffectEvent(() => signAction.run(false));
   useEffect(() => {
     if (shouldStart) startSigning();
   }, [shouldStart]);
@@ -40,12 +40,12 @@ export function useSessionSigning({
   return {
     /** Stays true after success, until the caller unmounts. */
     isSigning: hasStarted || shouldStart,
-    error: signing.error,
-    clearError: signing.clearError,
+    error: signAction.error,
+    clearError: signAction.clearError,
     submitSecret: (text: string) => {
-      signing.clearError();
+      signAction.clearError();
       session.holdSecret(identityId, text);
     },
-    confirmLastAttempt: () => (hasSecret ? signing.run(true) : signing.clearError()),
+    confirmLastAttempt: () => (hasSecret ? signAction.run(true) : signAction.clearError()),
   };
 }

@@ -37,7 +37,7 @@ export interface Viewport {
   hasControls: boolean;
   /** Follows gestures and animations on the UI thread. */
   transform: SharedValue<ViewportTransform>;
-  /** Where `transform` comes to rest. */
+  /** The value of `transform` once its animation ends. */
   targetTransform: ViewportTransform;
   setSize: (size: Size) => void;
   setTransform: (transform: ViewportTransform) => void;

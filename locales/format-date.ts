@@ -25,22 +25,22 @@ export function formatDateTime(date: DateInput): string {
 }
 
 /** "Today, 09:29", "Yesterday, 09:29" or "3 Mar 2028, 09:29" */
-export function formatCalendarTime(date: DateInput, now: Date): string {
-  const dayCount = differenceInCalendarDays(now, date);
+export function formatCalendarTime(date: DateInput, currentTime: Date): string {
+  const dayCount = differenceInCalendarDays(currentTime, date);
   if (dayCount === 0) return i18n.t('dates.todayAt', { time: formatTime(date) });
   if (dayCount === 1) return i18n.t('dates.yesterdayAt', { time: formatTime(date) });
   return formatDateTime(date);
 }
 
 /** "Just now", "12 min ago", "2 h ago", "Yesterday", "5 Jan" or "3 Mar 2025" */
-export function formatRelativeTime(date: DateInput, now: Date): string {
-  const minuteCount = differenceInMinutes(now, date);
-  const dayCount = differenceInCalendarDays(now, date);
-  // `now` can be a minute old. A time further ahead comes from another device's clock.
-  if (minuteCount < -1) return formatCalendarTime(date, now);
+export function formatRelativeTime(date: DateInput, currentTime: Date): string {
+  const minuteCount = differenceInMinutes(currentTime, date);
+  const dayCount = differenceInCalendarDays(currentTime, date);
+  // `currentTime` can be a minute old. A time further ahead comes from another device's clock.
+  if (minuteCount < -1) return formatCalendarTime(date, currentTime);
   if (minuteCount < 1) return i18n.t('dates.justNow');
   if (minuteCount < 60) return i18n.t('dates.minutesAgo', { count: minuteCount });
-  if (dayCount === 0) return i18n.t('dates.hoursAgo', { count: differenceInHours(now, date) });
+  if (dayCount === 0) return i18n.t('dates.hoursAgo', { count: differenceInHours(currentTime, date) });
   if (dayCount === 1) return i18n.t('dates.yesterday');
-  return isSameYear(now, date) ? format(date, 'd MMM') : formatDate(date);
+  return isSameYear(currentTime, date) ? format(date, 'd MMM') : formatDate(date);
 }

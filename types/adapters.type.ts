@@ -28,7 +28,7 @@ export interface AppLifecycle {
 }
 
 export interface DocumentPicker {
-  /** Offers files of every type, since the type is judged from the content. Empty when cancelled. */
+  /** Offers files of every type, since the type is detected from the content. Empty when cancelled. */
   pickFiles(options: { allowsMultiple: boolean }): Promise<ExternalFile[]>;
 }
 

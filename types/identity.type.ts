@@ -20,7 +20,7 @@ export const identityRecordSchema = z.object({
   /** Present for a card that is known to sign over NFC. */
   contactless: z
     .object({
-      /** The SHA-256 of the card verifiable certificate, pinned at enrolment. */
+      /** The SHA-256 of the card verifiable certificate, pinned at enrollment. */
       cvcHash: z.string().nullable(),
       pairingCode: z.string().nullable(),
     })

@@ -30,7 +30,7 @@ interface DrawingCanvasProps {
   onStrokeEnd: (stroke: Stroke) => void;
 }
 
-/** The stroke under the finger is drawn on the UI thread, and handed to React when it ends. */
+/** The active stroke is drawn on the UI thread, and passed to React when it ends. */
 export function DrawingCanvas({ strokes, onStrokeEnd }: DrawingCanvasProps) {
   const { t } = useTranslation();
   const [unitsPerPoint, setUnitsPerPoint] = useState(1);

@@ -17,14 +17,14 @@ export function SavedIdentityAuthentication(props: AuthenticationProps & { ident
   const { stores } = useAccountContext();
   // Read once: a pairing code saved earlier in the batch applies, and saving one does not restart the flow.
   const [identity] = useState(() => stores.identities.findRecord(props.identity.id) ?? props.identity);
-  const precheck = useAsyncValue(
+  const identityCheck = useAsyncValue(
     useCallback(() => session.assertIdentityCanSign(identity), [session, identity]),
   );
   const title = t(`identities.types.${identity.type}`);
 
-  if (precheck.status === 'loading') return <StepScreen {...frame} title={title} />;
-  if (precheck.status === 'error')
-    return <FinalProblemStep frame={{ ...frame, title }} error={precheck.error} />;
+  if (identityCheck.status === 'loading') return <StepScreen {...frame} title={title} />;
+  if (identityCheck.status === 'error')
+    return <FinalProblemStep frame={{ ...frame, title }} error={identityCheck.error} />;
   return identity.type === 'card' ? (
     <CardAuthentication {...props} identity={identity} />
   ) : (

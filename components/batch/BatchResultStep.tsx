@@ -46,7 +46,7 @@ export function BatchResultStep({ packageIds }: { packageIds: readonly string[] 
   const signedCount = records.filter(({ status }) => status !== 'declined').length;
   const remainingCount = listBatchCandidates(storedRecords, context.getUser().email).length;
 
-  const sending = useAsyncAction(async () => {
+  const queueAction = useAsyncAction(async () => {
     await queueBatch(context, records);
     showToast({ title: t('batch.result.queued', { count: records.length }) });
     router.dismissTo('/outbox');
@@ -60,8 +60,8 @@ export function BatchResultStep({ packageIds }: { packageIds: readonly string[] 
       <Button
         icon={Send}
         label={t('batch.result.sendAll')}
-        isLoading={sending.isPending}
-        onPress={sending.run}
+        isLoading={queueAction.isPending}
+        onPress={queueAction.run}
       />
       <Button variant="secondary" label={t('common.done')} onPress={goBack} />
     </>

@@ -47,7 +47,7 @@ export function CardProblemStep({
       return { label: t('cards.action.allowAccess'), onPress: cardAccess.requestAccess };
     if (hasCode('nfcDisabled'))
       return { label: t('cards.action.openNfcSettings'), onPress: cardAccess.requestAccess };
-    // The flow continues by itself once the reader and the card are there.
+    // The flow continues automatically once the reader and the card are present.
     return undefined;
   }
 

@@ -18,7 +18,7 @@ import { IdentityTrustCard } from './IdentityTrustCard';
 
 interface IdentityDetailScreenProps {
   identity: IdentityRecord;
-  /** A pane stands beside the list, which already shows the identity's card. */
+  /** A pane is rendered beside the list, which already shows the identity's card. */
   isPane?: boolean;
 }
 

@@ -8,7 +8,7 @@ import { isUnsentItem } from '@/services/outbox/outbox-items';
 import { cancelItem } from '@/services/outbox/queue-package';
 import type { OutboxItem } from '@/types/outbox.type';
 
-/** Is open while `item` is unsent, so it closes by itself when the item is removed or sent. */
+/** Is open while `item` is unsent, so it closes automatically when the item is removed or sent. */
 export function CancelItemDialog({ item, onClose }: { item: OutboxItem | undefined; onClose: () => void }) {
   const { t } = useTranslation();
   const context = useAccountContext();

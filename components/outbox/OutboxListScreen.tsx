@@ -26,7 +26,7 @@ export function OutboxListScreen({ sections, selectedItemId, onSelect, onCancel 
   const { t } = useTranslation();
   const context = useAccountContext();
   const currentTime = useCurrentTime();
-  const clearing = useAsyncAction(() => deleteSentItems(context));
+  const deletion = useAsyncAction(() => deleteSentItems(context));
   const hasSentItems = sections.some(({ name }) => name === 'sent');
 
   return (
@@ -34,7 +34,7 @@ export function OutboxListScreen({ sections, selectedItemId, onSelect, onCancel 
       title={t('navigation.outbox')}
       leading="none"
       banner={<OutboxBanner />}
-      actions={hasSentItems && <HeaderButton label={t('outbox.clearSent')} onPress={clearing.run} />}
+      actions={hasSentItems && <HeaderButton label={t('outbox.clearSent')} onPress={deletion.run} />}
     >
       {sections.length === 0 && (
         <EmptyState

@@ -23,8 +23,8 @@ interface MovableFrameProps extends PropsWithChildren {
 
 function MovableFrame({ fieldName, rect, scale, preview, children }: MovableFrameProps) {
   const frameStyle = useAnimatedStyle(() => {
-    const dragged = preview.get();
-    return getOverlayFrame(dragged?.fieldName === fieldName ? dragged.rect : rect, scale);
+    const dragPreview = preview.get();
+    return getOverlayFrame(dragPreview?.fieldName === fieldName ? dragPreview.rect : rect, scale);
   });
   return <Animated.View style={frameStyle}>{children}</Animated.View>;
 }

@@ -30,7 +30,7 @@ export function PageLayers({ uri, viewport, onError }: PageLayersProps) {
   const { pages, pageIndex, layout, targetTransform } = viewport;
   const [isLoaded, setIsLoaded] = useState(false);
   const handleLoad = useCallback(() => setIsLoaded(true), []);
-  const isSlow = useHasElapsed(SPINNER_DELAY_MS);
+  const hasSpinnerDelayElapsed = useHasElapsed(SPINNER_DELAY_MS);
 
   // Neither scale depends on the viewer's height, which changes on every frame of the keyboard's animation.
   const maxScale = getMaxRenderScale(layout.pageSize);
@@ -63,7 +63,7 @@ export function PageLayers({ uri, viewport, onError }: PageLayersProps) {
           <PageImage uri={uri} pages={pages} pageIndex={pageIndex} scale={detailScale} />
         </ScaledLayer>
       )}
-      {isSlow && !isLoaded && (
+      {hasSpinnerDelayElapsed && !isLoaded && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={LIGHT_COLORS.primary} />
       )}
     </View>

@@ -101,13 +101,13 @@ it('refuses a CVC whose signature is invalid', async () => {
   });
 });
 
-it('enrols a card with an invalid CVC in a reader, without pinning it', async () => {
+it('enrolls a card with an invalid CVC in a reader, without pinning it', async () => {
   const access = await createAlteredCard({ cardProfileName: 'piv' }, OBJECT_TAG.chuid);
 
   expect(await readCardContents(nodeCrypto, access)).toMatchObject({ cvcHash: null });
 });
 
-it('enrols a card with a damaged content signer in a reader, without pinning it', async () => {
+it('enrolls a card with a damaged content signer in a reader, without pinning it', async () => {
   const { card, access } = createTestCard({ cardProfileName: 'piv' });
   await replaceCertificateObject(card, OBJECT_TAG.secureMessagingSigner, TRUNCATED_CERTIFICATE);
 

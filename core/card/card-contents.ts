@@ -64,7 +64,7 @@ async function readCvcHash(crypto: CryptoProvider, session: PivSession): Promise
   }
 }
 
-/** Reads what enrolment needs. It requires no PIN. */
+/** Reads what enrollment needs. It requires no PIN. */
 export function readCardContents(crypto: CryptoProvider, access: CardAccess): Promise<CardContents> {
   return runPivSession(crypto, access, { kind: 'validate' }, async (session) => ({
     certificates: await readSlotCertificates(session),

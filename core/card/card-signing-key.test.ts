@@ -4,7 +4,7 @@ import { getSigningDigestAlgorithm } from '@/core/pki/certificate';
 import { CARD_KEY_TYPES, TEST_PIN, WRONG_PIN } from '@/dev/fakes/card/card-profiles';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { issueTestCredential } from '@/dev/fakes/test-pki';
-import { CARD_CONNECTIONS, enrolTestCard, replaceCertificateObject } from '@/dev/testing/test-card';
+import { CARD_CONNECTIONS, enrollTestCard, replaceCertificateObject } from '@/dev/testing/test-card';
 
 import { INSTRUCTION } from './apdu';
 import { checkEnrolledCard } from './card-signing-key';
@@ -15,7 +15,7 @@ const WRONG_PIN_SOURCE = { getPin: () => WRONG_PIN };
 
 describe.each(CARD_CONNECTIONS)('over $connectionName', ({ options }) => {
   it.each(CARD_KEY_TYPES)('signs with a %s key', async (keyType) => {
-    const { createKey } = await enrolTestCard({ ...options, profileChanges: { keyType } });
+    const { createKey } = await enrollTestCard({ ...options, profileChanges: { keyType } });
     const key = createKey();
 
     const signature = await key.signMessage(MESSAGE);
@@ -33,7 +33,7 @@ describe.each(CARD_CONNECTIONS)('over $connectionName', ({ options }) => {
 
 describe('PIN rules', () => {
   it('verifies the PIN again for each signature', async () => {
-    const { card, createKey } = await enrolTestCard();
+    const { card, createKey } = await enrollTestCard();
     const key = createKey();
 
     await key.signMessage(MESSAGE);
@@ -42,8 +42,8 @@ describe('PIN rules', () => {
     expect(card.pinState.attempts).toEqual(['accepted', 'accepted']);
   });
 
-  it('spends exactly one attempt on a wrong PIN, and reports the count of the card', async () => {
-    const { card, createKey } = await enrolTestCard({ cardProfileName: 'piv' });
+  it('consumes exactly one attempt on a wrong PIN, and reports the count of the card', async () => {
+    const { card, createKey } = await enrollTestCard({ cardProfileName: 'piv' });
 
     const signing = createKey(WRONG_PIN_SOURCE).signMessage(MESSAGE);
 
@@ -51,8 +51,8 @@ describe('PIN rules', () => {
     expect(card.pinState.attempts).toEqual(['rejected']);
   });
 
-  it('reads the retry count without spending an attempt', async () => {
-    const { card, credential, access } = await enrolTestCard();
+  it('reads the retry count without consuming an attempt', async () => {
+    const { card, credential, access } = await enrollTestCard();
 
     expect(await checkEnrolledCard(nodeCrypto, credential, access)).toBe(3);
     expect(card.pinState).toEqual({ retryCount: 3, attempts: [] });
@@ -61,7 +61,7 @@ describe('PIN rules', () => {
   it.each(['12345', '123456789', '12345a', '１２３４５６', '123456\n'])(
     'does not send the malformed PIN %j',
     async (pin) => {
-      const { card, createKey } = await enrolTestCard();
+      const { card, createKey } = await enrollTestCard();
 
       await expect(createKey({ getPin: () => pin }).signMessage(MESSAGE)).rejects.toMatchObject({
         code: 'pinMalformed',
@@ -77,7 +77,7 @@ describe('PIN rules', () => {
   ] as const)(
     'sends no PIN over $transportKind at retry count $retryCount',
     async ({ transportKind, retryCount, code }) => {
-      const { card, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind });
+      const { card, createKey } = await enrollTestCard({ cardProfileName: 'piv', transportKind });
       card.pinState.retryCount = retryCount;
 
       await expect(createKey().signMessage(MESSAGE)).rejects.toMatchObject({ code });
@@ -86,7 +86,7 @@ describe('PIN rules', () => {
   );
 
   it('reports a locked card when the confirmed last attempt is wrong', async () => {
-    const { card, createKey } = await enrolTestCard();
+    const { card, createKey } = await enrollTestCard();
     card.pinState.retryCount = 1;
 
     const signing = createKey({ ...WRONG_PIN_SOURCE, isLastAttemptConfirmed: true }).signMessage(MESSAGE);
@@ -95,7 +95,7 @@ describe('PIN rules', () => {
   });
 
   it.each(['wired', 'nfc'] as const)('sends no PIN to another card over %s', async (transportKind) => {
-    const { simulator, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind });
+    const { simulator, createKey } = await enrollTestCard({ cardProfileName: 'piv', transportKind });
     simulator.settings.setState({ cardProfileName: 'pivEc' });
 
     await expect(createKey().signMessage(MESSAGE)).rejects.toMatchObject({ code: 'cardMismatch' });
@@ -105,14 +105,17 @@ describe('PIN rules', () => {
 
 describe('contactless rules', () => {
   it('asks for a reader, and sends no PIN, when the card has no virtual contact interface', async () => {
-    const { card, createKey } = await enrolTestCard({ cardProfileName: 'cac', transportKind: 'nfc' });
+    const { card, createKey } = await enrollTestCard({ cardProfileName: 'cac', transportKind: 'nfc' });
 
     await expect(createKey().signMessage(MESSAGE)).rejects.toMatchObject({ code: 'contactReaderRequired' });
     expect(card.pinState.attempts).toEqual([]);
   });
 
   it('sends no PIN when the scan is cancelled after the tap', async () => {
-    const { card, access, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
+    const { card, access, createKey } = await enrollTestCard({
+      cardProfileName: 'piv',
+      transportKind: 'nfc',
+    });
     const abortController = new AbortController();
     access.signal = abortController.signal;
 
@@ -124,7 +127,7 @@ describe('contactless rules', () => {
   });
 
   it('encrypts the PIN over the virtual contact interface', async () => {
-    const { simulator, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
+    const { simulator, createKey } = await enrollTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
 
     await createKey().signMessage(MESSAGE);
 
@@ -134,7 +137,7 @@ describe('contactless rules', () => {
   });
 
   it('refuses a card that has the enrolled certificate but omits secure messaging', async () => {
-    const { simulator, createKey } = await enrolTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
+    const { simulator, createKey } = await enrollTestCard({ cardProfileName: 'piv', transportKind: 'nfc' });
     simulator.resetCard({ vci: null, permitsPlainNfc: true });
 
     await expect(createKey().signMessage(MESSAGE)).rejects.toMatchObject({ code: 'cardMismatch' });
@@ -143,7 +146,7 @@ describe('contactless rules', () => {
 });
 
 it('recognizes a card that pads its certificate', async () => {
-  const { card, credential, access } = await enrolTestCard();
+  const { card, credential, access } = await enrollTestCard();
   await replaceCertificateObject(
     card,
     CERTIFICATE_TAG['9C'],
@@ -154,7 +157,7 @@ it('recognizes a card that pads its certificate', async () => {
 });
 
 it('rejects a signature that does not match the certificate', async () => {
-  const { card, createKey } = await enrolTestCard();
+  const { card, createKey } = await enrollTestCard();
   const { credentials } = await card.loadPersonalization();
   credentials['9C'] = await issueTestCredential(nodeCrypto, { keyType: 'rsa2048Alternate' });
 

@@ -21,7 +21,7 @@ export interface CardCredential extends SlotCertificate {
 
 /** Holds the PIN, so that a signing key keeps no copy of it. */
 export interface PinSource {
-  /** The user agreed to spend the card's last attempt. */
+  /** The user confirmed the use of the card's last PIN attempt. */
   isLastAttemptConfirmed: boolean;
   /** Called directly before VERIFY. Throws when the PIN has been dropped. */
   getPin(): string;

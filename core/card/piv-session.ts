@@ -18,7 +18,7 @@ export interface CardAccess extends CardConnectOptions {
 
 /** Which card verifiable certificate (CVC) the card may present over NFC. */
 export type CvcPolicy =
-  /** At enrolment: any that validates. */
+  /** At enrollment: any that validates. */
   | { kind: 'validate' }
   /** Afterwards: only the enrolled one. Null for a card that had none. */
   | { kind: 'pinned'; cvcHash: string | null };

@@ -129,7 +129,7 @@ describe('repair', () => {
     ]);
   });
 
-  it('does not take the data of a stream for objects', async () => {
+  it('does not parse the data of a stream as objects', async () => {
     const bytes = buildRawPdf({ 10: '(outer)', 11: formatStream('\n10 0 obj (attached) endobj') });
 
     expect((await openRepaired(shiftOffsets(bytes))).latestRevision.resolveText(PDFRef.of(10))).toBe('outer');

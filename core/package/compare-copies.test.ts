@@ -14,45 +14,50 @@ async function compareBytes(stored: Uint8Array, incoming: Uint8Array) {
 }
 
 describe('compareCopies', () => {
-  let prepared: Uint8Array;
-  let signed: Uint8Array;
+  let preparedBytes: Uint8Array;
+  let signedBytes: Uint8Array;
 
   beforeAll(async () => {
-    prepared = await buildPreparedPackage({ original: buildRawPdf(), signerCount: 2 });
-    signed = await appendSignature(prepared, 1);
+    preparedBytes = await buildPreparedPackage({ original: buildRawPdf(), signerCount: 2 });
+    signedBytes = await appendSignature(preparedBytes, 1);
   });
 
   it('recognizes an identical copy', async () => {
-    expect(await compareBytes(signed, signed.slice())).toBe('identical');
+    expect(await compareBytes(signedBytes, signedBytes.slice())).toBe('identical');
   });
 
   it('recognizes a copy with a further signature', async () => {
-    expect(await compareBytes(prepared, signed)).toBe('extends');
+    expect(await compareBytes(preparedBytes, signedBytes)).toBe('extends');
   });
 
   it('recognizes an earlier revision', async () => {
-    expect(await compareBytes(signed, prepared)).toBe('earlier');
+    expect(await compareBytes(signedBytes, preparedBytes)).toBe('earlier');
   });
 
   it('recognizes a copy that was signed separately', async () => {
     expect(
-      await compareBytes(signed, await appendSignature(prepared, 1, { values: { text1: 'Other' } })),
+      await compareBytes(
+        signedBytes,
+        await appendSignature(preparedBytes, 1, { values: { text1: 'Other' } }),
+      ),
     ).toBe('diverged');
   });
 
   it('reports a modified copy even when it extends the stored one', async () => {
-    expect(await compareBytes(signed, appendEdit(signed, setFieldText('text1', 'Forged')))).toBe('modified');
+    expect(await compareBytes(signedBytes, appendEdit(signedBytes, setFieldText('text1', 'Forged')))).toBe(
+      'modified',
+    );
   });
 
   it('lets a signature replace the decline of the same signer', async () => {
-    expect(await compareBytes(appendDeclineEntry(prepared, 1), signed)).toBe('extends');
+    expect(await compareBytes(appendDeclineEntry(preparedBytes, 1), signedBytes)).toBe('extends');
   });
 
   it('does not let a decline replace the signature of the same signer', async () => {
-    expect(await compareBytes(signed, appendDeclineEntry(prepared, 1))).toBe('earlier');
+    expect(await compareBytes(signedBytes, appendDeclineEntry(preparedBytes, 1))).toBe('earlier');
   });
 
   it('keeps a decline when the undeclined revision arrives again', async () => {
-    expect(await compareBytes(appendDeclineEntry(signed, 2), signed)).toBe('earlier');
+    expect(await compareBytes(appendDeclineEntry(signedBytes, 2), signedBytes)).toBe('earlier');
   });
 });

@@ -77,12 +77,12 @@ describe('signing', () => {
   });
 
   it('leaves an optional signature field without a mark unsigned', async () => {
-    const prepared = await prepareForm(buildForm(['/FT /Sig /T (a)']), [
+    const preparedBytes = await prepareForm(buildForm(['/FT /Sig /T (a)']), [
       assignExistingField('a', 'signature', 1, { required: false }),
     ]);
 
     expect(
-      await listSignedFieldNames(await appendSignature(prepared, 1, { marks: { first: TEST_MARK } })),
+      await listSignedFieldNames(await appendSignature(preparedBytes, 1, { marks: { first: TEST_MARK } })),
     ).toEqual(['first']);
   });
 
@@ -91,10 +91,10 @@ describe('signing', () => {
     ['/MaxLen 8', '20270109'],
   ])('fills a date field with "%s" as %s', async (entries, expected) => {
     const dateField = assignExistingField('a', 'date', 1, { dateFormat: 'dd MMM yyyy' });
-    const prepared = await prepareForm(buildForm([`/FT /Tx /T (a) ${entries}`]), [dateField]);
+    const preparedBytes = await prepareForm(buildForm([`/FT /Tx /T (a) ${entries}`]), [dateField]);
 
     expect(
-      findFormField(await appendSignature(prepared, 1, { signingTime: LOCAL_SIGNING_TIME }), 'a')?.value,
+      findFormField(await appendSignature(preparedBytes, 1, { signingTime: LOCAL_SIGNING_TIME }), 'a')?.value,
     ).toBe(expected);
   });
 });
@@ -117,11 +117,11 @@ describe('appearances', () => {
   });
 
   it('replaces the appearance of a field that the signer left empty', async () => {
-    const prepared = await prepareForm(buildForm(['/FT /Tx /T (a) /AP << /N 4 0 R >>']), [
+    const preparedBytes = await prepareForm(buildForm(['/FT /Tx /T (a) /AP << /N 4 0 R >>']), [
       assignExistingField('a', 'text', 1),
     ]);
 
-    expect(readAppearance(await appendSignature(prepared, 1), 'a').operators).not.toContain('Pay 100');
+    expect(readAppearance(await appendSignature(preparedBytes, 1), 'a').operators).not.toContain('Pay 100');
   });
 
   it('stores a mark once however many boxes show it', async () => {

@@ -7,7 +7,7 @@ import type { DocumentSnapshot } from './document-snapshot';
 
 const MAX_PAGE_FRACTION = 0.25;
 /** Four by two inches, in square points. A box of this area is permitted on a page of any size. */
-const ORDINARY_BOX_AREA = 288 * 144;
+const ALWAYS_PERMITTED_AREA = 288 * 144;
 /** Boxes are placed by hand, so one may overlap this share of a field's shorter side. */
 const FIELD_MARGIN_FRACTION = 0.25;
 
@@ -18,7 +18,7 @@ function coversPage({ pages }: DocumentSnapshot, placements: readonly Placement[
     const coveredArea = placements
       .filter((placement) => placement.pageIndex === pageIndex)
       .reduce((area, { rect }) => area + getArea(rect), 0);
-    return coveredArea > Math.max(ORDINARY_BOX_AREA, getArea(geometry.cropBox) * MAX_PAGE_FRACTION);
+    return coveredArea > Math.max(ALWAYS_PERMITTED_AREA, getArea(geometry.cropBox) * MAX_PAGE_FRACTION);
   });
 }
 
@@ -39,7 +39,7 @@ function coversLockedValue(
 }
 
 /**
- * A signature's appearance can be any drawing. Returns whether one at `placements` could stand in for a page
+ * A signature's appearance can be any drawing. Returns whether one at `placements` could replace a page
  * of the signed document, or for a value that a signer locked.
  */
 export function coversSignedContent(document: DocumentSnapshot, placements: readonly Placement[]): boolean {

@@ -172,13 +172,13 @@ describe('package state', () => {
   it('accepts a new package on top of a completed one', async () => {
     const packageId = '00000000-0000-4000-8000-200000000000';
     const fields = [createLayoutField('signature', 1, { name: 'approval' })];
-    const prepared = await buildPreparedPackage({
+    const preparedBytes = await buildPreparedPackage({
       original: await buildSignedPackage({ original }),
       packageId,
       fields,
     });
 
-    expect(await verifyBytes(await appendSignature(prepared, 1))).toMatchObject({
+    expect(await verifyBytes(await appendSignature(preparedBytes, 1))).toMatchObject({
       signatures: [
         { verifyResult: 'valid', signerId: null },
         { verifyResult: 'valid', signerId: getTestSigner(1).id },
@@ -223,7 +223,7 @@ describe('damaged files', () => {
     expect(await listVerifyResults(bytes)).toEqual(['modified', 'modified']);
   });
 
-  it('still identifies the package when its end is cut off', async () => {
+  it('still identifies the package when its end is truncated', async () => {
     expect(await verifyBytes(completed.subarray(0, -20))).toMatchObject({
       signatures: [{ verifyResult: 'modified' }, { verifyResult: 'modified' }],
       verifiedPackage: { manifest: { title: 'Test package' } },

@@ -33,14 +33,18 @@ export async function verifyDocument(
   }
 
   const isDamaged = lastRecord?.baseline && hasUnreadableTail(source, history);
-  const damage: Modification[] = isDamaged ? [{ kind: 'structureDamaged' }] : [];
+  const structureModifications: Modification[] = isDamaged ? [{ kind: 'structureDamaged' }] : [];
   const signatureDependencies = { ...dependencies, rangeReader: new SignedRangeReader(crypto, source) };
   const signatures: SignatureVerification[] = [];
-  for (const located of locatedSignatures) {
-    const modifications = located.modifications.concat(damage);
+  for (const locatedSignature of locatedSignatures) {
+    const modifications = locatedSignature.modifications.concat(structureModifications);
     const previousSigningTime = signatures.at(-1)?.signingTime ?? null;
     signatures.push(
-      await verifySignature(signatureDependencies, { ...located, modifications }, previousSigningTime),
+      await verifySignature(
+        signatureDependencies,
+        { ...locatedSignature, modifications },
+        previousSigningTime,
+      ),
     );
   }
 
@@ -49,6 +53,9 @@ export async function verifyDocument(
     : null;
   const modifications = [...signatures, ...history]
     .flatMap((findings) => findings.modifications)
-    .concat(damage, verifiedPackage ? checkOriginalHash(crypto, source, verifiedPackage) : []);
+    .concat(
+      structureModifications,
+      verifiedPackage ? checkOriginalHash(crypto, source, verifiedPackage) : [],
+    );
   return { signatures, modifications: removeDuplicateModifications(modifications), verifiedPackage };
 }

@@ -13,10 +13,10 @@ type FileBuilder = (bundle: Awaited<ReturnType<typeof createBundle>>) => Uint8Ar
 
 async function createBundle() {
   const { certificate, issuerCertificates, privateKeyDer } = await issueTestCredential(nodeCrypto);
-  const ders = issuerCertificates.map(({ der }) => der);
-  const pem = ders.map((der) => encodePem('CERTIFICATE', der)).join('');
+  const certificateDers = issuerCertificates.map(({ der }) => der);
+  const pem = certificateDers.map((der) => encodePem('CERTIFICATE', der)).join('');
   return {
-    ders,
+    certificateDers,
     pem,
     pkcs7: encodePkcs7Bundle(issuerCertificates),
     publicKeyDer: certificate.publicKeyDer,
@@ -31,7 +31,7 @@ async function readCertificateNames(buildFile: FileBuilder): Promise<string[]> {
 }
 
 it.each<[string, FileBuilder]>([
-  ['concatenated DER', ({ ders }) => concatUint8Arrays(ders)],
+  ['concatenated DER', ({ certificateDers }) => concatUint8Arrays(certificateDers)],
   ['PEM', ({ pem }) => pem],
   ['PEM with a byte order mark and CRLF', ({ pem }) => `\ufeff${pem.replaceAll('\n', '\r\n')}`],
   ['PEM in UTF-16', ({ pem }) => new Uint8Array(Buffer.from(`\ufeff${pem}`, 'utf16le'))],

@@ -63,9 +63,9 @@ export interface Certificate {
 }
 
 export interface TrustStore {
-  /** Roots that the user confirmed. They vouch for the certificates that they issue. */
+  /** Roots that the user confirmed. They are trust anchors for the certificates that they issue. */
   roots: readonly Certificate[];
-  /** Signers' certificates that the user confirmed. Each vouches only for itself. */
+  /** Signers' certificates that the user confirmed. None is a trust anchor for another certificate. */
   pinnedCertificates: readonly Certificate[];
   /** Untrusted certificates that may complete a path to a root. */
   intermediates: readonly Certificate[];

@@ -64,7 +64,7 @@ async function findCertifiedKeys(
   return pairs;
 }
 
-/** An unusable signing certificate outranks an encryption certificate, so that its problem is the one reported. */
+/** An unusable signing certificate sorts before an encryption certificate, so that its error is reported. */
 function getSuitabilityRank(certificate: Certificate, time: Date): number {
   if (!permitsDocumentSigning(certificate)) return 0;
   if (findCertificateProblem(certificate, time)) return 1;

@@ -28,7 +28,7 @@ export function createCryptoProvider(cryptoModule: CryptoModule): CryptoProvider
     getRandomBytes: (length) => new Uint8Array(cryptoModule.randomBytes(length)),
     generateRsaKeyPair: (modulusBitLength) => generateRsaKeyPair(cryptoModule, modulusBitLength),
     signMessage: (privateKeyDer, digestAlgorithm, message) =>
-      awaitBytes((callback) =>
+      promisifyOperation((callback) =>
         cryptoModule.sign(
           digestAlgorithm,
           message,
@@ -64,13 +64,13 @@ export function createCryptoProvider(cryptoModule: CryptoModule): CryptoProvider
       }
     },
     derivePbkdf2Key: ({ password, salt, iterationCount, keyLength, digestAlgorithm }) =>
-      awaitBytes((callback) =>
+      promisifyOperation((callback) =>
         cryptoModule.pbkdf2(password, salt, iterationCount, keyLength, digestAlgorithm, callback),
       ),
   };
 }
 
-function awaitBytes(startOperation: (callback: BytesCallback) => void): Promise<Uint8Array> {
+function promisifyOperation(startOperation: (callback: BytesCallback) => void): Promise<Uint8Array> {
   return new Promise((resolve, reject) => {
     startOperation((error, bytes) => {
       if (bytes) resolve(new Uint8Array(bytes));

@@ -161,7 +161,7 @@ it('trusts a pinned certificate', async () => {
   });
 });
 
-it('does not let a pinned authority vouch for other certificates', async () => {
+it('does not trust the certificates that a pinned authority issued', async () => {
   const { root, signer } = await createPath();
 
   expect(await evaluateSigner(signer, { pinnedCertificates: [root.certificate] })).toMatchObject({

@@ -36,7 +36,7 @@ async function evaluateAnchoredPaths(
   if (trustStore.pinnedCertificates.some((pinned) => isSameCertificate(pinned, certificate))) {
     return { chain: [certificate], untrustedReason: null };
   }
-  // The issuers of an expired certificate are judged at its expiry, so that expiry is not also distrust.
+  // The issuers of an expired certificate are validated at its expiry, so that expiry is not also distrust.
   const validationTime = clamp(time, { start: certificate.notBefore, end: certificate.notAfter });
   const evaluations: TrustEvaluation[] = [];
   await searchPaths(crypto, {

@@ -88,7 +88,7 @@ describe('a file with several keys', () => {
     ['an expired key', { notAfter: new Date('2021-01-01') }],
     ['a key that is not yet valid', { notBefore: new Date('2035-01-01') }],
   ])('yields the key that can sign rather than %s', async (_description, options) => {
-    const unusable = await issueTestCredential(nodeCrypto, options);
+    const unusableCredential = await issueTestCredential(nodeCrypto, options);
     const expected = await issueTestCredential(nodeCrypto, {
       keyType: 'p256',
       keyUsages: ['digitalSignature'],
@@ -96,8 +96,8 @@ describe('a file with several keys', () => {
 
     const credential = await selectCredential(
       nodeCrypto,
-      [unusable.privateKeyDer, expected.privateKeyDer],
-      [expected.certificate, unusable.certificate],
+      [unusableCredential.privateKeyDer, expected.privateKeyDer],
+      [expected.certificate, unusableCredential.certificate],
       CURRENT_TIME,
     );
 

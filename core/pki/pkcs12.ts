@@ -21,7 +21,7 @@ import { verifyPkcs12Mac } from './pkcs12-mac';
 import { PkiError } from './pki-error';
 import type { SoftwareCredential } from './software-key';
 
-/** Returns null when the password does not fit. */
+/** Returns null when the password is incorrect. */
 type Decrypt = (algorithm: OptionalElement, ciphertext: OptionalElement) => Promise<Asn1Element | null>;
 
 /** A ContentInfo, SafeBag or CertBag. */
@@ -80,7 +80,7 @@ export async function readPkcs12(
 /** A MAC mismatch alone cannot tell a wrong password from a damaged file; a part that decrypts can. */
 function diagnoseFailure(passwordChecks: boolean[], isMacValid: boolean | undefined): PkiError {
   if (!passwordChecks.includes(true)) {
-    return new PkiError('passwordIncorrect', 'password fits neither the MAC nor any encrypted part');
+    return new PkiError('passwordIncorrect', 'password neither verifies the MAC nor decrypts any part');
   }
   if (isMacValid === false)
     return createAsn1Error('password decrypts the contents, but the MAC does not match');

@@ -16,7 +16,7 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'cachet-sign-bundles-'))
  * Reviewed references to features that a phone lacks. Each is behind a feature test, in a function that the
  * app never calls, or a library's own method that has a built-in's name.
  */
-const HARMLESS_REFERENCES = {
+const ALLOWED_REFERENCES = {
   '@babel/runtime': ['regeneratorRuntime'],
   '@pdf-lib/fontkit': ['Atomics', 'SharedArrayBuffer'],
   '@pdf-lib/upng': ['UZIP'],
@@ -84,7 +84,7 @@ describe.each(['ios', 'android'])('the %s release bundle', (platform) => {
   it('uses no global or built-in method that Hermes and Expo lack', () => {
     const references = findMissingFeatures(readBundleFile(platform, '.js'), readBundleFile(platform, '.map'));
 
-    expect(references).toEqual(HARMLESS_REFERENCES);
+    expect(references).toEqual(ALLOWED_REFERENCES);
   });
 
   it('contains no library of the browser preview', () => {

@@ -29,7 +29,7 @@ export interface DevEnvironment {
   addresses: DevAddresses;
   settings: StoreApi<DevSettings>;
   cardSimulator: CardSimulator;
-  /** Hands files to the app as "open in" does. */
+  /** Passes files to the app as "open in" does. */
   openFiles: (files: readonly NamedFile[]) => void;
 }
 

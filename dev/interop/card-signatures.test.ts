@@ -1,7 +1,7 @@
 import { CARD_KEY_TYPES } from '@/dev/fakes/card/card-profiles';
 import { readPackageBytes, signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { createTestAccount } from '@/dev/testing/test-account';
-import { CARD_CONNECTIONS, enrolTestCard } from '@/dev/testing/test-card';
+import { CARD_CONNECTIONS, enrollTestCard } from '@/dev/testing/test-card';
 
 import { getPdfsigVerdicts, PDFSIG_VALID } from './pdf-tools';
 
@@ -9,7 +9,7 @@ describe.each(CARD_CONNECTIONS)('a PDF signed over $connectionName', ({ options 
   it.each(CARD_KEY_TYPES)('is accepted by pdfsig with a %s key', async (keyType) => {
     const account = await createTestAccount();
     const packageId = await storeDraft(account);
-    const { createKey } = await enrolTestCard({ ...options, profileChanges: { keyType } });
+    const { createKey } = await enrollTestCard({ ...options, profileChanges: { keyType } });
 
     await signAsNextSigner(account, packageId, createKey());
 

@@ -31,11 +31,11 @@ describeWithCorpus('npm run cli', () => {
     await spawnSign(original);
     await spawnSign(workspace.readOutput());
 
-    const signed = workspace.readOutput();
-    expect(areUint8ArraysEqual(signed.subarray(0, original.length), original)).toBe(true);
-    expect(getPdfsigVerdicts(signed)).toEqual([PDFSIG_VALID, PDFSIG_VALID]);
-    expect(findQpdfProblems(signed)).toEqual([]);
-    expect(extractText(signed).match(/Digitally signed by/g)).toHaveLength(2);
+    const signedBytes = workspace.readOutput();
+    expect(areUint8ArraysEqual(signedBytes.subarray(0, original.length), original)).toBe(true);
+    expect(getPdfsigVerdicts(signedBytes)).toEqual([PDFSIG_VALID, PDFSIG_VALID]);
+    expect(findQpdfProblems(signedBytes)).toEqual([]);
+    expect(extractText(signedBytes).match(/Digitally signedBytes by/g)).toHaveLength(2);
   });
 
   it('prints only the error code of a refusal', async () => {

@@ -50,9 +50,9 @@ export function getPdfsigVerdicts(pdfBytes: Uint8Array): string[] {
 const pyHankoVerdictSchema = z.object({
   fieldName: z.string(),
   /** The digest and the CMS signature verify. */
-  isSound: z.boolean(),
+  isSignatureValid: z.boolean(),
   /** Why difference analysis rejects a later revision, or null. */
-  objection: z.string().nullable(),
+  diffRejection: z.string().nullable(),
 });
 
 /** Returns the Python interpreter that the `pyhanko` command on PATH names in its first line. */
@@ -64,7 +64,7 @@ function findPyHankoInterpreter(): string {
   return interpreter;
 }
 
-/** Returns a verdict for each signature, oldest first. Nothing is fetched, and trust is not judged. */
+/** Returns a verdict for each signature, oldest first. Nothing is fetched, and trust is not evaluated. */
 export function getPyHankoVerdicts(
   pdfBytes: Uint8Array,
   { analyzeDifferences = true } = {},

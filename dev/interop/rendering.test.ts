@@ -84,10 +84,13 @@ async function measureWorstPlacement(
       placement: { pageIndex, rect: toPdfRect(page, DISPLAY_RECT) },
     }),
   );
-  const prepared = await buildPreparedPackage({ original, fields: [SIGNATURE_FIELD, ...initialsFields] });
+  const preparedBytes = await buildPreparedPackage({
+    original,
+    fields: [SIGNATURE_FIELD, ...initialsFields],
+  });
   const marks = Object.fromEntries(initialsFields.map(({ name }) => [name, NOTCHED_MARK]));
-  const blank = await transform(await appendSignature(prepared, 1, { marks: {} }));
-  const marked = await transform(await appendSignature(prepared, 1, { marks }));
+  const blank = await transform(await appendSignature(preparedBytes, 1, { marks: {} }));
+  const marked = await transform(await appendSignature(preparedBytes, 1, { marks }));
   return Math.max(
     ...pages.map((page, pageIndex) =>
       measurePlacementError(findChangedPoints(blank, marked, pageIndex, page)),
@@ -110,12 +113,12 @@ describe('a package rendered by poppler', () => {
   });
 
   it('shows the check mark of a new checkbox', async () => {
-    const prepared = await buildPreparedPackage({
+    const preparedBytes = await buildPreparedPackage({
       fields: [SIGNATURE_FIELD, createLayoutField('checkbox', 1)],
     });
     const countBlackPixels = async (value: string) => {
       const { pixels } = renderPage(
-        await appendSignature(prepared, 1, { values: { checkbox1: value } }),
+        await appendSignature(preparedBytes, 1, { values: { checkbox1: value } }),
         0,
         72,
       );
@@ -146,7 +149,11 @@ describe('a package with a new field of every type', () => {
 
     const verdicts = getPyHankoVerdicts(await signFullLayout(original, createFullLayout(original, 3)));
 
-    expect(verdicts.map(({ isSound, objection }) => objection ?? isSound)).toEqual([true, true, true]);
+    expect(verdicts.map(({ isSignatureValid, diffRejection }) => diffRejection ?? isSignatureValid)).toEqual([
+      true,
+      true,
+      true,
+    ]);
   });
 });
 
@@ -157,7 +164,11 @@ describe('a package without a checkbox', () => {
 
     const verdicts = getPyHankoVerdicts(await buildSignedPackage({ signerCount: 3, fields }));
 
-    expect(verdicts.map(({ isSound, objection }) => objection ?? isSound)).toEqual([true, true, true]);
+    expect(verdicts.map(({ isSignatureValid, diffRejection }) => diffRejection ?? isSignatureValid)).toEqual([
+      true,
+      true,
+      true,
+    ]);
   });
 });
 

@@ -62,21 +62,21 @@ describeWithCorpus('signing the corpus', () => {
     (file) => {
       let original: Uint8Array;
       let layout: FullLayout;
-      let signed: Uint8Array;
+      let signedBytes: Uint8Array;
 
       beforeAll(async () => {
         const fileBytes = readCorpusFile(file.directoryName, file.fileName);
         original = (await checkImport(nodeCrypto, createMemorySource(fileBytes))).repairedBytes ?? fileBytes;
         layout = createFullLayout(original, MAX_SIGNER_COUNT);
-        signed = await signFullLayout(original, layout);
+        signedBytes = await signFullLayout(original, layout);
       });
 
       it('keeps the imported bytes', () => {
-        expect(areUint8ArraysEqual(signed.subarray(0, original.length), original)).toBe(true);
+        expect(areUint8ArraysEqual(signedBytes.subarray(0, original.length), original)).toBe(true);
       });
 
       it('holds every value', () => {
-        const { formFields } = readDocumentInfo(nodeCrypto, createMemorySource(signed));
+        const { formFields } = readDocumentInfo(nodeCrypto, createMemorySource(signedBytes));
         const values = Object.fromEntries(formFields.map(({ name, value }) => [name, value]));
 
         for (let order = 1; order <= file.signerCount; order++)
@@ -84,7 +84,7 @@ describeWithCorpus('signing the corpus', () => {
       });
 
       it('passes our verifier', async () => {
-        const { signatures, modifications } = await verifyBytes(signed);
+        const { signatures, modifications } = await verifyBytes(signedBytes);
 
         expect(modifications).toEqual([]);
         expect(signatures.filter(({ verifyResult }) => verifyResult === 'valid')).toHaveLength(
@@ -93,33 +93,48 @@ describeWithCorpus('signing the corpus', () => {
       });
 
       it('passes qpdf', () => {
-        expect(findQpdfProblems(original)).toEqual(expect.arrayContaining(findQpdfProblems(signed)));
+        expect(findQpdfProblems(original)).toEqual(expect.arrayContaining(findQpdfProblems(signedBytes)));
       });
 
       it('passes pdfsig', () => {
-        expect(countValidPdfsigVerdicts(signed)).toBe(countValidPdfsigVerdicts(original) + file.signerCount);
+        expect(countValidPdfsigVerdicts(signedBytes)).toBe(
+          countValidPdfsigVerdicts(original) + file.signerCount,
+        );
       });
 
       // pyHanko cannot open a file that has bytes before its header.
       if (file.headerOffset === 0) {
         it('passes pyHanko', () => {
           // Its difference analysis misjudges publishers' fields, and the files in layouts/ have none.
-          const verdicts = getPyHankoVerdicts(signed, {
+          const verdicts = getPyHankoVerdicts(signedBytes, {
             analyzeDifferences: file.directoryName === 'layouts',
           });
 
           expect(verdicts.length).toBeGreaterThanOrEqual(file.signerCount);
-          expect(verdicts.filter(({ isSound, objection }) => !isSound || objection)).toEqual([]);
+          expect(
+            verdicts.filter(({ isSignatureValid, diffRejection }) => !isSignatureValid || diffRejection),
+          ).toEqual([]);
         });
       }
 
-      it('flattens to a sound file that shows the signatures and the notice', async () => {
-        const copy = await createFlattenedCopy(writerDependencies, createMemorySource(signed));
+      describe('the flattened copy', () => {
+        let flattenedBytes: Uint8Array;
 
-        const text = extractText(copy);
-        expect(findQpdfProblems(copy)).toEqual([]);
-        expect(text).toContain('KIM.ALEX.J.1234567890');
-        expect(text).toContain(FLATTENED_COPY_NOTICE);
+        beforeAll(async () => {
+          flattenedBytes = await createFlattenedCopy(writerDependencies, createMemorySource(signedBytes));
+        });
+
+        it('passes qpdf', () => {
+          expect(findQpdfProblems(flattenedBytes)).toEqual([]);
+        });
+
+        it('shows the signatures', () => {
+          expect(extractText(flattenedBytes)).toContain('KIM.ALEX.J.1234567890');
+        });
+
+        it('shows the notice', () => {
+          expect(extractText(flattenedBytes)).toContain(FLATTENED_COPY_NOTICE);
+        });
       });
     },
   );

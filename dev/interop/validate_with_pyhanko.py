@@ -35,8 +35,8 @@ def get_verdict(signature, skip_diff):
     is_rejected = not skip_diff and not status.docmdp_ok
     return {
         "fieldName": signature.field_name,
-        "isSound": status.intact and status.valid,
-        "objection": str(status.diff_result) if is_rejected else None,
+        "isSignatureValid": status.intact and status.valid,
+        "diffRejection": str(status.diff_result) if is_rejected else None,
     }
 
 

@@ -13,7 +13,7 @@ interface RowTextProps {
   detail?: string;
 }
 
-/** Unlike the app's palette, so that the panel is never taken for a screen of the product. */
+/** Unlike the app's palette, so that the panel is never mistaken for a screen of the product. */
 export const PANEL_COLORS = {
   background: '#18181B',
   surface: '#27272A',

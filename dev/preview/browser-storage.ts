@@ -13,16 +13,16 @@ async function openIndexedDbStorage<Value>(
     await clear(store);
     await setMany(replacementEntries, store);
   }
-  const mirror = new Map(await entries<string, Value>(store));
+  const cachedEntries = new Map(await entries<string, Value>(store));
   return {
-    entries: mirror,
+    entries: cachedEntries,
     async setValue(key, value) {
       await set(key, value, store);
-      mirror.set(key, value);
+      cachedEntries.set(key, value);
     },
     async deleteValue(key) {
       await del(key, store);
-      mirror.delete(key);
+      cachedEntries.delete(key);
     },
   };
 }

@@ -30,10 +30,10 @@ function createSampleValue(
 ): string {
   if (kind === 'dropdown') return options.at(-1)?.value ?? '';
   if (kind !== 'text') return widgets.at(-1)?.onValue ?? '';
-  const hasRoomForParagraph =
+  const fitsParagraph =
     isMultiline && widgets.every(({ rect }) => rect.width * rect.height > MIN_PARAGRAPH_AREA);
   const characterCount = Math.min(...widgets.map(({ rect }) => rect.width)) / MIN_CHARACTER_WIDTH;
-  const text = hasRoomForParagraph
+  const text = fitsParagraph
     ? SAMPLE_PARAGRAPH
     : (SAMPLE_TEXTS[index % SAMPLE_TEXTS.length] ?? '').slice(0, characterCount);
   return text.slice(0, maxLength ?? undefined).trimEnd();

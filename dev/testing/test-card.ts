@@ -68,8 +68,8 @@ export async function replaceCertificateObject(
   dataObjects.set(objectTag, encodeTlv(ELEMENT_TAG.objectData, encodeTlv(ELEMENT_TAG.certificate, content)));
 }
 
-/** Enrols the signature key of a test card in the wired reader. */
-export async function enrolTestCard(options: TestCardOptions = {}) {
+/** Enrolls the signature key of a test card in the wired reader. */
+export async function enrollTestCard(options: TestCardOptions = {}) {
   const { simulator, card, access } = createTestCard(options);
   const { cvcHash } = await readCardContents(nodeCrypto, {
     ...access,

@@ -8,7 +8,7 @@ import { expect, test } from '@/e2e/support/fixtures';
 import { completeRoundTrip } from '@/e2e/support/round-trip-steps';
 import { exportFormat } from '@/e2e/support/send-steps';
 
-const PYHANKO_VALID = { isSound: true, objection: null };
+const PYHANKO_VALID = { isSignatureValid: true, diffRejection: null };
 
 test('the validators accept all three signatures of a round trip', async ({ installApp, backend }) => {
   const owner = await completeRoundTrip(installApp, backend.inboxUrl);

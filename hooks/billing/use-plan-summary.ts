@@ -6,12 +6,12 @@ import { useEntitlement } from './use-entitlement';
 export function usePlanSummary(): { planName: string; stateText: string } {
   const { t } = useTranslation();
   const { entitlement, subscription, trialDaysLeft } = useEntitlement();
-  const hasPaid = entitlement === 'active' || subscription !== undefined;
+  const hasSubscription = entitlement === 'active' || subscription !== undefined;
   const paidPlanName = subscription
     ? t('billing.status.planName', { planName: subscription.planName })
     : t('billing.title');
   return {
-    planName: hasPaid ? paidPlanName : t('billing.status.trialName'),
+    planName: hasSubscription ? paidPlanName : t('billing.status.trialName'),
     stateText:
       entitlement === 'trial'
         ? t('billing.status.daysLeft', { count: trialDaysLeft })

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useAccountContext } from '@/hooks/use-account-context';
 import { type AsyncAction, useAsyncAction } from '@/hooks/use-async-action';
-import { clearSettledItems, findSoleResult, importPickedFiles } from '@/services/import/import-queue';
+import { clearSettledItems, findSingleResult, importPickedFiles } from '@/services/import/import-queue';
 
 import { useImportNavigation } from './use-import-navigation';
 
@@ -20,7 +20,7 @@ export function useFileImport(): AsyncAction {
     if (files.length === 0) return;
     clearSettledItems(context, 'picker');
     const items = await importPickedFiles(context, files);
-    const result = findSoleResult(items);
+    const result = findSingleResult(items);
     if (!navigation.isFocused()) showSummary(items);
     else if (result) showResult(result, 'replace');
   });

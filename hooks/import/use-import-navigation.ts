@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { type Toast, useToast } from '@/hooks/use-toast';
 import { type DisplayOutcome, getDisplayOutcome, needsPreparing } from '@/services/import/import-outcome';
-import { findSoleResult } from '@/services/import/import-queue';
+import { findSingleResult } from '@/services/import/import-queue';
 import type { ImportItem, ImportResult } from '@/types/import.type';
 
 const TOAST_KINDS: Partial<Record<DisplayOutcome, Toast['kind']>> = {
@@ -47,7 +47,7 @@ export function useImportNavigation() {
 
   /** Reports settled `items` without leaving the current screen. */
   function showSummary(items: readonly ImportItem[]): void {
-    const result = findSoleResult(items);
+    const result = findSingleResult(items);
     const failedItems = items.filter(({ state }) => state.status === 'failed');
     const hasFailure = failedItems.length > 0;
     const reportedItems = hasFailure ? failedItems : items;

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useIsAppLocked } from '@/hooks/use-is-app-locked';
-import { findSoleResult } from '@/services/import/import-queue';
+import { findSingleResult } from '@/services/import/import-queue';
 import { importPendingFiles } from '@/services/import/incoming-files';
 import type { ImportItem } from '@/types/import.type';
 
@@ -32,7 +32,7 @@ export function usePendingFileImport(): { isOpeningFile: boolean } {
   });
 
   const handleSettled = useEffectEvent((items: ImportItem[]) => {
-    const result = findSoleResult(items);
+    const result = findSingleResult(items);
     if (!canInterrupt) showSummary(items);
     else if (result) showResult(result, isOnImportScreen ? 'replace' : 'push');
     else if (items.length === 1) router.navigate(IMPORT_PATH);

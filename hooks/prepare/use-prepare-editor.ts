@@ -33,7 +33,7 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
     [layout.fields, viewport.pages, viewport.pageIndex],
   );
 
-  /** Turns to the page where the change happened, so that it does not go unnoticed. */
+  /** Shows the changed page, so that the change is visible. */
   function restoreAndShow(step: typeof undoEdit) {
     editorStore.restoreLayout(step);
     const pageIndexes = findChangedPageIndexes(layout, editorStore.getLayout());

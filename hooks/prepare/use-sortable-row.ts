@@ -38,11 +38,11 @@ export function useSortableRow({ rowId, index, rowHeight, orderedIds, onDrop }: 
   const rowStyle = useAnimatedStyle(() => {
     const y = draggedY.get();
     // A new row is rendered before `orderedIds` includes it.
-    const restingIndex = orderedIds.get().includes(rowId) ? orderedIds.get().indexOf(rowId) : index;
+    const orderedIndex = orderedIds.get().includes(rowId) ? orderedIds.get().indexOf(rowId) : index;
     return {
       zIndex: y === null ? 0 : 1,
       transform: [
-        { translateY: y ?? withTiming(restingIndex * rowHeight, { duration: TRANSITION_DURATION_MS }) },
+        { translateY: y ?? withTiming(orderedIndex * rowHeight, { duration: TRANSITION_DURATION_MS }) },
         { scale: y === null ? 1 : 1.02 },
       ],
     };

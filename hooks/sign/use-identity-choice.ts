@@ -20,7 +20,9 @@ export function useIdentityChoice({ isGuest }: { isGuest: boolean }): IdentitySe
   const [choice, setChoice] = useState<IdentityChoice | null>(isGuest ? 'guestCard' : null);
   const [knownIdentities, setKnownIdentities] = useState(identities);
 
-  const addedIdentity = identities.find(({ id }) => !knownIdentities.some((known) => known.id === id));
+  const addedIdentity = identities.find(
+    ({ id }) => !knownIdentities.some((knownIdentity) => knownIdentity.id === id),
+  );
   const validIdentity = identities.find((identity) =>
     ['valid', 'expiringSoon'].includes(getIdentityStatus(identity, currentTime).kind),
   );

@@ -4,7 +4,7 @@ import { PACKAGE_ID } from './support/test-data.js';
 import { startTestSystem } from './support/test-system.js';
 
 describe('link pages', () => {
-  it('hand a sign-in token to the app, ignoring parameters that a mail gateway adds', async () => {
+  it('pass a sign-in token to the app, ignoring parameters that a mail gateway adds', async () => {
     const { http } = await startTestSystem();
 
     const response = await http.get('/links/sign-in?token=7K2M9QX04TB1&source=gateway').expect(200);
@@ -29,7 +29,7 @@ describe('link pages', () => {
     expect(response.headers).toMatchObject({ 'cache-control': 'no-store', 'referrer-policy': 'no-referrer' });
   });
 
-  it('hand a download to the app', async () => {
+  it('pass a download to the app', async () => {
     const { http } = await startTestSystem();
     const sha256 = 'a'.repeat(64);
 

@@ -89,7 +89,7 @@ it.each([
   expect(await outcome).toMatchObject({ code: expectedCode });
 });
 
-it('does not take the page of a captive portal for a success', async () => {
+it('does not treat the page of a captive portal as a success', async () => {
   const { outcome } = await startRequest();
 
   serverResponse.writeHead(200, { 'Content-Type': 'text/html' }).end('<html>Accept the terms</html>');

@@ -14,7 +14,7 @@ let account: AccountContext;
 const isEnabled = () => account.stores.settings.getValue().isAppLockEnabled;
 const createPendingPromise = () => new Promise<never>(() => undefined);
 
-function leaveAndReturn(durationMs = 1000): void {
+function simulateBackgroundPeriod(durationMs = 1000): void {
   device.appLifecycle.enterBackground();
   device.clock.advanceTime(durationMs);
   device.appLifecycle.enterForeground();
@@ -71,7 +71,7 @@ describe('AppLock', () => {
   it('never locks while disabled', async () => {
     const appLock = await startAppLock(false);
 
-    leaveAndReturn();
+    simulateBackgroundPeriod();
 
     expect(appLock.store.getState()).toBe('unlocked');
   });
@@ -106,7 +106,7 @@ describe('AppLock', () => {
     const appLock = await startAndUnlock();
     void openSheet();
 
-    leaveAndReturn(SYSTEM_SHEET_TIMEOUT_MS);
+    simulateBackgroundPeriod(SYSTEM_SHEET_TIMEOUT_MS);
 
     expect(appLock.store.getState()).toBe('unlocked');
   });
@@ -117,7 +117,7 @@ describe('AppLock', () => {
       const appLock = await startAndUnlock();
       void account.documentPicker.pickFiles({ allowsMultiple: true });
 
-      leaveAndReturn(durationMs);
+      simulateBackgroundPeriod(durationMs);
 
       expect(appLock.store.getState()).toBe('locked');
     },
@@ -130,7 +130,7 @@ describe('AppLock', () => {
     device.deviceAuthenticator.authenticateUser = createPendingPromise;
     void account.deviceAuthenticator.authenticateUser(PROMPT_MESSAGE);
 
-    leaveAndReturn();
+    simulateBackgroundPeriod();
 
     expect(stateListener).not.toHaveBeenCalled();
   });

@@ -7,9 +7,9 @@ import type { Stroke } from '@/types/signature-appearance.type';
 export const CANVAS_SIZE = { width: 6000, height: 3400 };
 export const STROKE_WIDTH = 52;
 
-/** Closer samples are mostly jitter of the finger. */
+/** Closer samples are mostly touch jitter. */
 const MIN_SAMPLE_DISTANCE = 40;
-/** A smaller drawing is an accidental touch, which would be enlarged to a blot. */
+/** A smaller drawing is an accidental touch, which would be scaled up to fill the field. */
 const MIN_DRAWING_EXTENT = 250;
 
 export function extendStroke(stroke: Stroke, point: Point): Stroke {

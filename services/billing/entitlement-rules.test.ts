@@ -52,7 +52,7 @@ describe('a trial', () => {
     expect(getStatus(check, getTrialTime(35)).trialDaysLeft).toBe(10);
   });
 
-  it('promises no offline days beyond its end', () => {
+  it('reports no offline days beyond its end', () => {
     expect(getStatus(buildCheck('trial', 24), getTrialTime(29)).offlineDaysLeft).toBe(1);
   });
 });
@@ -71,7 +71,7 @@ describe.each(['trial', 'active'] as const)('the last known entitlement "%s"', (
 });
 
 describe('a subscription', () => {
-  it('outlasts the trial', () => {
+  it('stays active after the trial', () => {
     expect(getStatus(buildCheck('active', 29), getTrialTime(31)).blockReason).toBeNull();
   });
 
@@ -81,13 +81,13 @@ describe('a subscription', () => {
 });
 
 describe('the device clock', () => {
-  it('cannot revive an ended trial', () => {
+  it('cannot reactivate an ended trial', () => {
     const check = updateCheckAge(buildCheck('trial', 28), getTrialTime(30));
 
     expect(getStatus(check, getTrialTime(28)).blockReason).toBe('expired');
   });
 
-  it('cannot revive an overdue check', () => {
+  it('cannot revalidate an overdue check', () => {
     const check = updateCheckAge(buildCheck('active', 100), getTrialTime(108));
 
     expect(getStatus(check, getTrialTime(101)).blockReason).toBe('checkOverdue');
@@ -100,7 +100,7 @@ describe('the device clock', () => {
     expect(getStatus(checkAfterChange, getTrialTime(52)).blockReason).toBe('checkOverdue');
   });
 
-  it('costs no days when it resets and is corrected', () => {
+  it('deducts no days when it resets and is corrected', () => {
     const check = updateCheckAge(buildCheck('active', 100), new Date(0));
 
     expect(getStatus(check, getTrialTime(101)).offlineDaysLeft).toBe(6);

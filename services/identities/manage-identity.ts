@@ -28,10 +28,10 @@ export async function deleteIdentity(
   const { crypto, secureStore, stores } = context;
   const identity = stores.identities.getRecord(identityId);
   if (identity.type === 'selfSigned') {
-    // The identity is what made its signatures valid on this device, so a pin takes over.
+    // The identity was the trust anchor of its signatures on this device, so its certificate is pinned.
     await saveTrustCandidate(context, createTrustCandidate(crypto, getStoredCertificate(identity), 'pinned'));
   }
-  // The key goes first: an interruption then leaves a visible record, never an unreferenced key.
+  // The key is deleted first: an interruption then leaves a visible record, never an unreferenced key.
   if (identity.type !== 'card') await deleteEncryptedKey(secureStore, identity.keyRef);
   await stores.identities.deleteRecord(identityId);
 }

@@ -78,6 +78,6 @@ export function clearSettledItems({ stores }: Pick<AccountContext, 'stores'>, so
 }
 
 /** Returns the result when `items` is exactly one file that was imported. */
-export function findSoleResult([item, ...otherItems]: readonly ImportItem[]): ImportResult | undefined {
+export function findSingleResult([item, ...otherItems]: readonly ImportItem[]): ImportResult | undefined {
   return otherItems.length === 0 && item?.state.status === 'imported' ? item.state.result : undefined;
 }

@@ -61,6 +61,11 @@ describe('timeout', () => {
     await advanceTime(1);
 
     expect(getItem()).toMatchObject({ state: 'queued', attempts: 1, lastError: 'requestTimeout' });
+  });
+
+  it('aborts the upload after 15 s without activity', async () => {
+    await runOutbox(REQUEST_TIMEOUT_MS);
+
     expect(uploads[0]?.signal.aborted).toBe(true);
   });
 

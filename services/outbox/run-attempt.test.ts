@@ -33,7 +33,7 @@ afterEach(() => backend.stop());
 
 const listRecipientMails = () => listMails(backend.inboxUrl, RECIPIENT_EMAIL);
 
-async function attemptItem(): Promise<OutboxItem> {
+async function runItemAttempt(): Promise<OutboxItem> {
   const item = account.stores.outboxItems.getRecord(queuedItem.id);
   await runAttempt(account, { item, abortController: new AbortController(), isInterrupted: false });
   return account.stores.outboxItems.getRecord(item.id);
@@ -47,8 +47,12 @@ async function runUntilSent(context: TestAccount, afterStart?: () => Promise<voi
   runner.stop();
 }
 
+it('marks the item as sent', async () => {
+  expect(await runItemAttempt()).toMatchObject({ state: 'sent', attempts: 1, lastError: null });
+});
+
 it('mails the file and the note', async () => {
-  expect(await attemptItem()).toMatchObject({ state: 'sent', attempts: 1, lastError: null });
+  await runItemAttempt();
 
   const [mail] = await listRecipientMails();
   expect(mail?.text).toContain('Due Friday');
@@ -56,7 +60,7 @@ it('mails the file and the note', async () => {
 });
 
 it('deletes the file of a sent item', async () => {
-  await attemptItem();
+  await runItemAttempt();
 
   expect(account.fileSystem.hasFile(getItemFilePath(account, queuedItem.id))).toBe(false);
 });
@@ -64,7 +68,7 @@ it('deletes the file of a sent item', async () => {
 it('sends the file as it was when it was queued', async () => {
   await signAsNextSigner(account, queuedItem.packageId);
 
-  await attemptItem();
+  await runItemAttempt();
 
   expect((await listRecipientMails()).map(findDownloadTarget)).toMatchObject([
     { sha256: queuedItem.fileHash },
@@ -75,8 +79,8 @@ it('sends the file as it was when it was queued', async () => {
 it('mails once when the response to a successful send is dropped', async () => {
   await setApiFault(backend.apiUrl, { mode: 'dropResponse', pathSuffix: '/send', requestCount: 1 });
 
-  expect(await attemptItem()).toMatchObject({ state: 'queued', lastError: 'serverUnreachable' });
-  expect(await attemptItem()).toMatchObject({ state: 'sent', attempts: 2 });
+  expect(await runItemAttempt()).toMatchObject({ state: 'queued', lastError: 'serverUnreachable' });
+  expect(await runItemAttempt()).toMatchObject({ state: 'sent', attempts: 2 });
 
   expect(await listRecipientMails()).toHaveLength(1);
 });
@@ -88,7 +92,7 @@ it('mails once after a 401 and a new sign-in', async () => {
     pathSuffix: '/send',
     requestCount: 1,
   });
-  expect(await attemptItem()).toMatchObject({ state: 'queued', attempts: 0 });
+  expect(await runItemAttempt()).toMatchObject({ state: 'queued', attempts: 0 });
 
   await runUntilSent(account, async () =>
     startSession(account, await signInByMail(backend, account.getUser().email)),
@@ -102,7 +106,7 @@ it('mails and records one send when the app is killed after any write of an atte
   const saveSnapshot = () => snapshots.push(takeStorageSnapshot(account.storage));
   account.stores.outboxItems.store.subscribe(saveSnapshot);
   account.stores.packages.store.subscribe(saveSnapshot);
-  await attemptItem();
+  await runItemAttempt();
 
   const sentEventCounts = [];
   for (const snapshot of snapshots) {

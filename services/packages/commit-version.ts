@@ -41,7 +41,7 @@ export async function commitVersion(
   }
 
   if (previousRecord) {
-    // The version is committed, so neither failure is the caller's: stale content is rebuilt when it is loaded.
+    // The version is committed, so neither failure is propagated: stale content is rebuilt when it is loaded.
     await Promise.allSettled([
       stores.packageContents.saveRecord(content),
       fileSystem.deletePath(previousRecord.pdfPath),

@@ -55,7 +55,7 @@ describe('importFile', () => {
     );
   });
 
-  it('judges the type from the content, not from the file name', async () => {
+  it('detects the type from the content, not from the file name', async () => {
     await expect(importNamedBytes('notes.pdf', stringToUint8Array('plain text'))).rejects.toMatchObject({
       code: 'unsupportedFileType',
     });

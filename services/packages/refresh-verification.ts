@@ -58,8 +58,8 @@ async function refreshStaleResults(context: PackageDependencies): Promise<void> 
 
   await verifyPackages(context, packages.listRecords());
   // A change that was made meanwhile stays pending until its own refresh ends.
-  await verificationRefresh.updateValue((latest) =>
-    latest.pendingTrustChangeId === pendingTrustChangeId ? { pendingTrustChangeId: null } : {},
+  await verificationRefresh.updateValue((latestRefresh) =>
+    latestRefresh.pendingTrustChangeId === pendingTrustChangeId ? { pendingTrustChangeId: null } : {},
   );
 }
 

@@ -46,7 +46,7 @@ function endSigningTurn(
 ): Promise<PackageRecord> {
   return withUnmodifiedPackage(context, packageId, async (loadedPackage) => {
     const record = await commitTurn(loadedPackage);
-    // The turn is committed, so a failure is not the caller's: an earlier signer's draft is never restored.
+    // The turn is committed, so a failure is not propagated: an earlier signer's draft is never restored.
     await Promise.allSettled([context.stores.signingDrafts.deleteRecord(packageId)]);
     return record;
   });

@@ -40,7 +40,7 @@ describe('assignField', () => {
     expect(listFieldNames(assignField(form, 'signature', 'alex'), 'alex')).toEqual(['signature']);
   });
 
-  it('keeps a field that the sender gave to someone else', () => {
+  it('keeps a field that the sender assigned to another signer', () => {
     const layout = assignField(assignField(TWO_SECTION_FORM, 'name', 'alex'), 'requesterSignature', 'dana');
 
     expect(listFieldNames(layout, 'alex')).toEqual(['name']);
@@ -88,7 +88,7 @@ describe('assignPageFields', () => {
     expect(listFieldNames(layout, 'dana')).toEqual(['name', 'remarks']);
   });
 
-  it('leaves other pages alone', () => {
+  it('leaves other pages unchanged', () => {
     expect(assignPageFields(TWO_SECTION_FORM, 1, 'dana')).toBe(TWO_SECTION_FORM);
   });
 });

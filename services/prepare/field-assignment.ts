@@ -45,7 +45,7 @@ function assignMatchingFields(
   };
 }
 
-/** A signature field takes along the fields of its section, except those given to someone else. */
+/** Assigning a signature field also assigns the fields of its section, except those of another signer. */
 export function assignField(layout: DraftLayout, fieldName: string, signerId: string | null): DraftLayout {
   const targetField = layout.fields.find(({ name }) => name === fieldName);
   if (!targetField || targetField.isLocked || targetField.signerId === signerId) return layout;
@@ -74,9 +74,9 @@ export function assignPageFields(layout: DraftLayout, pageIndex: number, signerI
 
 /** Whether a field of `type` that is dropped on `formField` should use it instead of covering it. */
 export function canServeAs(formField: FieldRecord, type: PlaceableFieldType, signerId: string): boolean {
-  const isFree = isOpenFormField(formField) && (formField.signerId ?? signerId) === signerId;
+  const isAssignable = isOpenFormField(formField) && (formField.signerId ?? signerId) === signerId;
   const isCompatible = formField.type === type || (type === 'date' && formField.type === 'text');
-  return isFree && isCompatible && !formField.isMultiline;
+  return isAssignable && isCompatible && !formField.isMultiline;
 }
 
 /** Assigns a form's own field for which `canServeAs` holds. */

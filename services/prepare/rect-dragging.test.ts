@@ -55,7 +55,7 @@ describe('resizeRect', () => {
     expect(result).toMatchObject({ rect: { x: 100, width: 400 }, guideX: 500 });
   });
 
-  it('keeps a square square', () => {
+  it('keeps the sides of a square equal', () => {
     const square = { x: 100, y: 100, width: 50, height: 50 };
 
     const { rect } = resizeRect(

@@ -40,7 +40,7 @@ describe('getDefaultRecipients', () => {
 });
 
 describe('listParticipants', () => {
-  it('lists an owner who signs twice once, at the open turn', () => {
+  it('lists an owner who signs twice once, at the pending turn', () => {
     const record = buildRecord({ 'owner@x.gov': 'signed', 'Owner@x.gov': 'pending' });
 
     expect(listParticipants(record)).toMatchObject([{ email: 'owner@x.gov', signer: { order: 2 } }]);

@@ -11,7 +11,7 @@ export interface Participant {
   signer: SignerRecord | null;
 }
 
-/** Lists the signers and then the owner, once per address. A repeated signer shows their first open turn. */
+/** Lists the signers and then the owner, once per address. A repeated signer has their first pending turn. */
 export function listParticipants({ signers, ownerName, ownerEmail }: PackageRecord): Participant[] {
   const participants = new Map<string, Participant>();
   for (const signer of signers) {

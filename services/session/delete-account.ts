@@ -13,7 +13,7 @@ type LocalDataDependencies = Pick<
   'deviceStores' | 'fileSystem' | 'keyValueStore' | 'secureStore'
 >;
 
-/** The records go last, because only they name the keys: the secure store cannot be listed. */
+/** The records are deleted last, because only they name the keys: the secure store cannot be listed. */
 async function deleteLocalData(context: LocalDataDependencies, userId: string): Promise<void> {
   const { fileSystem, keyValueStore, secureStore } = context;
   const { identities } = createStores(keyValueStore, userId);

@@ -75,7 +75,7 @@ describe('an accepted PIN', () => {
   it.each([
     ['wired', false],
     ['nfc', true],
-  ] as const)('outlives the removal of a %s card: %s', async (transportKind, isKept) => {
+  ] as const)('outlives the removal of a %s card: %s', async (transportKind, expectedHasSecret) => {
     const { session, simulator, signDocument } = await startCardSession('batch', {
       ...PIV_OVER_NFC,
       transportKind,
@@ -85,12 +85,12 @@ describe('an accepted PIN', () => {
     simulator.settings.setState({ isCardInserted: false, isCardInNfcField: false });
     await jest.advanceTimersByTimeAsync(STATUS_POLL_INTERVAL_MS);
 
-    expect(hasSecret(session)).toBe(isKept);
+    expect(hasSecret(session)).toBe(expectedHasSecret);
   });
 });
 
 describe('a PIN that is not yet accepted', () => {
-  it('costs exactly one attempt when it is mistyped', async () => {
+  it('consumes exactly one attempt when it is mistyped', async () => {
     const { card, signDocument } = await startCardSession('batch', {}, WRONG_PIN);
 
     await expect(signDocument()).rejects.toMatchObject({ code: 'pinIncorrect' });
@@ -173,9 +173,9 @@ it('keeps counting wrong PINs when the card of a guest is read again', async () 
     await expect(signDocument()).rejects.toThrow();
   }
 
-  const precheck = session.assertIdentityCanSign({ ...identity, id: 'same-card-read-again' });
+  const identityCheck = session.assertIdentityCanSign({ ...identity, id: 'same-card-read-again' });
 
-  await expect(precheck).rejects.toMatchObject({ code: 'pinEntryLimitReached' });
+  await expect(identityCheck).rejects.toMatchObject({ code: 'pinEntryLimitReached' });
 });
 
 it('sends no PIN once the certificate has expired', async () => {

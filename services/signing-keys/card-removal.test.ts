@@ -1,7 +1,7 @@
 import { takeStorageSnapshot } from '@/dev/fakes/device-storage';
 import { signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { createTestAccount } from '@/dev/testing/test-account';
-import { CARD_CONNECTIONS, enrolTestCard } from '@/dev/testing/test-card';
+import { CARD_CONNECTIONS, enrollTestCard } from '@/dev/testing/test-card';
 
 describe.each(CARD_CONNECTIONS)('removing the card from $connectionName', ({ options }) => {
   it.each(['beforeExecution', 'afterExecution'] as const)(
@@ -9,7 +9,7 @@ describe.each(CARD_CONNECTIONS)('removing the card from $connectionName', ({ opt
     async (timing) => {
       const account = await createTestAccount();
       const packageId = await storeDraft(account);
-      const { simulator, createKey } = await enrolTestCard(options);
+      const { simulator, createKey } = await enrollTestCard(options);
       await createKey().signMessage(new Uint8Array());
       const commandCount = simulator.commandLog.length;
       const expectedSnapshot = takeStorageSnapshot(account.storage);

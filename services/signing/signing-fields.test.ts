@@ -28,7 +28,7 @@ describe('isFillableField', () => {
     ['a field of another signer', { signerId: 'alex' }, false],
     ['a locked field', { isLocked: true }, false],
     ['an own Date signed field', { signerId: 'dana', type: 'date' }, false],
-  ])('judges %s', (_name, overrides, expectedResult) => {
+  ])('classifies %s', (_name, overrides, expectedResult) => {
     expect(isFillableField(buildField('field', overrides), 'dana')).toBe(expectedResult);
   });
 });

@@ -9,7 +9,7 @@ import { useGoBack } from '@/hooks/use-go-back';
 function AddCardFlow() {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { candidates, showCandidates, clearCandidates, saving } = useAddCard();
+  const { candidates, showCandidates, clearCandidates, saveAction } = useAddCard();
   const frame = { title: t('cards.add.title'), onBack: goBack };
 
   if (!candidates) return <CardReadingFlow frame={frame} onRead={showCandidates} />;
@@ -17,8 +17,8 @@ function AddCardFlow() {
     <CertificateChoiceStep
       frame={{ ...frame, secondaryAction: { label: t('cards.add.readAgain'), onPress: clearCandidates } }}
       candidates={candidates}
-      isSaving={saving.isPending}
-      onConfirm={saving.run}
+      isSaving={saveAction.isPending}
+      onConfirm={saveAction.run}
     />
   );
 }

@@ -14,7 +14,7 @@ export function createUsbCardTransport(host: UsbHost): CardTransport {
   let promptedDeviceId: number | null = null;
   let subscriberCount = 0;
 
-  /** The system dialog appears by itself once for each attachment. */
+  /** The system dialog opens automatically once for each attachment. */
   async function assertPermission({ deviceId, hasPermission }: UsbReaderDevice): Promise<void> {
     if (hasPermission) return;
     if (promptedDeviceId !== deviceId) {

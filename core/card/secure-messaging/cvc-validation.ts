@@ -50,7 +50,7 @@ async function validateCvc(
 
 /**
  * Checks that `cardCvc` names this card and chains to the card's content signer. It does not establish trust
- * in that signer: the card is authenticated by pinning `cardCvc` at enrolment.
+ * in that signer: the card is authenticated by pinning `cardCvc` at enrollment.
  */
 export async function validateCardCvc(
   crypto: CryptoProvider,

@@ -23,7 +23,7 @@ const COUNTER_PREFIX = { command: 0x00, response: 0x80 } as const;
 
 type Direction = 'command' | 'response';
 
-/** The cryptographic state of one session, which host and card keep alike. */
+/** The cryptographic state of one session, which is identical on the host and the card. */
 export interface SessionCipher {
   /** Returns the ciphertext object, or no bytes when `data` is empty. */
   encryptData(direction: Direction, data: Uint8Array): Uint8Array;

@@ -19,9 +19,9 @@ const LINKED_PAGE_OBJECTS = {
 };
 
 async function listKindsAfter(revisions: RawObjects[]) {
-  const signed = await buildSignedForm(LINKED_PAGE_OBJECTS);
+  const signedBytes = await buildSignedForm(LINKED_PAGE_OBJECTS);
   return listModificationKinds(
-    revisions.reduce((bytes, objects) => appendRawRevision(bytes, objects), signed),
+    revisions.reduce((bytes, objects) => appendRawRevision(bytes, objects), signedBytes),
   );
 }
 

@@ -19,7 +19,7 @@ function isWidgetBlank(reader: ObjectReader, { dictionary, pageIndex }: WidgetNo
   return content.split(/\s+/).every((token) => NON_PAINTING_TOKEN.test(token));
 }
 
-/** Whether a field leaves the page beneath it visible and adds nothing to it. */
+/** Whether a field leaves the page content below it visible and adds nothing to it. */
 export function isFieldBlank(reader: ObjectReader, { widgets }: FieldNode): boolean {
   return widgets.every((widget) => isWidgetBlank(reader, widget));
 }

@@ -144,9 +144,9 @@ describe('locks', () => {
   it('protects the font of a locked field that the viewer draws', async () => {
     const formatForm = (fontNumber: number) =>
       `<< /Fields [10 0 R 11 0 R] /DA (/F1 9 Tf) /DR << /Font << /F1 ${fontNumber} 0 R >> >> >>`;
-    const signed = await buildSignedForm({ 7: formatForm(6) }, ['amount']);
+    const signedBytes = await buildSignedForm({ 7: formatForm(6) }, ['amount']);
 
-    const bytes = appendRawRevision(signed, {
+    const bytes = appendRawRevision(signedBytes, {
       7: formatForm(20),
       20: '<< /Encoding << /Differences [49 /nine] >> >>',
     });

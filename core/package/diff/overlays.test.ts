@@ -12,13 +12,17 @@ import {
 import { appendRawRevision, formatPage, formatWidget, type RawObjects } from '@/dev/testing/raw-pdf';
 import { buildSignedForm } from '@/dev/testing/signed-form';
 
-const FREE_RECT = { x: 72, y: 100, width: 200, height: 50 };
+const UNOCCUPIED_RECT = { x: 72, y: 100, width: 200, height: 50 };
 const PAGE_RECT = { x: 0, y: 0, width: 612, height: 500 };
 /** The first digits of the field `amount`. */
 const VALUE_RECT = { x: 70, y: 590, width: 30, height: 100 };
 
-function appendBlankField(signed: Uint8Array, { x, y, width, height } = FREE_RECT, objects: RawObjects = {}) {
-  return appendRawRevision(signed, {
+function appendBlankField(
+  signedBytes: Uint8Array,
+  { x, y, width, height } = UNOCCUPIED_RECT,
+  objects: RawObjects = {},
+) {
+  return appendRawRevision(signedBytes, {
     3: formatPage('/Annots [10 0 R 11 0 R 12 0 R]'),
     7: '<< /Fields [10 0 R 11 0 R 12 0 R] >>',
     12: `<< /Subtype /Widget /FT /Sig /T (added) /Rect [${x} ${y} ${x + width} ${y + height}] >>`,
@@ -31,17 +35,19 @@ function signAddedField(bytes: Uint8Array): Promise<Uint8Array> {
 }
 
 describe('drawing over a signed document', () => {
-  let signed: Uint8Array;
+  let signedBytes: Uint8Array;
 
   beforeAll(async () => {
-    signed = await buildSignedForm({}, ['amount']);
+    signedBytes = await buildSignedForm({}, ['amount']);
   });
 
   it.each([
-    ['in a free area', FREE_RECT],
+    ['in a free area', UNOCCUPIED_RECT],
     ['that touches the edge of a locked value', { x: 72, y: 555, width: 200, height: 50 }],
   ])('accepts a later signature %s', async (_description, rect) => {
-    expect(await listModificationKinds(await signAddedField(appendBlankField(signed, rect)))).toEqual([]);
+    expect(await listModificationKinds(await signAddedField(appendBlankField(signedBytes, rect)))).toEqual(
+      [],
+    );
   });
 
   describe.each([
@@ -49,7 +55,7 @@ describe('drawing over a signed document', () => {
     ['a locked value', VALUE_RECT],
   ])('a signature that covers %s', (_description, rect) => {
     it('is a modification', async () => {
-      const bytes = await signAddedField(appendBlankField(signed, rect));
+      const bytes = await signAddedField(appendBlankField(signedBytes, rect));
 
       expect(await listModificationKinds(bytes)).toEqual(['contentCovered']);
     });
@@ -57,20 +63,20 @@ describe('drawing over a signed document', () => {
     it('cannot be prepared', async () => {
       const fields = [createLayoutField('signature', 1, { placement: { pageIndex: 0, rect } })];
 
-      await expect(buildPreparedPackage({ original: signed, fields })).rejects.toMatchObject({
+      await expect(buildPreparedPackage({ original: signedBytes, fields })).rejects.toMatchObject({
         code: 'fieldCoversContent',
       });
     });
   });
 
   it('detects a field that is added blank and then drawn without a signature', async () => {
-    const bytes = appendEdit(appendBlankField(signed), setFieldAppearance('added'));
+    const bytes = appendEdit(appendBlankField(signedBytes), setFieldAppearance('added'));
 
     expect(await listModificationKinds(bytes)).toEqual(['annotationChanged']);
   });
 
   it('detects an annotation that is the parent of an added signature field', async () => {
-    const bytes = appendBlankField(signed, FREE_RECT, {
+    const bytes = appendBlankField(signedBytes, UNOCCUPIED_RECT, {
       12: '<< /Subtype /FreeText /Rect [0 0 612 792] /Contents (Pay 900) /T (parent) /Kids [13 0 R] >>',
       13: '<< /FT /Sig /T (added) /Parent 12 0 R >>',
     });
@@ -83,7 +89,7 @@ describe('drawing over a signed document', () => {
       10: formatWidget('/FT /Sig /T (approval) /Lock << /Action /Include /Fields [] /P 2 >>'),
     });
 
-    const bytes = appendBlankField(certified, FREE_RECT, {
+    const bytes = appendBlankField(certified, UNOCCUPIED_RECT, {
       12: formatWidget('/FT /Sig /T (added) /MK << /BG [1] >> /V << >>'),
     });
 

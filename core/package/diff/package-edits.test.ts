@@ -95,9 +95,11 @@ describe('an edit appended to a package', () => {
   });
 
   it('is a modification before the first signature', async () => {
-    const prepared = await buildSignedPackage({ signedCount: 0 });
+    const preparedBytes = await buildSignedPackage({ signedCount: 0 });
 
-    expect(await listModificationKinds(appendEdit(prepared, replaceContent))).toEqual(['pageContentChanged']);
+    expect(await listModificationKinds(appendEdit(preparedBytes, replaceContent))).toEqual([
+      'pageContentChanged',
+    ]);
   });
 
   it('is a modification even when a later revision reverts it', async () => {

@@ -38,7 +38,7 @@ function hasConflictingEntries({ layout }: PdfRevision): boolean {
   );
 }
 
-/** Writers are careless with the numbers of cross-reference streams, to which nothing refers. */
+/** Writers are inconsistent in numbering cross-reference streams, to which nothing refers. */
 function isDocumentObject(revision: PdfRevision, objectNumber: number): boolean {
   const object = revision.resolve(PDFRef.of(objectNumber));
   return object instanceof StoredStream

@@ -21,13 +21,13 @@ async function listKindsAfter(objects: RawObjects) {
   const template = formatStream(
     '<template><subform name="form"><field name="amount"></field></subform></template>',
   );
-  const signed = await buildSignedForm({
+  const signedBytes = await buildSignedForm({
     7: formatForm(),
     11: formatField('100'),
     20: template,
     21: formatDatasets('100'),
   });
-  return listModificationKinds(appendRawRevision(signed, objects));
+  return listModificationKinds(appendRawRevision(signedBytes, objects));
 }
 
 const FILLED_OBJECTS = { 11: formatField('900'), 21: formatDatasets('900') };

@@ -62,7 +62,7 @@ function doesDataMatchFields(
   for (const field of later.fields) {
     const binding = template?.getBinding(field.qualifiedName);
     if (binding?.kind !== 'bound' || !unexplainedPaths.has(binding.dataPath)) continue;
-    // A node that was empty may also catch up with a field that did not change.
+    // A node that was empty may also take the value of a field that did not change.
     if (!editedFields.has(field) && earlierData.get(binding.dataPath)) continue;
     const expectedText = convertToDataValue(
       later.revision,
@@ -104,9 +104,9 @@ function doesFormStateMatchFields(
 
 /** Acrobat shows a static form's XFA data in place of its field values, so the two must change together. */
 export function checkXfa(pair: RevisionPair, editedFields: ReadonlySet<FieldNode>): Modification[] {
-  const isExplained =
+  const isPermitted =
     areImmutablePacketsUnchanged(pair) &&
     (isPacketUnchanged(pair, 'datasets') || doesDataMatchFields(pair, editedFields)) &&
     (isPacketUnchanged(pair, 'form') || doesFormStateMatchFields(pair, editedFields));
-  return isExplained ? [] : [{ kind: 'formDataChanged' }];
+  return isPermitted ? [] : [{ kind: 'formDataChanged' }];
 }

@@ -33,14 +33,14 @@ const FORGED_CONTENT = formatStream('BT /F1 12 Tf 72 720 Td (Pay 900) Tj ET');
 const FORGED_OBJECT = `4 0 obj\n${FORGED_CONTENT}\nendobj\n`;
 const SIGNED_PAGE = formatPage('/Annots [10 0 R 11 0 R]');
 
-let signed: Uint8Array;
+let signedBytes: Uint8Array;
 
 beforeAll(async () => {
-  signed = await buildSignedForm();
+  signedBytes = await buildSignedForm();
 });
 
 function appendText(suffix: string): Uint8Array {
-  return editPdfText(signed, (text) => text + suffix);
+  return editPdfText(signedBytes, (text) => text + suffix);
 }
 
 describe('incremental saving attacks', () => {
@@ -48,7 +48,8 @@ describe('incremental saving attacks', () => {
     ['an object without a cross-reference', () => appendText(FORGED_OBJECT)],
     [
       'an object followed by the old startxref',
-      () => appendText(`${FORGED_OBJECT}startxref\n${openBytes(signed).latestRevision.xrefOffset}\n%%EOF\n`),
+      () =>
+        appendText(`${FORGED_OBJECT}startxref\n${openBytes(signedBytes).latestRevision.xrefOffset}\n%%EOF\n`),
     ],
     [
       'an object followed by an invalid startxref',
@@ -57,26 +58,26 @@ describe('incremental saving attacks', () => {
     ['an object that a valid cross-reference omits', () => appendRawRevision(appendText(FORGED_OBJECT), {})],
     [
       'an entry that points at another object',
-      () => replaceLastText(appendRawRevision(signed, { 20: '1' }), '20 0 obj', '21 0 obj'),
+      () => replaceLastText(appendRawRevision(signedBytes, { 20: '1' }), '20 0 obj', '21 0 obj'),
     ],
     [
       'a smaller /Size',
       () =>
-        editPdfText(appendRawRevision(signed, {}), (text) =>
+        editPdfText(appendRawRevision(signedBytes, {}), (text) =>
           text.replace(/\/Size \d+(?![^]*\/Size)/, '/Size 4'),
         ),
     ],
     [
       'a dictionary with two /Contents',
       () =>
-        appendRawRevision(signed, {
+        appendRawRevision(signedBytes, {
           3: SIGNED_PAGE.replace('<<', '<< /Contents 20 0 R'),
           20: FORGED_CONTENT,
         }),
     ],
     [
       'a changed generation number',
-      () => replaceLastText(appendRawRevision(signed, { 3: SIGNED_PAGE }), '00000 n', '00001 n'),
+      () => replaceLastText(appendRawRevision(signedBytes, { 3: SIGNED_PAGE }), '00000 n', '00001 n'),
     ],
   ])('detects %s', async (_description, createBytes) => {
     expect((await verifyBytes(createBytes())).signatures).toMatchObject([
@@ -85,10 +86,12 @@ describe('incremental saving attacks', () => {
   });
 
   it('lists a signature whose revision the cross-reference chain bypasses', async () => {
-    const [unsignedOffset, signedOffset] = openBytes(signed).revisions.map(({ xrefOffset }) => xrefOffset);
+    const [unsignedOffset, signedOffset] = openBytes(signedBytes).revisions.map(
+      ({ xrefOffset }) => xrefOffset,
+    );
 
     const bytes = replaceLastText(
-      appendRawRevision(signed, { 4: FORGED_CONTENT }),
+      appendRawRevision(signedBytes, { 4: FORGED_CONTENT }),
       `/Prev ${String(signedOffset)}`,
       `/Prev ${String(unsignedOffset)}`,
     );
@@ -211,7 +214,7 @@ describe('signature wrapping', () => {
   it('detects an entry hidden in the padding of /Contents', async () => {
     const injectedText = '>/Reason(Forged)/Padding<00>';
 
-    const bytes = replaceLastText(signed, '>'.padStart(injectedText.length, '0'), injectedText);
+    const bytes = replaceLastText(signedBytes, '>'.padStart(injectedText.length, '0'), injectedText);
 
     expect(await listModificationKinds(bytes)).toEqual(['signedBytesChanged']);
   });

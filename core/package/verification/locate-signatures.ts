@@ -124,6 +124,9 @@ export function locateSignatures(source: ByteSource, history: readonly RevisionR
   return signedRecords
     .flatMap((record) => locateInRevision(source, history, record))
     .concat(locateUnreferenced(source, history))
-    .map((located) => ({ ...located, fieldName: allocateUniqueName(nameUseCounts, located.fieldName) }))
+    .map((locatedSignature) => ({
+      ...locatedSignature,
+      fieldName: allocateUniqueName(nameUseCounts, locatedSignature.fieldName),
+    }))
     .sort((first, second) => first.signedByteCount - second.signedByteCount);
 }

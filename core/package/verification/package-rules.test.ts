@@ -106,7 +106,7 @@ describe('a package in progress', () => {
     ['unassigned', []],
     ['text2', ['otherSignerFieldChanged']],
     ['readOnly', ['lockedFieldChanged']],
-  ])('judges the first signer filling %s as %j', async (fieldName, expectedKinds) => {
+  ])('classifies the first signer filling %s as %j', async (fieldName, expectedKinds) => {
     const bytes = await appendSignedEdit(await buildTwoSignerPackage(0), 'signature1', {
       edit: setFieldText(fieldName, 'Text'),
     });

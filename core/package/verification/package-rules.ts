@@ -19,12 +19,14 @@ function isInProgress(manifest: Manifest, { revision, fields }: DocumentSnapshot
 
 /** Only a new package may replace the manifest, and only once the previous package is complete. */
 export function mayReplaceManifest(
-  current: Manifest,
+  currentManifest: Manifest,
   replacement: Manifest | null,
   earlier: DocumentSnapshot,
 ): boolean {
   return (
-    replacement !== null && replacement.packageId !== current.packageId && !isInProgress(current, earlier)
+    replacement !== null &&
+    replacement.packageId !== currentManifest.packageId &&
+    !isInProgress(currentManifest, earlier)
   );
 }
 

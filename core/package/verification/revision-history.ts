@@ -43,19 +43,19 @@ function listAddedSignatures(earlier: DocumentSnapshot | undefined, later: Docum
 }
 
 function checkManifest(
-  previous: RevisionRecord | undefined,
+  previousRecord: RevisionRecord | undefined,
   later: DocumentSnapshot,
 ): Omit<RevisionFindings, 'fieldChanges'> {
   const readText = ({ revision }: DocumentSnapshot) => readInfoText(revision, MANIFEST_KEY);
-  if (previous?.preparedPackage && readText(previous.snapshot) === readText(later)) {
-    return { preparedPackage: previous.preparedPackage, modifications: [] };
+  if (previousRecord?.preparedPackage && readText(previousRecord.snapshot) === readText(later)) {
+    return { preparedPackage: previousRecord.preparedPackage, modifications: [] };
   }
   const manifest = readManifest(later.revision);
   if (
-    previous?.preparedPackage &&
-    !mayReplaceManifest(previous.preparedPackage.manifest, manifest, previous.snapshot)
+    previousRecord?.preparedPackage &&
+    !mayReplaceManifest(previousRecord.preparedPackage.manifest, manifest, previousRecord.snapshot)
   ) {
-    return { preparedPackage: previous.preparedPackage, modifications: [{ kind: 'manifestChanged' }] };
+    return { preparedPackage: previousRecord.preparedPackage, modifications: [{ kind: 'manifestChanged' }] };
   }
   if (!manifest) return { preparedPackage: null, modifications: [] };
   const preparedPackage = { manifest, prepareRevision: later.revision };
@@ -63,15 +63,19 @@ function checkManifest(
 }
 
 function checkRevision(
-  previous: RevisionRecord | undefined,
+  previousRecord: RevisionRecord | undefined,
   later: DocumentSnapshot,
   addedSignatures: SignedField[],
 ): RevisionFindings {
-  const manifestFindings = checkManifest(previous, later);
-  if (!previous?.baseline) return { ...manifestFindings, fieldChanges: [] };
-  const { modifications, fieldEdits } = diffRevisions(previous.baseline, previous.snapshot, later);
-  const step = { earlier: previous.snapshot, later, fieldEdits, addedSignatures };
-  const manifest = previous.preparedPackage?.manifest;
+  const manifestFindings = checkManifest(previousRecord, later);
+  if (!previousRecord?.baseline) return { ...manifestFindings, fieldChanges: [] };
+  const { modifications, fieldEdits } = diffRevisions(
+    previousRecord.baseline,
+    previousRecord.snapshot,
+    later,
+  );
+  const step = { earlier: previousRecord.snapshot, later, fieldEdits, addedSignatures };
+  const manifest = previousRecord.preparedPackage?.manifest;
   return {
     preparedPackage: manifestFindings.preparedPackage,
     modifications: modifications.concat(
@@ -89,18 +93,18 @@ function checkRevision(
 export function readRevisionHistory(revisions: readonly PdfRevision[]): RevisionRecord[] {
   const records: RevisionRecord[] = [];
   for (const revision of revisions) {
-    const previous = records.at(-1);
+    const previousRecord = records.at(-1);
     const snapshot = readUnlessMalformed(() => readSnapshot(revision));
-    if (!snapshot && previous?.baseline) break;
+    if (!snapshot && previousRecord?.baseline) break;
     if (!snapshot) continue;
-    const addedSignatures = listAddedSignatures(previous?.snapshot, snapshot);
-    const findings = readUnlessMalformed(() => checkRevision(previous, snapshot, addedSignatures)) ?? {
-      preparedPackage: previous?.preparedPackage ?? null,
-      modifications: previous?.baseline ? [{ kind: 'structureDamaged' }] : [],
+    const addedSignatures = listAddedSignatures(previousRecord?.snapshot, snapshot);
+    const findings = readUnlessMalformed(() => checkRevision(previousRecord, snapshot, addedSignatures)) ?? {
+      preparedPackage: previousRecord?.preparedPackage ?? null,
+      modifications: previousRecord?.baseline ? [{ kind: 'structureDamaged' }] : [],
       fieldChanges: [],
     };
     const isProtected = addedSignatures.length > 0 || findings.preparedPackage !== null;
-    const baseline = previous?.baseline ?? (isProtected ? snapshot : null);
+    const baseline = previousRecord?.baseline ?? (isProtected ? snapshot : null);
     records.push({ ...findings, snapshot, addedSignatures, baseline });
   }
   return records;

@@ -98,14 +98,16 @@ function deriveVerifyResult(
 
 export async function verifySignature(
   dependencies: SignatureDependencies,
-  located: LocatedSignature,
+  locatedSignature: LocatedSignature,
   previousSigningTime: Date | null,
 ): Promise<SignatureVerification> {
-  const { signature, fieldName, signerId, signedByteCount, laterFieldChanges } = located;
+  const { signature, fieldName, signerId, signedByteCount, laterFieldChanges } = locatedSignature;
   const cms = parseContents(signature);
-  const integrity = await checkIntegrity(dependencies, located, cms);
+  const integrity = await checkIntegrity(dependencies, locatedSignature, cms);
   const trust = await evaluateSignerTrust(dependencies, signature, cms);
-  const modifications = removeDuplicateModifications(integrity.modifications.concat(located.modifications));
+  const modifications = removeDuplicateModifications(
+    integrity.modifications.concat(locatedSignature.modifications),
+  );
 
   const certificate = cms?.signerCertificate ?? null;
   const signingTime = cms?.signingTime ?? signature.signingTime;

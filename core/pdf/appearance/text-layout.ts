@@ -34,8 +34,8 @@ function getCenteredBaseline(box: PdfRect, fontSize: number): number {
 
 /** A box lower than one line of `minFontSize` still takes text, at the size that its height allows. */
 function getFontSizeRange({ box, maxFontSize, minFontSize }: TextLayoutRequest, lineCount = 1) {
-  const largest = Math.min(maxFontSize, box.height / (lineCount * LINE_HEIGHT));
-  return { largest, smallest: Math.min(minFontSize, largest) };
+  const maxSize = Math.min(maxFontSize, box.height / (lineCount * LINE_HEIGHT));
+  return { maxSize, minSize: Math.min(minFontSize, maxSize) };
 }
 
 /** Stacks `lines` downward from `top`. */
@@ -57,10 +57,10 @@ export function positionLines(
 export function layOutUnwrappedText(request: TextLayoutRequest): TextLayout | null {
   const { text, font, box } = request;
   const lines = text.split('\n');
-  const { largest, smallest } = getFontSizeRange(request, lines.length);
+  const { maxSize, minSize } = getFontSizeRange(request, lines.length);
   const width = Math.max(...lines.map((line) => font.measureText(line)));
-  const fontSize = width * largest <= box.width ? largest : box.width / width;
-  if (fontSize < smallest) return null;
+  const fontSize = width * maxSize <= box.width ? maxSize : box.width / width;
+  if (fontSize < minSize) return null;
   const top = box.y + (box.height + lines.length * LINE_HEIGHT * fontSize) / 2;
   return positionLines(request, lines, fontSize, top);
 }
@@ -73,7 +73,7 @@ export function layOutCombText(request: TextLayoutRequest, cellCount: number): T
   const cellWidth = box.width / cellCount;
   const fontSize = characters.reduce(
     (size, character) => Math.min(size, cellWidth / font.measureText(character)),
-    getFontSizeRange(request).largest,
+    getFontSizeRange(request).maxSize,
   );
   const firstCellIndex = Math.floor((cellCount - characters.length) * ALIGNMENT_FRACTIONS[alignment]);
   const runs = characters.map((text, index) => ({
@@ -114,7 +114,7 @@ function wrapParagraph({ characters, widths }: MeasuredParagraph, maxWidth: numb
 /** Wraps `text` from the top of the box. Returns null when it does not fit. */
 export function layOutWrappedText(request: TextLayoutRequest): TextLayout | null {
   const { text, font, box } = request;
-  const { largest, smallest } = getFontSizeRange(request);
+  const { maxSize, minSize } = getFontSizeRange(request);
   const paragraphs = text.split('\n').map((paragraph) => {
     const characters = Array.from(paragraph);
     return { characters, widths: characters.map((character) => font.measureText(character)) };
@@ -122,17 +122,17 @@ export function layOutWrappedText(request: TextLayoutRequest): TextLayout | null
 
   function layOutAtSize(fontSize: number): TextLayout | null {
     const lines = paragraphs.flatMap((paragraph) => wrapParagraph(paragraph, box.width / fontSize));
-    const spareHeight = box.height - lines.length * LINE_HEIGHT * fontSize;
+    const remainingHeight = box.height - lines.length * LINE_HEIGHT * fontSize;
     const topInset = WRAPPED_TOP_INSET * fontSize;
-    if (lines.length > 1 && spareHeight < topInset) return null;
-    return positionLines(request, lines, fontSize, box.y + box.height - Math.min(topInset, spareHeight));
+    if (lines.length > 1 && remainingHeight < topInset) return null;
+    return positionLines(request, lines, fontSize, box.y + box.height - Math.min(topInset, remainingHeight));
   }
 
-  const smallestLayout = layOutAtSize(smallest);
-  if (!smallestLayout) return null;
-  for (let fontSize = largest; fontSize > smallest; fontSize *= SHRINK_FACTOR) {
+  const minSizeLayout = layOutAtSize(minSize);
+  if (!minSizeLayout) return null;
+  for (let fontSize = maxSize; fontSize > minSize; fontSize *= SHRINK_FACTOR) {
     const layout = layOutAtSize(fontSize);
     if (layout) return layout;
   }
-  return smallestLayout;
+  return minSizeLayout;
 }

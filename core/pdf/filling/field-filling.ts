@@ -88,7 +88,7 @@ export async function fillField(editor: DocumentEditor, field: FieldNode, value:
   writeValueEntries(editor, field, value);
 }
 
-/** Redraws the present value. One that our fonts cannot draw or fit keeps the appearance it came with. */
+/** Redraws the present value. One that our fonts cannot draw or fit keeps its existing appearance. */
 export async function refreshAppearances(editor: DocumentEditor, field: FieldNode): Promise<void> {
   await writeAppearances(editor, field, readFieldValue(editor.reader, field));
 }

@@ -86,10 +86,10 @@ describe('filling a static XFA form', () => {
   });
 
   it('keeps a node that an earlier signer has signed', async () => {
-    const prepared = await prepareForm(buildXfaForm(GLOBAL_FIELDS_XML), [
+    const preparedBytes = await prepareForm(buildXfaForm(GLOBAL_FIELDS_XML), [
       assignExistingField(REPEATED_FIELD_NAME, 'text', 2),
     ]);
-    const signedOnce = await appendSignature(prepared, 1, { values: { [FIELD_NAME]: '100' } });
+    const signedOnce = await appendSignature(preparedBytes, 1, { values: { [FIELD_NAME]: '100' } });
 
     expect(
       readDataValue(await appendSignature(signedOnce, 2, { values: { [REPEATED_FIELD_NAME]: '900' } })),

@@ -9,7 +9,7 @@ function findLargestObjectNumber(revision: PdfRevision): number {
     ...indexes.map((index) => index.largestObjectNumber),
     ...trailer.values().map((value) => (value instanceof PDFRef ? value.objectNumber : 0)),
   ]);
-  return reservedNumbers.reduce((largest, objectNumber) => Math.max(largest, objectNumber), 0);
+  return reservedNumbers.reduce((maxNumber, objectNumber) => Math.max(maxNumber, objectNumber), 0);
 }
 
 /**

@@ -11,7 +11,7 @@ function parseText(text: string) {
 }
 
 describe('ObjectParser', () => {
-  it('tells references from consecutive numbers', () => {
+  it('distinguishes references from consecutive numbers', () => {
     expect(parseText('[1 2 3 0 R -.5 +4. true null]').serialized).toBe('[ 1 2 3 0 R -0.5 4 true null ]');
   });
 

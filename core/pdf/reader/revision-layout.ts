@@ -28,8 +28,8 @@ export interface RevisionLayout {
 export function findHeaderOffset(source: ByteSource): number {
   const headerOffset = readLatin1(source, 0, HEADER_WINDOW_SIZE_BYTES).indexOf('%PDF-');
   if (headerOffset >= 0) return headerOffset;
-  const endsLikePdf = readLatin1(source, Math.max(0, source.size - 8), 8).includes('%%EOF');
-  throw new PdfError(endsLikePdf ? 'malformedPdf' : 'unsupportedFileType', 'the file has no %PDF- header');
+  const hasEofMarker = readLatin1(source, Math.max(0, source.size - 8), 8).includes('%%EOF');
+  throw new PdfError(hasEofMarker ? 'malformedPdf' : 'unsupportedFileType', 'the file has no %PDF- header');
 }
 
 function findLastXrefOffset(source: ByteSource): number {

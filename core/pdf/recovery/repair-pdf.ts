@@ -91,7 +91,7 @@ export async function repairPdf(crypto: CryptoProvider, source: ByteSource): Pro
     !security &&
     objects.some(({ object }) => reader.getName(reader.resolveDictionary(object), 'Filter') === 'Standard')
   ) {
-    throw new PdfError('malformedPdf', 'the file is encrypted, and its trailer is lost');
+    throw new PdfError('malformedPdf', 'the file is encrypted, and its trailer is missing');
   }
 
   const unpackedObjects = objects.flatMap((object) => unpackObject(reader, security, object));

@@ -22,7 +22,7 @@ function readEnclosingObject(source: ByteSource, offset: number): string {
 }
 
 /** Takes the entries one by one, because the damage may be in the dictionary that holds them. */
-function salvageSignature(objectText: string): PdfSignature | null {
+function recoverSignature(objectText: string): PdfSignature | null {
   const entries = objectText.match(ENTRY_PATTERN) ?? [];
   const dictionary = new ObjectParser(`<< ${entries.join(' ')} >>`, PDFContext.create()).parseObject();
   if (!(dictionary instanceof PDFDict) || USAGE_RIGHTS_PATTERN.test(objectText)) return null;
@@ -34,7 +34,7 @@ function salvageSignature(objectText: string): PdfSignature | null {
 export function scanSignatures(source: ByteSource, startOffset: number): PdfSignature[] {
   const candidates: (PdfSignature | null)[] = [];
   for (const match of findMatches(source, /\/ByteRange/g, startOffset)) {
-    candidates.push(salvageSignature(readEnclosingObject(source, match.startOffset)));
+    candidates.push(recoverSignature(readEnclosingObject(source, match.startOffset)));
     if (candidates.length === MAX_CANDIDATE_COUNT) break;
   }
   return candidates.filter((signature) => signature !== null);

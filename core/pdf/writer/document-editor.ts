@@ -10,7 +10,7 @@ import type { PdfRevision } from '@/core/pdf/reader/pdf-revision';
 import type { XfaTemplate } from '@/core/pdf/xfa/template-bindings';
 import { readXfaTemplate } from '@/core/pdf/xfa/xfa-packets';
 
-/** The state of one revision being written. It changes the objects of `file` in memory, so it serves once. */
+/** The state of one revision being written. It changes the objects of `file` in memory, so it is single-use. */
 export interface DocumentEditor {
   file: PdfFile;
   /** Resolves the file's own objects, but not those added to `context`. */

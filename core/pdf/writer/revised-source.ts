@@ -4,7 +4,7 @@ import { openPdf, type PdfFile } from '@/core/pdf/reader/pdf-file';
 import { PdfRevision } from '@/core/pdf/reader/pdf-revision';
 import { readLatestLayout } from '@/core/pdf/reader/revision-layout';
 
-/** Moves `file` on to `source`, which extends it. Objects that the new revision replaces are parsed again. */
+/** Advances `file` to `source`, which extends it. Objects that the new revision replaces are parsed again. */
 function advanceFile(file: PdfFile, source: ByteSource): PdfFile {
   const { context, headerOffset, revisions } = file;
   const { store } = file.latestRevision;
@@ -32,7 +32,7 @@ export class RevisedSource implements ByteSource {
     return this.source.readRange(offset, length);
   }
 
-  /** Hands over the objects that are already parsed. An editor changes them, so later calls return null. */
+  /** Transfers ownership of the parsed objects. An editor changes them, so later calls return null. */
   takeOpenFile(): PdfFile | null {
     const { editedFile } = this;
     this.editedFile = null;

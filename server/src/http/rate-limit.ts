@@ -12,7 +12,7 @@ interface RateLimit {
   windowSeconds: number;
 }
 
-/** Throws `rateLimited` when `cost` exceeds the rest of the limit. A rolled-back transaction refunds it. */
+/** Throws `rateLimited` when `cost` exceeds the rest of the limit. A rollback restores the count. */
 export async function consumeRateLimit(
   database: Database,
   { name, key, limit, windowSeconds }: RateLimit,

@@ -14,14 +14,13 @@ const permanentReplySchema = z.object({
 });
 
 /**
- * Returns the SMTP reply that rejected this mail's recipient or content for good, or null when a retry can
- * succeed. A refusal of this server or its From address is a configuration fault, so the mail waits for
- * its repair.
+ * Returns the SMTP reply that rejected this mail's recipient or content permanently, or null when a retry can
+ * succeed. A refusal of this server or its From address is a configuration fault, so the mail stays queued.
  */
 export function getPermanentRejection(error: unknown): string | null {
   const reply = permanentReplySchema.safeParse(error).data;
   if (!reply || CLIENT_REFUSAL_PATTERN.test(reply.response)) return null;
-  const isAboutThisMail =
+  const isMailSpecific =
     ['RCPT TO', 'DATA'].includes(reply.command) || reply.responseCode === MESSAGE_TOO_LARGE_REPLY_CODE;
-  return isAboutThisMail ? reply.response : null;
+  return isMailSpecific ? reply.response : null;
 }
