@@ -71,7 +71,7 @@ test.describe('with a CAC', () => {
     await startSigningAs(app, 'Someone else, in person');
     await drawSignature(page);
     await finishFields(page);
-    await expect(page.getByRole('button', { name: 'Sign document' })).toBeVisible();
+    await expectHeading(page, 'Enter your card PIN');
     await app.updateSettings({ isCardInserted: false });
     await expectHeading(page, 'Insert your card');
 
