@@ -8,6 +8,7 @@ import {
   getFitScale,
   toPagePoint,
   translateTransform,
+  type ViewportTransform,
   zoomTransform,
 } from '@/services/viewer/viewport-transform';
 
@@ -129,17 +130,18 @@ export interface ViewerGestureOptions {
 /** Counts taps itself, because a two-tap gesture would delay every single tap until it had failed. */
 function useTap(viewport: Viewport, { onTap, onSingleTap, isDoubleTapEnabled = true }: ViewerGestureOptions) {
   const { layout, pageIndex, transform, setTransform, showPage } = viewport;
-  const pendingTap = useSharedValue<Point | null>(null);
+  const pendingTap = useSharedValue<(Point & { transform: ViewportTransform }) | null>(null);
   const tapCount = useSharedValue(0);
 
-  function toggleZoom(viewportPoint: Point) {
+  /** `initialTransform` precedes the first tap, whose `onTap` may already have begun to zoom. */
+  function toggleZoom(initialTransform: ViewportTransform, viewportPoint: Point) {
     'worklet';
-    if (transform.get().scale > getFitScale(layout) * ZOOMED_IN_FACTOR) {
+    if (initialTransform.scale > getFitScale(layout) * ZOOMED_IN_FACTOR) {
       scheduleOnRN(showPage, pageIndex);
     } else {
       scheduleOnRN(
         setTransform,
-        zoomTransform(layout, transform.get(), DOUBLE_TAP_ZOOM_FACTOR, viewportPoint),
+        zoomTransform(layout, initialTransform, DOUBLE_TAP_ZOOM_FACTOR, viewportPoint),
       );
     }
   }
@@ -151,7 +153,7 @@ function useTap(viewport: Viewport, { onTap, onSingleTap, isDoubleTapEnabled = t
       const firstTap = pendingTap.get();
       if (firstTap && Math.hypot(x - firstTap.x, y - firstTap.y) < DOUBLE_TAP_MAX_DISTANCE) {
         pendingTap.set(null);
-        toggleZoom({ x, y });
+        toggleZoom(firstTap.transform, { x, y });
         return;
       }
 
@@ -164,7 +166,7 @@ function useTap(viewport: Viewport, { onTap, onSingleTap, isDoubleTapEnabled = t
 
       const tapNumber = tapCount.get() + 1;
       tapCount.set(tapNumber);
-      pendingTap.set({ x, y });
+      pendingTap.set({ x, y, transform: { ...transform.get() } });
       setTimeout(() => {
         if (!pendingTap.get() || tapCount.get() !== tapNumber) return;
         pendingTap.set(null);
