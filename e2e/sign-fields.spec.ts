@@ -6,7 +6,7 @@ import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request
 import { seedAppearance, seedLeaveRequest } from '@/dev/testing/seed-signing';
 
 import { expect, test } from './support/fixtures';
-import { getButton, placeField, prepareSample } from './support/prepare-steps';
+import { failNextRecordWrite, getButton, placeField, prepareSample } from './support/prepare-steps';
 import {
   drawSignature,
   expectSigned,
@@ -108,6 +108,16 @@ test.describe('on a form with its own fields', () => {
       await expect(page.getByText(expectedMessage)).toBeVisible();
     });
   }
+
+  test('closing after a failed save asks first', async ({ page }) => {
+    await failNextRecordWrite(page);
+    await getInput(page, 'Employee name').fill('Dana');
+    await expect(page.getByText('Your entries aren’t saved yet')).toBeVisible();
+
+    await getButton(page, 'Close').click();
+
+    await expect(page.getByText('Leave without saving?')).toBeVisible();
+  });
 
   test('a restart during Sign loses nothing', { tag: '@tablet' }, async ({ app, page }) => {
     await getInput(page, 'Employee name').pressSequentially('Whitfield, Dana');

@@ -2,19 +2,19 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { createDraftSaver } from '@/services/prepare/draft-saver';
 
-export interface Autosave {
+interface Autosave<Draft> {
   /** The value thrown by the last save, or null. */
   error: unknown;
   retrySave: () => void;
-  /** Resolves once the current draft is stored. */
-  waitUntilSaved: () => Promise<void>;
+  /** Resolves once `latestDraft` is stored. An outdated draft would overwrite later changes. */
+  saveDraft: (latestDraft: Draft) => Promise<void>;
 }
 
 /** Saves `draft` whenever it changes, with the first render's `writeDraft`. The first `draft` is not saved. */
 export function useAutosave<Draft extends object>(
   draft: Draft,
   writeDraft: (draft: Draft) => Promise<void>,
-): Autosave {
+): Autosave<Draft> {
   const [saveDraft] = useState(() => createDraftSaver(draft, writeDraft));
   const [error, setError] = useState<unknown>(null);
 
@@ -23,5 +23,5 @@ export function useAutosave<Draft extends object>(
   }, [draft, saveDraft]);
   useEffect(startSave, [startSave]);
 
-  return { error, retrySave: startSave, waitUntilSaved: () => saveDraft(draft) };
+  return { error, retrySave: startSave, saveDraft };
 }

@@ -3,21 +3,19 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnsavedChangesDialog } from '@/components/package/UnsavedChangesDialog';
 import { SaveTemplateButton } from '@/components/templates/SaveTemplateButton';
 import { Banner } from '@/components/ui/Banner';
-import { Dialog } from '@/components/ui/Dialog';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { useFieldDrag } from '@/hooks/prepare/use-field-drag';
 import { useFinishPreparing } from '@/hooks/prepare/use-finish-preparing';
 import { usePrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 import { useAccountContext } from '@/hooks/use-account-context';
-import { useAutosave } from '@/hooks/use-autosave';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsTablet } from '@/hooks/use-is-tablet';
-import { saveDraftLayout } from '@/services/packages/draft-layout';
 import type { LoadedPackage } from '@/services/packages/package-content';
 import { SELECT_MODE } from '@/services/prepare/editor-store';
 
@@ -39,11 +37,10 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
   const isTablet = useIsTablet();
   const editor = usePrepareEditor(record, content);
   const drag = useFieldDrag(editor);
-  const autosave = useAutosave(editor.layout, (layout) => saveDraftLayout(context, record.id, layout));
+  const { autosave, waitUntilSaved } = editor;
   const { finishPreparing, isPending, problem, dismissProblem } = useFinishPreparing(
     record.id,
-    editor.layout,
-    autosave,
+    waitUntilSaved,
   );
   const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
 
@@ -62,7 +59,7 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
         <SaveTemplateButton
           record={{ ...record, signers: editor.layout.signers }}
           content={editor.content}
-          waitUntilSaved={autosave.waitUntilSaved}
+          waitUntilSaved={waitUntilSaved}
         />
       }
       isScrollable={false}
@@ -98,13 +95,9 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
       <Layout uri={context.fileSystem.getUri(record.pdfPath)} editor={editor} drag={drag} />
       <NoticeSheet editor={editor} />
       {problem && <LayoutProblemDialog editor={editor} problem={problem} onClose={dismissProblem} />}
-      <Dialog
+      <UnsavedChangesDialog
         isOpen={isLeaveDialogOpen}
         onClose={() => setIsLeaveDialogOpen(false)}
-        isDestructive
-        title={t('prepare.save.leaveTitle')}
-        description={t('prepare.save.leaveDescription')}
-        confirmLabel={t('prepare.save.leave')}
         onConfirm={goBack}
       />
     </Screen>

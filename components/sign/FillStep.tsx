@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { HandwritingEditor } from '@/components/appearance/HandwritingEditor';
+import { UnsavedChangesDialog } from '@/components/package/UnsavedChangesDialog';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { useFinishSigning } from '@/hooks/sign/use-finish-signing';
@@ -38,11 +39,13 @@ export function FillStep(props: FillStepProps) {
   const { width, height } = useWindowDimensions();
   const isWide = useIsTablet() || width > height;
   const [isListOpen, setIsListOpen] = useState(false);
+  const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
   const markActions = useMarkActions(form);
   const finishing = useFinishSigning(form, onFinish);
 
   const isListShown = isListOpen && !isWide;
-  const goBack = isListShown ? () => setIsListOpen(false) : onClose;
+  const leaveScreen = form.autosave.error === null ? onClose : () => setIsLeaveDialogOpen(true);
+  const goBack = isListShown ? () => setIsListOpen(false) : leaveScreen;
   useHardwareBack(goBack, !markActions.editorRequest);
 
   if (markActions.editorRequest) {
@@ -87,6 +90,11 @@ export function FillStep(props: FillStepProps) {
       ) : (
         <PhoneFillLayout {...layoutProps} isListOpen={isListOpen} onOpenList={() => setIsListOpen(true)} />
       )}
+      <UnsavedChangesDialog
+        isOpen={isLeaveDialogOpen}
+        onClose={() => setIsLeaveDialogOpen(false)}
+        onConfirm={onClose}
+      />
     </Screen>
   );
 }

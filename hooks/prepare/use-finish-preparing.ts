@@ -4,26 +4,25 @@ import { useState } from 'react';
 import { isSameEmail } from '@/core/email-address';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import type { Autosave } from '@/hooks/use-autosave';
-import type { DraftLayout } from '@/services/packages/draft-layout';
 import { findNextSigner } from '@/services/packages/package-status';
 import { findLayoutProblem, type LayoutProblem } from '@/services/prepare/layout-problems';
 
 /** Checks the layout, then leads to Sign if the user signs first, and otherwise to Send. */
-export function useFinishPreparing(packageId: string, layout: DraftLayout, autosave: Autosave) {
+export function useFinishPreparing(packageId: string, waitUntilSaved: () => Promise<void>) {
   const context = useAccountContext();
   const router = useRouter();
   const [problem, setProblem] = useState<LayoutProblem | null>(null);
 
   const { run, isPending } = useAsyncAction(async () => {
-    await autosave.waitUntilSaved();
+    await waitUntilSaved();
     const layoutProblem = await findLayoutProblem(context, packageId);
     if (layoutProblem) {
       context.haptics.playFeedback('error');
       setProblem(layoutProblem);
       return;
     }
-    const isUserFirst = isSameEmail(findNextSigner(layout)?.email ?? '', context.getUser().email);
+    const firstSigner = findNextSigner(context.stores.packages.getRecord(packageId));
+    const isUserFirst = isSameEmail(firstSigner?.email ?? '', context.getUser().email);
     router.replace(`/packages/${packageId}/${isUserFirst ? 'sign' : 'send'}`);
   });
 

@@ -1,7 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAutosave } from '@/hooks/use-autosave';
 import { useViewport } from '@/hooks/use-viewport';
+import { saveDraftLayout } from '@/services/packages/draft-layout';
 import { redoEdit, undoEdit } from '@/services/prepare/edit-history';
 import { createEditorStore, getActiveSigner } from '@/services/prepare/editor-store';
 import { findChangedPageIndexes } from '@/services/prepare/field-editing';
@@ -15,6 +18,7 @@ import { usePlacementCommands } from './use-placement-commands';
 
 /** The state and commands of the Prepare screen. It reads the stored layout once, and owns it from then on. */
 export function usePrepareEditor(record: PackageRecord, content: PackageContent) {
+  const context = useAccountContext();
   const [editorStore] = useState(() =>
     createEditorStore({ signers: record.signers, fields: content.fields }),
   );
@@ -24,6 +28,7 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
   const activateField = useFieldActivation(editorStore);
 
   const layout = state.history.present;
+  const autosave = useAutosave(layout, (draft) => saveDraftLayout(context, record.id, draft));
   const signers = useMemo(
     () => layout.signers.map((signer) => withShortName(signer, layout.signers)),
     [layout.signers],
@@ -58,6 +63,9 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
     undoEdit: () => restoreAndShow(undoEdit),
     redoEdit: () => restoreAndShow(redoEdit),
     activateField,
+    autosave,
+    /** Reads the store, because a press can arrive between an edit and the render that shows it. */
+    waitUntilSaved: () => autosave.saveDraft(editorStore.getLayout()),
     applyEdit: editorStore.applyEdit,
     setMode: editorStore.setMode,
     selectField: editorStore.selectField,
