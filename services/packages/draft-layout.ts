@@ -1,4 +1,6 @@
-import type { FieldRecord } from '@/types/package-content.type';
+import { isSameMinute } from 'date-fns/isSameMinute';
+
+import type { FieldRecord, PackageContent } from '@/types/package-content.type';
 import type { SignerRecord } from '@/types/package.type';
 
 import { LibraryError } from './library-error';
@@ -40,6 +42,22 @@ export function findSignersWithoutSignatureField(
   );
 }
 
+/** An entry made in Sign hides its field's value, so it is deleted when Prepare later changes that value. */
+async function deleteSupersededEntries(
+  { stores: { signingDrafts } }: PackageDependencies,
+  storedContent: PackageContent,
+  fields: readonly FieldRecord[],
+): Promise<void> {
+  const draft = await signingDrafts.loadRecord(storedContent.id);
+  if (!draft) return;
+  const storedValues = new Map(storedContent.fields.map(({ name, value }) => [name, value]));
+  const changedNames = new Set(
+    fields.filter(({ name, value }) => value !== (storedValues.get(name) ?? value)).map(({ name }) => name),
+  );
+  const values = draft.values.filter(([name]) => !changedNames.has(name));
+  if (values.length < draft.values.length) await signingDrafts.saveRecord({ ...draft, values });
+}
+
 export function saveDraftLayout(
   context: PackageDependencies,
   packageId: string,
@@ -51,9 +69,14 @@ export function saveDraftLayout(
     const saveSigners = (storedSigners: SignerRecord[]) =>
       context.stores.packages.saveRecord({ ...record, signers: storedSigners, updatedAt });
 
+    await deleteSupersededEntries(context, content, fields);
+
     // A removed signer stays stored until the fields are, so no interruption leaves a field without its signer.
     const removedSigners = record.signers.filter(({ id }) => !signers.some((signer) => signer.id === id));
-    await saveSigners(renumberSigners([...signers, ...removedSigners]));
+    // Writing the package record sorts the whole Library again, so a run of field edits does it once a minute.
+    const isRecordCurrent =
+      isSameMinute(record.updatedAt, updatedAt) && JSON.stringify(signers) === JSON.stringify(record.signers);
+    if (!isRecordCurrent) await saveSigners(renumberSigners([...signers, ...removedSigners]));
     await context.stores.packageContents.saveRecord({ ...content, fields });
     if (removedSigners.length > 0) await saveSigners(signers);
   });
