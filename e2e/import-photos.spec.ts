@@ -123,3 +123,14 @@ test.describe('without photo access', () => {
     await expectPrepareScreen(page);
   });
 });
+
+test('a long list renders its last page only once it is scrolled to', async ({ app, page }) => {
+  const photos = await createPhotos(page, ['portrait']);
+  await app.chooseFiles(getPhotoLibraryButton(page), Array.from({ length: 24 }, () => photos).flat());
+  await getButton(page, 'Remove page 1').hover();
+  await expect(getButton(page, 'Remove page 24')).toHaveCount(0);
+
+  await page.mouse.wheel(0, 5000);
+
+  await expect(getButton(page, 'Remove page 24')).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,9 +22,8 @@ interface PackageCardProps {
   record: PackageRecord;
   currentTime: Date;
   isSelected: boolean;
-  onOpen: () => void;
-  onOpenMenu: () => void;
-  onDelete: () => void;
+  onOpen: (packageId: string) => void;
+  onOpenDialog: (record: PackageRecord, dialog: 'menu' | 'delete') => void;
 }
 
 function describePackage(t: TFunction, record: PackageRecord, status: DisplayStatus): string {
@@ -46,29 +46,30 @@ function describePackage(t: TFunction, record: PackageRecord, status: DisplaySta
   }
 }
 
-export function PackageCard({
+/** Memoized, since the list renders again on each keystroke in the search field and on each saved package. */
+export const PackageCard = memo(function PackageCard({
   record,
   currentTime,
   isSelected,
   onOpen,
-  onOpenMenu,
-  onDelete,
+  onOpenDialog,
 }: PackageCardProps) {
   const { t } = useTranslation();
   const status = getDisplayStatus(record, useUser().email);
+  const requestDeletion = () => onOpenDialog(record, 'delete');
 
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={requestDeletion}>
       {(isDisplaced) => (
         <Card
           isSelected={isSelected}
           accessibilityState={{ selected: isSelected }}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={onDelete}
+          onAccessibilityAction={requestDeletion}
           onPress={() => {
-            if (!isDisplaced) onOpen();
+            if (!isDisplaced) onOpen(record.id);
           }}
-          onLongPress={onOpenMenu}
+          onLongPress={() => onOpenDialog(record, 'menu')}
           style={styles.card}
         >
           <IconTile {...STATUS_STYLES[status]} />
@@ -98,7 +99,7 @@ export function PackageCard({
       )}
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },

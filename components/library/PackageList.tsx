@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { type PackageDialog, PackageDialogs } from '@/components/package/Package
 import { SPACING } from '@/constants/spacing';
 import type { PackageListState } from '@/hooks/library/use-package-list';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { PackageRecord } from '@/types/package.type';
 
 import { BatchSigningCard } from './BatchSigningCard';
@@ -34,10 +35,11 @@ export function PackageList({ list, selectedId, onOpenPackage }: PackageListProp
     listRef.current?.scrollToTop({ animated: false });
   }, [filter, query]);
 
-  function openDialog(record: PackageRecord, nextDialog: PackageDialog) {
+  const openPackage = useStableCallback(onOpenPackage);
+  const openDialog = useCallback((record: PackageRecord, nextDialog: PackageDialog) => {
     setDialogRecord(record);
     setDialog(nextDialog);
-  }
+  }, []);
 
   function renderCard({ item: record }: ListRenderItemInfo<PackageRecord>) {
     return (
@@ -46,9 +48,8 @@ export function PackageList({ list, selectedId, onOpenPackage }: PackageListProp
           record={record}
           currentTime={currentTime}
           isSelected={record.id === selectedId}
-          onOpen={() => onOpenPackage(record.id)}
-          onOpenMenu={() => openDialog(record, 'menu')}
-          onDelete={() => openDialog(record, 'delete')}
+          onOpen={openPackage}
+          onOpenDialog={openDialog}
         />
       </View>
     );

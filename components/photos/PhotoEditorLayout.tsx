@@ -13,6 +13,7 @@ import type { PhotoPage } from '@/types/photo.type';
 
 import { PhotoPageList } from './PhotoPageList';
 import { PhotoPagePreview } from './PhotoPagePreview';
+import { PHOTO_ROW_HEIGHT } from './PhotoPageRow';
 
 const LIST_PANE_WIDTH = 400;
 
@@ -45,12 +46,17 @@ export function PhotoEditorLayout({ pages, paperSize, children }: PhotoEditorLay
   const isTablet = useIsTablet();
   const sheetPreviewSize = Math.min(useWindowDimensions().width - 2 * SPACING.lg, SIZES.maxDialogWidth);
   const [selectedPageId, setSelectedPageId] = useState<string | null>(null);
+  const [scrolledRowCount, setScrolledRowCount] = useState(0);
   const selectedPage = pages.find(({ id }) => id === selectedPageId) ?? (isTablet ? pages[0] : undefined);
 
   return (
     <View style={styles.panes}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) =>
+          setScrolledRowCount(Math.floor(nativeEvent.contentOffset.y / PHOTO_ROW_HEIGHT))
+        }
+        scrollEventThrottle={50}
         style={isTablet && styles.listPane}
         contentContainerStyle={styles.content}
       >
@@ -59,6 +65,7 @@ export function PhotoEditorLayout({ pages, paperSize, children }: PhotoEditorLay
         <PhotoPageList
           pages={pages}
           paperSize={paperSize}
+          scrolledRowCount={scrolledRowCount}
           selectedPageId={selectedPage?.id}
           onSelect={setSelectedPageId}
         />

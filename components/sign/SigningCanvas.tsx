@@ -1,9 +1,10 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DocumentViewer } from '@/components/viewer/DocumentViewer';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { PageTouch } from '@/hooks/use-viewer-gesture';
 import { getFieldValue, isFieldFilled } from '@/services/signing/signing-draft';
 import { formatDateSigned, isFillableField, isMarkType } from '@/services/signing/signing-fields';
@@ -41,11 +42,7 @@ export function SigningCanvas({ form, markActions }: FormProps) {
   }
 
   // A stable callback keeps the memoized widgets from rendering on each keystroke.
-  const activateWidgetRef = useRef(activateWidget);
-  useLayoutEffect(() => {
-    activateWidgetRef.current = activateWidget;
-  });
-  const handleActivate = useCallback((pageWidget: PageWidget) => activateWidgetRef.current(pageWidget), []);
+  const handleActivate = useStableCallback(activateWidget);
 
   /** A tap beside an inactive field only zooms to it, since it may have been meant for a neighbor. */
   function handleTap({ point, touchRadius }: PageTouch) {
