@@ -5,7 +5,9 @@ import type { JpegRequest, PhotoLibrary, PickedPhoto } from '@/types/photo.type'
 import { showFileChooser } from './browser-files';
 
 async function readPhoto(file: File): Promise<PickedPhoto> {
-  const { width, height } = await createImageBitmap(file);
+  const bitmap = await createImageBitmap(file);
+  const { width, height } = bitmap;
+  bitmap.close();
   return { uri: URL.createObjectURL(file), width, height };
 }
 
