@@ -1,7 +1,7 @@
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
 import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
-import { buildSamplePackage, signSamplePackage } from '@/dev/testing/seed-library';
-import { REQUESTER, seedAccessRequest, seedAppearance } from '@/dev/testing/seed-signing';
+import { buildSamplePackage } from '@/dev/testing/seed-library';
+import { REQUESTER, seedAccessRequest, seedAppearance, signSamplePackage } from '@/dev/testing/seed-signing';
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import { createSampleFile, expectPrepareScreen, getImportRow } from '@/e2e/support/import-steps';

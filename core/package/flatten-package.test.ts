@@ -1,19 +1,14 @@
-import { createMemorySource } from '@/core/byte-source';
 import { createStandardFont } from '@/core/pdf/fonts/standard-font';
 import { decodeLatin1 } from '@/core/pdf/reader/latin1';
 import { buildEncryptedPdf } from '@/dev/testing/encrypted-pdf';
 import { buildForm, fillAndSignForm } from '@/dev/testing/filled-form';
-import { buildSignedPackage, writerDependencies } from '@/dev/testing/package-builder';
+import { buildSignedPackage, flattenBytes } from '@/dev/testing/package-builder';
 import { verifyBytes } from '@/dev/testing/pdf-edits';
 import { editPdfText, formatCatalog, formatStream, openBytes } from '@/dev/testing/raw-pdf';
 
 import { createFlattenedCopy, FLATTENED_COPY_NOTICE } from './flatten-package';
 
 const APPEARANCE_OBJECTS = { 30: formatStream('0 0 m', '/BBox [0 0 15 50] /Matrix [0 1 -1 0 0 0]') };
-
-function flattenBytes(bytes: Uint8Array): Promise<Uint8Array> {
-  return createFlattenedCopy(writerDependencies, createMemorySource(bytes));
-}
 
 async function flattenSingleField(entries: string): Promise<string> {
   return decodeLatin1(await flattenBytes(buildForm([entries], '', APPEARANCE_OBJECTS)));

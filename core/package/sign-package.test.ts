@@ -3,7 +3,6 @@ import {
   buildForm,
   fillAndSignForm,
   findFormField,
-  openEditor,
   prepareForm,
   readAppearance,
   readFieldEntry,
@@ -19,7 +18,7 @@ import {
   createTestKey,
   TEST_MARK,
 } from '@/dev/testing/package-builder';
-import { listVerifyResults, verifyBytes } from '@/dev/testing/pdf-edits';
+import { listVerifyResults, openEditor, verifyBytes } from '@/dev/testing/pdf-edits';
 import { buildRawPdf } from '@/dev/testing/raw-pdf';
 
 const LOCAL_SIGNING_TIME = new Date(2027, 0, 9, 23, 30);

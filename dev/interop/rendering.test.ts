@@ -1,6 +1,5 @@
 import { createMemorySource } from '@/core/byte-source';
 import { readDocumentInfo } from '@/core/package/document-info';
-import { createFlattenedCopy } from '@/core/package/flatten-package';
 import { CHECKED_VALUE } from '@/core/package/manifest.schema';
 import type { PageGeometry } from '@/core/pdf/document.type';
 import { getDisplaySize, type Point, toPdfRect } from '@/core/pdf/page-geometry';
@@ -13,7 +12,7 @@ import {
   buildSignedPackage,
   createLayoutField,
   createTestKey,
-  writerDependencies,
+  flattenBytes,
 } from '@/dev/testing/package-builder';
 
 import { describeWithCorpus, readCorpusFile } from './corpus';
@@ -104,9 +103,6 @@ describe('a package rendered by poppler', () => {
   });
 
   it('keeps that placement in the flattened copy', async () => {
-    const flattenBytes: PdfTransform = (bytes) =>
-      createFlattenedCopy(writerDependencies, createMemorySource(bytes));
-
     expect(await measureWorstPlacement(await createInspectionLog(), flattenBytes)).toBeLessThan(
       TOLERANCE_POINTS,
     );

@@ -3,10 +3,10 @@ import { areUint8ArraysEqual } from 'uint8array-extras';
 import { createMemorySource } from '@/core/byte-source';
 import { checkImport } from '@/core/package/check-import';
 import { readDocumentInfo } from '@/core/package/document-info';
-import { createFlattenedCopy, FLATTENED_COPY_NOTICE } from '@/core/package/flatten-package';
+import { FLATTENED_COPY_NOTICE } from '@/core/package/flatten-package';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { createFullLayout, type FullLayout, signFullLayout } from '@/dev/testing/full-layout';
-import { buildPreparedPackage, createLayoutField, writerDependencies } from '@/dev/testing/package-builder';
+import { buildPreparedPackage, createLayoutField, flattenBytes } from '@/dev/testing/package-builder';
 import { verifyBytes } from '@/dev/testing/pdf-edits';
 
 import { describeWithCorpus, listCorpusEntries, readCorpusFile } from './corpus';
@@ -121,7 +121,7 @@ describeWithCorpus('signing the corpus', () => {
         let flattenedBytes: Uint8Array;
 
         beforeAll(async () => {
-          flattenedBytes = await createFlattenedCopy(writerDependencies, createMemorySource(signedBytes));
+          flattenedBytes = await flattenBytes(signedBytes);
         });
 
         it('passes qpdf', () => {

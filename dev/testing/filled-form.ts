@@ -5,17 +5,11 @@ import { readDocumentInfo } from '@/core/package/document-info';
 import type { LayoutField } from '@/core/package/package.type';
 import type { FormField } from '@/core/pdf/document.type';
 import { decodeLatin1 } from '@/core/pdf/reader/latin1';
-import { createDocumentEditor, type DocumentEditor } from '@/core/pdf/writer/document-editor';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 
-import {
-  appendSignature,
-  buildPreparedPackage,
-  createLayoutField,
-  writerDependencies,
-} from './package-builder';
-import { getField } from './pdf-edits';
-import { buildRawPdf, createFormObjects, formatWidget, openBytes, type RawObjects } from './raw-pdf';
+import { appendSignature, buildPreparedPackage, createLayoutField } from './package-builder';
+import { getField, openEditor } from './pdf-edits';
+import { buildRawPdf, createFormObjects, formatWidget, type RawObjects } from './raw-pdf';
 
 export function assignExistingField(
   name: string,
@@ -52,10 +46,6 @@ export async function fillAndSignForm(
   values: Record<string, string>,
 ): Promise<Uint8Array> {
   return appendSignature(await prepareForm(original), 1, { values });
-}
-
-export function openEditor(bytes: Uint8Array): DocumentEditor {
-  return createDocumentEditor(openBytes(bytes), writerDependencies.loadUnicodeFont);
 }
 
 export function findFormField(bytes: Uint8Array, fieldName: string): FormField | undefined {

@@ -2,6 +2,7 @@ import { concatUint8Arrays } from 'uint8array-extras';
 
 import { createMemorySource } from '@/core/byte-source';
 import { computeSourceHash } from '@/core/digest';
+import { createFlattenedCopy } from '@/core/package/flatten-package';
 import type { ManifestSigner } from '@/core/package/manifest.schema';
 import { readManifest } from '@/core/package/package-entries';
 import type {
@@ -18,7 +19,7 @@ import type { SigningKey } from '@/core/pki/signing-key.type';
 import { createSoftwareSigningKey } from '@/core/pki/software-key';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
 import { readNodeFont } from '@/dev/fakes/node-fonts';
-import { issueTestCredential } from '@/dev/fakes/test-pki';
+import { issueTestCredential, type TestCredentialOptions } from '@/dev/fakes/test-pki';
 import { createSystemAccessRequest } from '@/dev/samples/system-access-request';
 
 export const TEST_PACKAGE_ID = '00000000-0000-4000-8000-100000000000';
@@ -43,9 +44,7 @@ export function getTestSigner(order: number): ManifestSigner {
   return { id, order, name: `Signer ${order}`, email: `signer${order}@example.gov` };
 }
 
-export async function createTestKey(
-  options: Parameters<typeof issueTestCredential>[1] = {},
-): Promise<SigningKey> {
+export async function createTestKey(options: TestCredentialOptions = {}): Promise<SigningKey> {
   return createSoftwareSigningKey(nodeCrypto, await issueTestCredential(nodeCrypto, options));
 }
 
@@ -137,4 +136,8 @@ export async function buildSignedPackage(
     });
   }
   return packageBytes;
+}
+
+export function flattenBytes(bytes: Uint8Array): Promise<Uint8Array> {
+  return createFlattenedCopy(writerDependencies, createMemorySource(bytes));
 }

@@ -31,6 +31,10 @@ import { openBytes } from './raw-pdf';
 
 export type DocumentEdit = (editor: DocumentEditor) => void;
 
+export function openEditor(bytes: Uint8Array): DocumentEditor {
+  return createDocumentEditor(openBytes(bytes), writerDependencies.loadUnicodeFont);
+}
+
 export function getField({ fields }: Pick<DocumentEditor, 'fields'>, fieldName: string): FieldNode {
   const field = fields.find(({ name }) => name === fieldName);
   if (!field) throw new Error(`the document has no field named "${fieldName}"`);
@@ -54,7 +58,7 @@ export function setFieldAppearance(fieldName: string): DocumentEdit {
 }
 
 function applyEdit(bytes: Uint8Array, edit?: DocumentEdit): DocumentEditor {
-  const editor = createDocumentEditor(openBytes(bytes), writerDependencies.loadUnicodeFont);
+  const editor = openEditor(bytes);
   edit?.(editor);
   return editor;
 }

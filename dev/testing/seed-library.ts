@@ -1,45 +1,27 @@
+import { minutesInDay } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { createSoftwareSigningKey } from '@/core/pki/software-key';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
-import { issueTestCredential, type TestCredentialOptions } from '@/dev/fakes/test-pki';
-import { HAND_RECEIPT_BOXES } from '@/dev/samples/hand-receipt';
+import type { TestCredentialOptions } from '@/dev/fakes/test-pki';
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
-import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
-import { TRAVEL_VOUCHER_BOXES } from '@/dev/samples/travel-voucher';
 import type { AccountContext } from '@/services/account-context';
-import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
 import { finalizeLayout } from '@/services/packages/finalize-layout';
 import { importBytes } from '@/services/packages/import-document';
-import { findNextSigner } from '@/services/packages/package-status';
-import { declinePackage, signPackage } from '@/services/packages/sign-package';
-import { recordEvent } from '@/services/packages/update-package';
+import { declinePackage } from '@/services/packages/sign-package';
 import type { Person } from '@/services/prepare/signer-editing';
-import type { SignerRecord } from '@/types/package.type';
 
-import { buildField } from './layout-builders';
 import { editPdfText } from './raw-pdf';
+import { type SampleDraftOptions, seedSampleDraft } from './seed-drafts';
 import { seedTestRoot } from './seed-identities';
-import { createTypedSignature, REQUESTER, SECURITY_MANAGER } from './seed-signing';
-import { readPackageBytes, receiveBytes } from './stored-packages';
+import { REQUESTER, SECURITY_MANAGER, signSamplePackage } from './seed-signing';
+import { getNextSigner, readPackageBytes, receiveBytes, recordSentEvent } from './stored-packages';
 import { createTestAccount } from './test-account';
 
 export const APPROVER: Person = { name: 'Linh Nguyễn', email: 'linh.n@example.gov' };
 
-const MINUTES_PER_DAY = 24 * 60;
 const STEP_MINUTES = 7;
 
-const SIGNATURE_BOXES = {
-  systemAccessRequest: Object.values(SYSTEM_ACCESS_REQUEST_BOXES),
-  handReceipt: Object.values(HAND_RECEIPT_BOXES),
-  travelVoucher: Object.values(TRAVEL_VOUCHER_BOXES),
-};
-
-export interface SamplePackageOptions {
-  sampleName?: keyof typeof SIGNATURE_BOXES;
-  title?: string;
-  /** In signing order. `me` is the user of the account that is being seeded. */
-  signers: (Person | 'me')[];
+export interface SamplePackageOptions extends SampleDraftOptions {
   /** One entry for each signer who has signed. `{}` gives a CA-issued certificate in the signer's name. */
   signatures?: TestCredentialOptions[];
   /** The next signer declines. */
@@ -51,75 +33,17 @@ function withEarlierClock(account: AccountContext, minuteCount: number): Account
   return { ...account, clock: createFakeClock(subMinutes(account.clock.getCurrentTime(), minuteCount)) };
 }
 
-function getNextSigner({ stores }: AccountContext, packageId: string): SignerRecord {
-  const signer = findNextSigner(stores.packages.getRecord(packageId));
-  if (!signer) throw new Error(`Package ${packageId} has no pending signer`);
-  return signer;
-}
-
-async function storeSampleDraft(
-  account: AccountContext,
-  { sampleName = 'systemAccessRequest', title }: SamplePackageOptions,
-  people: Person[],
-): Promise<string> {
-  const sample = SAMPLE_DOCUMENTS[sampleName];
-  const { packageId } = await importBytes(account, {
-    bytes: await sample.createPdf(),
-    title: title ?? sample.title,
-  });
-  const signers = people.map((person, index) => createSignerRecord(account.generateId(), person, index + 1));
-  const fields = SIGNATURE_BOXES[sampleName].slice(0, signers.length).flatMap((boxes, index) =>
-    (['signature', 'date'] as const).map((type) =>
-      buildField(`cachet-${type}-${index + 1}`, {
-        type,
-        signerId: signers[index]?.id,
-        label: type === 'date' ? 'Date signed' : 'Signature',
-        required: true,
-        isNew: true,
-        widgets: [{ pageIndex: boxes.pageIndex, rect: boxes[type], onValue: null }],
-      }),
-    ),
-  );
-  await saveDraftLayout(account, packageId, { signers, fields });
-  return packageId;
-}
-
-/** Signs a sample package as its next signer, with their typed name as the mark. */
-export async function signSamplePackage(
-  account: AccountContext,
-  packageId: string,
-  credentialOptions: TestCredentialOptions = {},
-): Promise<void> {
-  const { id, name, email, order } = getNextSigner(account, packageId);
-  const credential = await issueTestCredential(account.crypto, {
-    commonName: name,
-    email,
-    ...credentialOptions,
-  });
-  await signPackage(account, {
-    packageId,
-    fileHash: account.stores.packages.getRecord(packageId).fileHash,
-    signerId: id,
-    values: {},
-    marks: { [`cachet-signature-${order}`]: (await createTypedSignature(account, name)).mark },
-    method: 'tap',
-    identityId: null,
-    key: createSoftwareSigningKey(account.crypto, credential),
-  });
-}
-
 /** Prepares and signs a package on this device, a few minutes per step. Returns its id. */
 export async function seedOwnPackage(
   account: AccountContext,
   options: SamplePackageOptions,
-  { displayName: name, email } = account.getUser(),
+  user = account.getUser(),
 ): Promise<string> {
   const { signatures = [], declineReason: reason, ageMinutes = 0 } = options;
   const getStepAccount = (stepIndex: number) =>
     withEarlierClock(account, ageMinutes + (signatures.length - stepIndex) * STEP_MINUTES);
-  const people = options.signers.map((person) => (person === 'me' ? { name, email } : person));
 
-  const packageId = await storeSampleDraft(getStepAccount(-1), options, people);
+  const packageId = await seedSampleDraft(getStepAccount(-1), options, user);
   await finalizeLayout(getStepAccount(0), packageId);
   for (const [index, credentialOptions] of signatures.entries()) {
     await signSamplePackage(getStepAccount(index + 1), packageId, credentialOptions);
@@ -170,7 +94,7 @@ export async function seedDivergedCopy(
 /** Stores one package for each of the Library's filters, and trusts their root. Returns their ids. */
 export async function seedLibrary(account: AccountContext) {
   await seedTestRoot(account);
-  const { packageId: draft } = await importBytes(withEarlierClock(account, 4 * MINUTES_PER_DAY), {
+  const { packageId: draft } = await importBytes(withEarlierClock(account, 4 * minutesInDay), {
     bytes: await SAMPLE_DOCUMENTS.leaveRequest.createPdf(),
     title: 'Leave request',
   });
@@ -179,7 +103,7 @@ export async function seedLibrary(account: AccountContext) {
     title: 'Travel voucher, December',
     signers: [REQUESTER, APPROVER],
     signatures: [{ commonName: 'KIM.ALEX.J.1234567890' }, {}],
-    ageMinutes: MINUTES_PER_DAY,
+    ageMinutes: minutesInDay,
   });
   const sent = await seedOwnPackage(account, {
     sampleName: 'handReceipt',
@@ -188,12 +112,7 @@ export async function seedLibrary(account: AccountContext) {
     signatures: [{}],
     ageMinutes: 130,
   });
-  await recordEvent(
-    withEarlierClock(account, 125),
-    sent,
-    { kind: 'sent', recipients: [SECURITY_MANAGER.email] },
-    account.stores.packages.getRecord(sent).fileHash,
-  );
+  await recordSentEvent(withEarlierClock(account, 125), sent, [SECURITY_MANAGER.email]);
   const awaitingMe = await seedReceivedPackage(account, {
     title: 'System access request',
     signers: [REQUESTER, 'me', SECURITY_MANAGER],

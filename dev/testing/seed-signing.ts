@@ -1,29 +1,25 @@
+import type { TestCredentialOptions } from '@/dev/fakes/test-pki';
 import { createLeaveRequest } from '@/dev/samples/leave-request';
-import { createSystemAccessRequest, SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
 import type { AccountContext } from '@/services/account-context';
 import { createTypedHandwriting, saveHandwriting } from '@/services/appearance/save-handwriting';
-import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
+import { saveDraftLayout } from '@/services/packages/draft-layout';
 import { importBytes } from '@/services/packages/import-document';
 import { loadPackageContent } from '@/services/packages/package-content';
 import { signPackage } from '@/services/packages/sign-package';
 import { assignField } from '@/services/prepare/field-assignment';
 import type { Person } from '@/services/prepare/signer-editing';
 import type { FieldRecord } from '@/types/package-content.type';
-import type { SignerRecord } from '@/types/package.type';
 import type { Handwriting } from '@/types/signature-appearance.type';
 
-import { buildField } from './layout-builders';
-import { createSigningRequest, readPackageBytes, receiveBytes } from './stored-packages';
+import { createTestKey } from './package-builder';
+import { seedSampleDraft } from './seed-drafts';
+import { createSigningRequest, getNextSigner, readPackageBytes, receiveBytes } from './stored-packages';
 import { createTestAccount } from './test-account';
 
 export const REQUESTER: Person = { name: 'Alex Kim', email: 'alex.kim@example.gov' };
 export const SECURITY_MANAGER: Person = { name: 'Marcus Okafor', email: 'marcus.okafor@example.gov' };
 
-const SIGNATURE_BLOCKS = [
-  { label: 'Requester signature', boxes: SYSTEM_ACCESS_REQUEST_BOXES.requester },
-  { label: 'Supervisor signature', boxes: SYSTEM_ACCESS_REQUEST_BOXES.supervisor },
-  { label: 'Security manager signature', boxes: SYSTEM_ACCESS_REQUEST_BOXES.securityManager },
-];
+const SIGNATURE_LABELS = ['Requester signature', 'Supervisor signature', 'Security manager signature'];
 
 interface AccessRequestOptions {
   title?: string;
@@ -46,40 +42,32 @@ export async function seedAppearance(account: AccountContext): Promise<Handwriti
   return signature;
 }
 
-function buildSignatureBlock(
-  { id, order }: SignerRecord,
-  secondField: Partial<FieldRecord> = {},
-): FieldRecord[] {
-  const block = SIGNATURE_BLOCKS[order - 1];
-  if (!block) throw new RangeError(`order ${order} is outside 1..${SIGNATURE_BLOCKS.length}`);
-  const { label, boxes } = block;
-  return (['signature', 'date'] as const).map((type) =>
-    buildField(`cachet-${type}-${order}`, {
-      type,
-      signerId: id,
-      required: true,
-      isNew: true,
-      widgets: [{ pageIndex: boxes.pageIndex, rect: boxes[type], onValue: null }],
-      ...(type === 'signature' ? { label } : { label: 'Date signed', ...secondField }),
-    }),
-  );
+/** Stores the sample access request as a draft, with a signature block for each signer. Returns its id. */
+export function seedAccessRequest(
+  account: AccountContext,
+  { title, signers = ['me'], ownSecondField = {} }: AccessRequestOptions = {},
+  user = account.getUser(),
+): Promise<string> {
+  function getFieldOverrides(type: FieldRecord['type'], signerIndex: number): Partial<FieldRecord> {
+    if (type === 'signature') return { label: SIGNATURE_LABELS[signerIndex] };
+    return signers[signerIndex] === 'me' ? ownSecondField : {};
+  }
+  return seedSampleDraft(account, { title, signers, getFieldOverrides }, user);
 }
 
-/** Stores the sample access request as a draft, with a signature block for each signer. Returns its id. */
-export async function seedAccessRequest(
+/** Signs a sample package as its next signer, with their typed name as the mark. */
+export async function signSamplePackage(
   account: AccountContext,
-  { title = 'System access request', signers = ['me'], ownSecondField }: AccessRequestOptions = {},
-  { displayName: name, email } = account.getUser(),
-): Promise<string> {
-  const { packageId } = await importBytes(account, { bytes: await createSystemAccessRequest(), title });
-  const signerRecords = signers.map((person, index) =>
-    createSignerRecord(account.generateId(), person === 'me' ? { name, email } : person, index + 1),
-  );
-  const fields = signerRecords.flatMap((signer) =>
-    buildSignatureBlock(signer, signer.email === email ? ownSecondField : {}),
-  );
-  await saveDraftLayout(account, packageId, { signers: signerRecords, fields });
-  return packageId;
+  packageId: string,
+  credentialOptions: TestCredentialOptions = {},
+): Promise<void> {
+  const { name, email, order } = getNextSigner(account, packageId);
+  const key = await createTestKey({ commonName: name, email, ...credentialOptions });
+  await signPackage(account, {
+    ...(await createSigningRequest(account, packageId, key)),
+    marks: { [`cachet-signature-${order}`]: (await createTypedSignature(account, name)).mark },
+    method: 'tap',
+  });
 }
 
 /** Receives an access request that `REQUESTER` prepared and signed on another device. `signers` follow them. */
@@ -93,11 +81,7 @@ export async function seedReceivedRequest(
     { ...options, signers: [REQUESTER, ...signers] },
     account.getUser(),
   );
-  const { mark } = await createTypedSignature(sender, REQUESTER.name);
-  await signPackage(sender, {
-    ...(await createSigningRequest(sender, sentId)),
-    marks: { 'cachet-signature-1': mark },
-  });
+  await signSamplePackage(sender, sentId);
   return (await receiveBytes(account, readPackageBytes(sender, sentId))).packageId;
 }
 

@@ -1,7 +1,4 @@
-import type { VectorMark } from '@/core/pdf/document.type';
 import type { SigningKey } from '@/core/pki/signing-key.type';
-import { createSoftwareSigningKey } from '@/core/pki/software-key';
-import { issueTestCredential } from '@/dev/fakes/test-pki';
 import { createSystemAccessRequest } from '@/dev/samples/system-access-request';
 import type { AccountContext } from '@/services/account-context';
 import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
@@ -9,35 +6,24 @@ import { importBytes } from '@/services/packages/import-document';
 import { loadPackageContent } from '@/services/packages/package-content';
 import { findNextSigner } from '@/services/packages/package-status';
 import { type SigningRequest, signPackage } from '@/services/packages/sign-package';
+import { recordEvent } from '@/services/packages/update-package';
 import type { FieldRecord } from '@/types/package-content.type';
 import type { PackageRecord, SignerRecord } from '@/types/package.type';
 
+import { buildField } from './layout-builders';
+import { createTestKey, TEST_MARK } from './package-builder';
 import { createTestUser, type TestAccount } from './test-account';
-
-const SIGNATURE_MARK: VectorMark = {
-  width: 100,
-  height: 30,
-  pathData: 'M5 25Q30 0 50 15L95 10',
-  strokeWidth: 2,
-};
 
 function createSignatureField(signer: SignerRecord): FieldRecord {
   const rect = { x: 72, y: 380 - 90 * signer.order, width: 220, height: 40 };
-  return {
-    name: `cachet-${signer.id}`,
+  return buildField(`cachet-${signer.id}`, {
     signerId: signer.id,
     type: 'signature',
     label: 'Signature',
     required: true,
     isNew: true,
     widgets: [{ pageIndex: 0, rect, onValue: null }],
-    value: '',
-    options: [],
-    isLocked: false,
-    isMultiline: false,
-    maxLength: null,
-    lockedFieldNames: [],
-  };
+  });
 }
 
 /** Gives a draft one signer per name, each with one signature field. */
@@ -64,28 +50,32 @@ export async function storeDraft(account: AccountContext, signerNames = ['Alex K
   return packageId;
 }
 
+export function getNextSigner({ stores }: AccountContext, packageId: string): SignerRecord {
+  const signer = findNextSigner(stores.packages.getRecord(packageId));
+  if (!signer) throw new Error(`Package ${packageId} has no pending signer`);
+  return signer;
+}
+
 /** Returns the next signer's request. The default key has a CA-issued certificate in that signer's name. */
 export async function createSigningRequest(
   account: AccountContext,
   packageId: string,
   key?: SigningKey,
 ): Promise<SigningRequest> {
-  const signer = findNextSigner(account.stores.packages.getRecord(packageId));
-  if (!signer) throw new Error(`Package ${packageId} has no pending signer`);
+  const signer = getNextSigner(account, packageId);
   const { fields, fileHash } = await loadPackageContent(account, packageId);
   const signatureFields = fields.filter(
     ({ signerId, type }) => signerId === signer.id && type === 'signature',
   );
-  const credential = await issueTestCredential(account.crypto, { commonName: signer.name });
   return {
     packageId,
     fileHash,
     signerId: signer.id,
     values: {},
-    marks: Object.fromEntries(signatureFields.map(({ name }) => [name, SIGNATURE_MARK])),
+    marks: Object.fromEntries(signatureFields.map(({ name }) => [name, TEST_MARK])),
     method: 'drawn',
     identityId: null,
-    key: key ?? createSoftwareSigningKey(account.crypto, credential),
+    key: key ?? (await createTestKey({ commonName: signer.name })),
   };
 }
 
@@ -95,6 +85,16 @@ export async function signAsNextSigner(
   key?: SigningKey,
 ): Promise<PackageRecord> {
   return signPackage(account, await createSigningRequest(account, packageId, key));
+}
+
+/** Records that the package's current version was sent. */
+export async function recordSentEvent(
+  account: AccountContext,
+  packageId: string,
+  recipients: string[],
+): Promise<void> {
+  const { fileHash } = account.stores.packages.getRecord(packageId);
+  await recordEvent(account, packageId, { kind: 'sent', recipients }, fileHash);
 }
 
 export function readPackageBytes({ fileSystem, stores }: TestAccount, packageId: string): Uint8Array {

@@ -1,6 +1,5 @@
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
-import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
-import { buildField } from '@/dev/testing/layout-builders';
+import { seedSampleDraft } from '@/dev/testing/seed-drafts';
 import { signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
@@ -13,7 +12,6 @@ import {
   selectSigner,
 } from '@/e2e/support/prepare-steps';
 import type { AccountContext } from '@/services/account-context';
-import { createSignerRecord, saveDraftLayout } from '@/services/packages/draft-layout';
 import { requestMoreSignatures } from '@/services/packages/duplicate-package';
 
 import { captureScreen } from './capture-screen';
@@ -21,26 +19,11 @@ import { captureScreen } from './capture-screen';
 const SAM = { name: 'Sam Lee', email: 'sam.lee@example.gov' };
 
 /** Stores a system access request with a signature and a date field for each of three signers. */
-async function storeThreeSignerDraft(account: AccountContext): Promise<string> {
-  const packageId = await storeDraft(account);
-  const { displayName, email } = account.getUser();
-  const people = [{ name: 'Dana Reyes', email: 'dana.reyes@example.gov' }, { name: displayName, email }, SAM];
-  const signers = people.map((person, index) => createSignerRecord(account.generateId(), person, index + 1));
-  const fields = Object.values(SYSTEM_ACCESS_REQUEST_BOXES).flatMap((boxes, index) =>
-    (['signature', 'date'] as const).map((type) =>
-      buildField(`${type}-${index}`, {
-        type,
-        label: type === 'date' ? 'Date signed' : 'Signature',
-        dateFormat: type === 'date' ? 'yyyyMMdd' : undefined,
-        signerId: signers[index]?.id,
-        isNew: true,
-        required: true,
-        widgets: [{ pageIndex: 0, rect: boxes[type], onValue: null }],
-      }),
-    ),
-  );
-  await saveDraftLayout(account, packageId, { signers, fields });
-  return packageId;
+function seedThreeSignerDraft(account: AccountContext): Promise<string> {
+  return seedSampleDraft(account, {
+    signers: [{ name: 'Dana Reyes', email: 'dana.reyes@example.gov' }, 'me', SAM],
+    getFieldOverrides: (type) => (type === 'date' ? { dateFormat: 'yyyyMMdd' } : {}),
+  });
 }
 
 test('prepare a new draft', async ({ app, page }) => {
@@ -70,7 +53,7 @@ test('prepare a new draft', async ({ app, page }) => {
 test('prepare for three signers', async ({ installApp }) => {
   const app = await installApp({ name: 'Alex Kim' });
   const { page } = app;
-  await launchPrepare(app, await app.withAccount(storeThreeSignerDraft));
+  await launchPrepare(app, await app.withAccount(seedThreeSignerDraft));
   await selectSigner(page, 2);
   await getButton(page, 'Signature, Alex Kim').click();
   await captureScreen(page, 'prepare-field-selected');

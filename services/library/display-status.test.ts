@@ -3,11 +3,10 @@ import {
   seedDivergedCopy,
   seedOwnPackage,
   seedReceivedPackage,
-  signSamplePackage,
 } from '@/dev/testing/seed-library';
-import { REQUESTER, SECURITY_MANAGER } from '@/dev/testing/seed-signing';
+import { REQUESTER, SECURITY_MANAGER, signSamplePackage } from '@/dev/testing/seed-signing';
 import { buildReadOnlyForm } from '@/dev/testing/signed-form';
-import { receiveBytes } from '@/dev/testing/stored-packages';
+import { receiveBytes, recordSentEvent } from '@/dev/testing/stored-packages';
 import { createTestAccount, createTestUser, type TestAccount } from '@/dev/testing/test-account';
 import { queuePackage } from '@/services/outbox/queue-package';
 import { recordEvent } from '@/services/packages/update-package';
@@ -27,12 +26,7 @@ function seedSignedPackage(): Promise<string> {
 
 async function seedSentPackage(): Promise<string> {
   const packageId = await seedSignedPackage();
-  await recordEvent(
-    account,
-    packageId,
-    { kind: 'sent', recipients },
-    account.stores.packages.getRecord(packageId).fileHash,
-  );
+  await recordSentEvent(account, packageId, recipients);
   return packageId;
 }
 

@@ -1,5 +1,4 @@
-import { createSoftwareSigningKey } from '@/core/pki/software-key';
-import { issueTestCredential, type TestCredentialOptions } from '@/dev/fakes/test-pki';
+import { createTestKey } from '@/dev/testing/package-builder';
 import { createSigningRequest, signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { createTestAccount, type TestAccount } from '@/dev/testing/test-account';
 
@@ -14,10 +13,6 @@ beforeEach(async () => {
   account = await createTestAccount();
   packageId = await storeDraft(account, ['Alex Kim', 'Sam Lee']);
 });
-
-async function createKey(options: TestCredentialOptions) {
-  return createSoftwareSigningKey(account.crypto, await issueTestCredential(account.crypto, options));
-}
 
 describe('signPackage', () => {
   it('moves a draft to inProgress with the first signature', async () => {
@@ -64,7 +59,7 @@ describe('signPackage', () => {
 
   it('leaves the draft unchanged when the key fails', async () => {
     const recordBefore = account.stores.packages.getRecord(packageId);
-    const key = { ...(await createKey({})), signMessage: () => Promise.reject(new Error('key failed')) };
+    const key = { ...(await createTestKey({})), signMessage: () => Promise.reject(new Error('key failed')) };
 
     await expect(signAsNextSigner(account, packageId, key)).rejects.toThrow('key failed');
 
@@ -72,7 +67,10 @@ describe('signPackage', () => {
   });
 
   it('does not store a signature that fails verification', async () => {
-    const key = { ...(await createKey({})), signMessage: () => Promise.resolve(new Uint8Array(256).fill(1)) };
+    const key = {
+      ...(await createTestKey({})),
+      signMessage: () => Promise.resolve(new Uint8Array(256).fill(1)),
+    };
 
     await expect(signAsNextSigner(account, packageId, key)).rejects.toMatchObject({
       code: 'revisionNotVerified',
@@ -92,7 +90,7 @@ describe('signPackage', () => {
     { options: { commonName: 'PARK.JO.1234567890' }, expectedWarning: 'nameMismatch' },
     { options: { commonName: 'Alex Kim', issuer: null }, expectedWarning: 'selfSigned' },
   ])('sets certificateWarning to $expectedWarning for $options', async ({ options, expectedWarning }) => {
-    const { signers } = await signAsNextSigner(account, packageId, await createKey(options));
+    const { signers } = await signAsNextSigner(account, packageId, await createTestKey(options));
 
     expect(signers[0]?.certificateWarning).toBe(expectedWarning);
   });

@@ -3,11 +3,10 @@ import {
   buildForm,
   fillAndSignForm,
   findFormField,
-  openEditor,
   readAppearance,
   readFieldEntry,
 } from '@/dev/testing/filled-form';
-import { getField } from '@/dev/testing/pdf-edits';
+import { getField, openEditor } from '@/dev/testing/pdf-edits';
 import { formatPage, formatWidget } from '@/dev/testing/raw-pdf';
 
 const DROPDOWN_ENTRIES = '/FT /Ch /Ff 131072 /Opt [[(A) (Army)] [(N) (Navy)]] /V (A) /I [0]';

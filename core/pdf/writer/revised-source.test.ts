@@ -1,8 +1,8 @@
 import { readFieldValue } from '@/core/pdf/form/field-value';
 import { nodeCrypto } from '@/dev/fakes/node-crypto';
-import { buildForm, openEditor } from '@/dev/testing/filled-form';
+import { buildForm } from '@/dev/testing/filled-form';
 import { writerDependencies } from '@/dev/testing/package-builder';
-import { getField, setFieldText } from '@/dev/testing/pdf-edits';
+import { getField, openEditor, setFieldText } from '@/dev/testing/pdf-edits';
 
 import { createDocumentEditor, type DocumentEditor } from './document-editor';
 import { openPdfForEditing, RevisedSource } from './revised-source';
