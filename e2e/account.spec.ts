@@ -1,10 +1,11 @@
 import { seedSoftwareIdentity, seedTestRoot } from '@/dev/testing/seed-identities';
 import { SECURITY_MANAGER, seedAppearance } from '@/dev/testing/seed-signing';
 
-import { chooseAccountAction, getDialogButton } from './support/account-steps';
+import { chooseAccountAction } from './support/account-steps';
 import type { AppInstance } from './support/app-instance';
 import { expect, test } from './support/fixtures';
 import { getPackageCard } from './support/library-steps';
+import { expectHeading, getDialogButton } from './support/locators';
 import { PACKAGE_TITLE, seedSignedRequest } from './support/send-steps';
 import { requestCode, submitCode, submitName } from './support/sign-in-steps';
 
@@ -32,7 +33,7 @@ test('a changed name survives a restart @tablet', async ({ app, page }) => {
   await chooseAccountAction(page, 'Change name');
   await page.getByRole('textbox', { name: 'Full name' }).fill('Dana Nguyễn');
   await getDialogButton(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Dana Nguyễn' })).toBeVisible();
+  await expectHeading(page, 'Dana Nguyễn');
 
   await app.launch('/settings');
 

@@ -1,7 +1,9 @@
 import { TEST_PAIRING_CODE } from '@/dev/fakes/card/card-profiles';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
-import { addInsertedCard, expectHeading, getPinAttempts, submitPairingCode } from '@/e2e/support/card-steps';
+import { addInsertedCard, getPinAttempts, submitPairingCode } from '@/e2e/support/card-steps';
 import { expect, test } from '@/e2e/support/fixtures';
+
+import { expectHeading } from './support/locators';
 
 test('adds an inserted CAC offline, without its PIN', async ({ app, page }) => {
   await app.setOnline(false);

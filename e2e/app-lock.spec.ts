@@ -1,6 +1,6 @@
 import { chooseAccountAction, getLockHeading, setAuthenticationOutcome } from './support/account-steps';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { expectHeading, getButton } from './support/locators';
 
 test.beforeEach(async ({ app, page }) => {
   await app.launch('/settings');
@@ -12,7 +12,7 @@ test.beforeEach(async ({ app, page }) => {
 test('a cold start asks to unlock once', async ({ app, page }) => {
   await app.launch();
 
-  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+  await expectHeading(page, 'Library');
   const promptMessages = await page.evaluate(
     () => window.previewControls.device.deviceAuthenticator.promptMessages,
   );

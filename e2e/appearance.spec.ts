@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { getButton, getStableBox } from './support/prepare-steps';
+import { getButton, getStableBox } from './support/locators';
 import { setScreenSize } from './support/screen-sizes';
 import { drawStroke, getCanvas } from './support/sign-steps';
 

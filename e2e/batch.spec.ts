@@ -5,9 +5,9 @@ import { addTestCardIdentity } from '@/dev/testing/test-card';
 import type { FieldRecord } from '@/types/package-content.type';
 
 import type { AppInstance } from './support/app-instance';
-import { expectHeading, getPinAttempts, submitPin } from './support/card-steps';
+import { getPinAttempts, submitPin } from './support/card-steps';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { expectHeading, getButton } from './support/locators';
 
 async function launchBatch(app: AppInstance, packageCount: number, ownSecondField?: Partial<FieldRecord>) {
   await app.withAccount(async (account) => {

@@ -3,7 +3,6 @@ import { seedSoftwareIdentity } from '@/dev/testing/seed-identities';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { launchAtAuthentication } from '@/e2e/support/authentication-steps';
 import {
-  expectHeading,
   getPinAttempts,
   removeCardAtNextCommand,
   submitPairingCode,
@@ -17,6 +16,8 @@ import {
   startSigningAs,
   submitPassword,
 } from '@/e2e/support/sign-steps';
+
+import { expectHeading } from './support/locators';
 
 test.describe('with a CAC', () => {
   test.beforeEach(async ({ app }) => {

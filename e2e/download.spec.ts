@@ -1,8 +1,7 @@
 import { startBackend } from '@/dev/backend/start-backend';
 
-import { expectHeading } from './support/card-steps';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { expectHeading, getButton } from './support/locators';
 import { createRecipient, expectPackageOpen, getDownloadLink, mailPackage } from './support/send-steps';
 import { requestCode, submitCode, submitName } from './support/sign-in-steps';
 

@@ -4,7 +4,7 @@ import { seedAccessRequest } from '@/dev/testing/seed-signing';
 import { signAsNextSigner } from '@/dev/testing/stored-packages';
 
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { getButton } from './support/locators';
 import { createRecipient, exportFormat, PACKAGE_TITLE, seedSignedRequest } from './support/send-steps';
 
 test('Export on the Send screen shares the file under a safe form of its title', async ({ app, page }) => {

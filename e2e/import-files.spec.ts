@@ -11,7 +11,8 @@ import {
   importFromFiles,
 } from '@/e2e/support/import-steps';
 import { getPackageCard, getPackageCards } from '@/e2e/support/library-steps';
-import { getButton } from '@/e2e/support/prepare-steps';
+
+import { getButton } from './support/locators';
 
 const { handReceipt, leaveRequest, systemAccessRequest } = SAMPLE_DOCUMENTS;
 const TEXT_FILE = { name: 'Minutes.pdf', bytes: stringToUint8Array('Minutes of the staff meeting') };

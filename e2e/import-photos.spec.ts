@@ -10,7 +10,8 @@ import {
 import { getPackageCard } from '@/e2e/support/library-steps';
 import { choosePhotos, createPhotos, getPhotoLibraryButton } from '@/e2e/support/photo-steps';
 import { dragPointer, getPointIn } from '@/e2e/support/pointer';
-import { getButton } from '@/e2e/support/prepare-steps';
+
+import { getButton } from './support/locators';
 
 const LETTER_PORTRAIT = '612x792';
 const LETTER_LANDSCAPE = '792x612';

@@ -11,7 +11,8 @@ import {
   openInspector,
   openPackage,
 } from '@/e2e/support/library-steps';
-import { getButton, getViewerPage } from '@/e2e/support/prepare-steps';
+
+import { getButton, getViewerPage } from './support/locators';
 
 test(
   'acceptance check 8: a completed package with one edited byte reads "Document changed" and cannot be signed',

@@ -9,8 +9,9 @@ import {
   openPackage,
   swipeCard,
 } from '@/e2e/support/library-steps';
-import { getButton } from '@/e2e/support/prepare-steps';
 import { continueOffline } from '@/services/session/account';
+
+import { getButton } from './support/locators';
 
 test.describe('a library with one package for each filter', () => {
   test.beforeEach(async ({ app }) => {

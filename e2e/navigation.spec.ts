@@ -1,5 +1,6 @@
 import { openCrashScreen, RENDER_FAULT_PATTERN, setRenderFault } from './support/account-steps';
 import { expect, test } from './support/fixtures';
+import { expectHeading } from './support/locators';
 
 test('each tab opens its screen @tablet', async ({ app, page }) => {
   await app.launch();
@@ -23,7 +24,7 @@ test('an unknown link leads to sign-in when signed out', async ({ signedOutApp, 
 
   await page.getByRole('button', { name: 'Back to the app' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expectHeading(page, 'Sign in');
 });
 
 test('a rendering error shows the crash screen, and Try again recovers', async ({

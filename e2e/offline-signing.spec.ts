@@ -8,9 +8,11 @@ import { submitPin } from '@/e2e/support/card-steps';
 import { expect, test } from '@/e2e/support/fixtures';
 import { createSampleFile, expectPrepareScreen, importFromFiles } from '@/e2e/support/import-steps';
 import { getPackageCard, openPackage } from '@/e2e/support/library-steps';
-import { getButton, placeField } from '@/e2e/support/prepare-steps';
+import { placeField } from '@/e2e/support/prepare-steps';
 import { openSignIn, requestCode, submitCode, submitName } from '@/e2e/support/sign-in-steps';
 import { drawSignature, expectSigned } from '@/e2e/support/sign-steps';
+
+import { getButton } from './support/locators';
 
 const { systemAccessRequest } = SAMPLE_DOCUMENTS;
 

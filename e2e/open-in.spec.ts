@@ -5,9 +5,11 @@ import { REQUESTER, seedAccessRequest, seedAppearance, signSamplePackage } from 
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import { createSampleFile, expectPrepareScreen, getImportRow } from '@/e2e/support/import-steps';
-import { getButton, placeField, prepareSample } from '@/e2e/support/prepare-steps';
+import { placeField, prepareSample } from '@/e2e/support/prepare-steps';
 import { openSignIn, requestCode, submitCode, submitName } from '@/e2e/support/sign-in-steps';
 import { launchSign, tapToSign } from '@/e2e/support/sign-steps';
+
+import { expectHeading, getButton } from './support/locators';
 
 const { handReceipt, leaveRequest, systemAccessRequest } = SAMPLE_DOCUMENTS;
 
@@ -53,7 +55,7 @@ test.describe('offline', () => {
     await app.openFiles([{ name: 'Request.pdf', bytes }]);
 
     await expect(page.getByText('You already have a newer version')).toBeVisible();
-    await expect(page.getByRole('heading', { name: '2 of 2 signed' })).toBeVisible();
+    await expectHeading(page, '2 of 2 signed');
   });
 
   test('stays in Prepare when a file arrives', async ({ app, page }) => {

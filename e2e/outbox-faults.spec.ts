@@ -2,7 +2,7 @@ import { setApiFault } from '@/dev/fake-api/fault-client';
 
 import { test } from './support/fake-api-fixtures';
 import { expect } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { getButton } from './support/locators';
 import {
   createRecipient,
   expectItemState,

@@ -1,7 +1,7 @@
 import { updateItem } from '@/services/outbox/outbox-items';
 
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { expectHeading, getButton } from './support/locators';
 import {
   createRecipient,
   expectItemState,
@@ -68,7 +68,7 @@ test('a cancelled item leaves the Outbox', { tag: '@tablet' }, async ({ app, pag
   await getButton(page, 'Don’t send').click();
   await getButton(page, 'Remove').click();
 
-  await expect(page.getByRole('heading', { name: 'Nothing waiting to send' })).toBeVisible();
+  await expectHeading(page, 'Nothing waiting to send');
 });
 
 test('clearing the sent items keeps the unsent ones', async ({ app, page }) => {

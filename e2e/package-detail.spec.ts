@@ -10,7 +10,8 @@ import {
   getPackageCards,
   getSignerRow,
 } from '@/e2e/support/library-steps';
-import { getButton } from '@/e2e/support/prepare-steps';
+
+import { getButton } from './support/locators';
 
 test('the history lists events newest first', async ({ app, page }) => {
   const { sent } = await app.withAccount(seedLibrary);

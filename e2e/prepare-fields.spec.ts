@@ -1,17 +1,16 @@
 import { PDFDocument } from 'pdf-lib';
 
+import type { Point } from '@/core/pdf/page-geometry';
 import { INSPECTION_LOG_BOXES, INSPECTION_LOG_PAGES } from '@/dev/samples/inspection-log';
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
 import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request';
 import { expect, test } from '@/e2e/support/fixtures';
-import { dragPointer, getPointIn, type Point } from '@/e2e/support/pointer';
+import { dragPointer, getPointIn } from '@/e2e/support/pointer';
 import {
   addSigner,
   closePhoneSheet,
   failNextRecordWrite,
-  getButton,
   getScreenPoint,
-  getStableBox,
   launchPrepare,
   placeField,
   prepareSample,
@@ -20,6 +19,8 @@ import {
 import { exportFormat } from '@/e2e/support/send-steps';
 import { loadPackageContent } from '@/services/packages/package-content';
 import { getRectCenter } from '@/services/viewer/rect-math';
+
+import { getButton, getStableBox } from './support/locators';
 
 const { requester, supervisor } = SYSTEM_ACCESS_REQUEST_BOXES;
 const SIGNATURE_FIELD = { name: /^Signature, / };

@@ -8,16 +8,15 @@ import { dragPointer, getPointIn } from '@/e2e/support/pointer';
 import {
   addSigner,
   closePhoneSheet,
-  getButton,
   getScreenPoint,
-  getStableBox,
-  getViewerPage,
-  isTabletLayout,
   placeField,
   prepareSample,
   selectSigner,
 } from '@/e2e/support/prepare-steps';
 import { loadPackageContent } from '@/services/packages/package-content';
+
+import { getButton, getStableBox, getViewerPage } from './support/locators';
+import { isTabletLayout } from './support/screen-sizes';
 
 const { requester, supervisor } = SYSTEM_ACCESS_REQUEST_BOXES;
 const SAM = { name: 'Sam Lee', email: 'sam.lee@example.gov' };

@@ -3,6 +3,8 @@ import { stringToUint8Array } from 'uint8array-extras';
 import { waitForMail } from '@/dev/mail-inbox/inbox-client';
 import { expect, test } from '@/e2e/support/fixtures';
 
+import { expectHeading } from './support/locators';
+
 const BYTES = stringToUint8Array('%PDF-1.7');
 
 test('the preview keeps a written file across a restart', async ({ signedOutApp, page }) => {
@@ -44,7 +46,7 @@ test('a test login in the dev panel signs in', async ({ signedOutApp, page }) =>
 
   await page.getByRole('button', { name: /^Linh Nguyễn/ }).click();
 
-  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+  await expectHeading(page, 'Library');
 });
 
 test('the inbox in the dev panel opens a sign-in link', async ({ signedOutApp, page, backend }) => {

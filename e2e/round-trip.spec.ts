@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { expectSignatureResult, getPackageCards, openInspector } from './support/library-steps';
-import { getButton } from './support/prepare-steps';
+import { getButton } from './support/locators';
 import {
   completeRoundTrip,
   openAttachment,

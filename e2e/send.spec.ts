@@ -4,9 +4,8 @@ import { receiveBytes } from '@/dev/testing/stored-packages';
 import type { Person } from '@/services/prepare/signer-editing';
 
 import type { AppInstance } from './support/app-instance';
-import { expectHeading } from './support/card-steps';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/prepare-steps';
+import { expectHeading, getButton } from './support/locators';
 import { createRecipient, PACKAGE_TITLE, seedSignedRequest, waitForPackageMail } from './support/send-steps';
 
 /** Returns the next signer. */

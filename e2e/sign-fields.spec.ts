@@ -6,7 +6,8 @@ import { SYSTEM_ACCESS_REQUEST_BOXES } from '@/dev/samples/system-access-request
 import { seedAppearance, seedLeaveRequest } from '@/dev/testing/seed-signing';
 
 import { expect, test } from './support/fixtures';
-import { failNextRecordWrite, getButton, placeField, prepareSample } from './support/prepare-steps';
+import { getButton } from './support/locators';
+import { failNextRecordWrite, placeField, prepareSample } from './support/prepare-steps';
 import {
   drawSignature,
   expectSigned,

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { Client } from 'pg';
 
 import { expect, test } from './support/fixtures';
+import { expectHeading } from './support/locators';
 import {
   expireSession,
   openSignIn,
@@ -30,18 +31,18 @@ test('the introduction leads to sign-in', async ({ signedOutApp: app, page }) =>
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('button', { name: 'Get started' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expectHeading(page, 'Sign in');
 });
 
 test.describe('after the introduction', () => {
   test.beforeEach(({ signedOutApp }) => openSignIn(signedOutApp));
 
   test('a restart opens sign-in', async ({ signedOutApp: app, page }) => {
-    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    await expectHeading(page, 'Sign in');
 
     await app.launch();
 
-    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    await expectHeading(page, 'Sign in');
   });
 
   test('a code typed in lower case with spaces signs in @tablet', async ({
@@ -113,7 +114,7 @@ test.describe('after the introduction', () => {
     );
     await submitCode(app, code);
 
-    await expect(page.getByRole('heading', { name: 'What’s your name?' })).toBeVisible();
+    await expectHeading(page, 'What’s your name?');
   });
 
   test('a request made offline fails and keeps the address', async ({ signedOutApp: app, page }) => {

@@ -5,10 +5,10 @@ import { createTestAccount } from '@/dev/testing/test-account';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { EMPTY_APPEARANCE } from '@/types/signature-appearance.type';
 
-import { expectHeading, submitPin } from './support/card-steps';
+import { submitPin } from './support/card-steps';
 import { expect, test } from './support/fixtures';
 import { chooseMenuAction, getSignerRow, openPackage } from './support/library-steps';
-import { getButton } from './support/prepare-steps';
+import { expectHeading, getButton } from './support/locators';
 import { drawSignature, finishFields, launchSign, startSigningAs, tapToSign } from './support/sign-steps';
 
 const TITLE = 'System access request';

@@ -9,7 +9,7 @@ import { seedAppearance, seedReceivedRequest, seedAccessRequest } from '@/dev/te
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { getRectCenter } from '@/services/viewer/rect-math';
 
-import { expectHeading, getPinAttempts, submitPin, typeOnKeypad } from './support/card-steps';
+import { getPinAttempts, submitPin, typeOnKeypad } from './support/card-steps';
 import { expect, test } from './support/fixtures';
 import { addSelfSignedIdentity } from './support/identity-steps';
 import {
@@ -19,11 +19,12 @@ import {
   openInspector,
   openPackage,
 } from './support/library-steps';
-import { getButton, getScreenPoint, getStableBox, placeField, prepareSample } from './support/prepare-steps';
+import { expectHeading, getButton, getStableBox } from './support/locators';
+import { getScreenPoint, placeField, prepareSample } from './support/prepare-steps';
+import { exportFormat } from './support/send-steps';
 import {
   drawSignature,
   expectSigned,
-  exportSignedFile,
   finishFields,
   getFieldBox,
   launchSign,
@@ -162,7 +163,7 @@ test.describe('with a card, an appearance and a received package', () => {
     await finishFields(page);
     await submitPin(page);
 
-    const { name } = await exportSignedFile(app);
+    const { name } = await exportFormat(app, 'Signed PDF');
 
     expect(name).toBe(`${TITLE}.pdf`);
   });

@@ -10,7 +10,7 @@ import { getPaywallHeading, placeOrder, setTrialAge } from './support/account-st
 import type { AppInstance } from './support/app-instance';
 import { expect, test } from './support/fixtures';
 import { expectSignatureResult, openInspector } from './support/library-steps';
-import { getButton, getViewerPage } from './support/prepare-steps';
+import { expectHeading, expectPageRendered, getButton } from './support/locators';
 
 /** Returns the id of a package that awaits the user, on a device last checked `dayCount` days ago. */
 async function seedOfflineDevice(app: AppInstance, dayCount: number): Promise<string> {
@@ -67,7 +67,7 @@ test('a document can be exported and read after the trial', async ({ app, page }
   expect((await app.waitForSharedFile()).name).toBe('System access request.pdf');
 
   await getButton(page, '2 pages').click();
-  await expect(getViewerPage(page)).toHaveAttribute('aria-busy', 'false');
+  await expectPageRendered(page);
 });
 
 test('the Library warns from the fifth day offline', async ({ app, page }) => {
@@ -80,7 +80,7 @@ test('the Library warns from the fifth day offline', async ({ app, page }) => {
 
 test('after 8 days offline, Sign asks to connect and continues on reconnect', async ({ app, page }) => {
   await app.launch(`/packages/${await seedOfflineDevice(app, 8)}/sign`);
-  await expect(page.getByRole('heading', { name: 'Connect to keep signing' })).toBeVisible();
+  await expectHeading(page, 'Connect to keep signing');
 
   await app.setOnline(true);
 

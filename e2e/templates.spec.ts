@@ -8,8 +8,10 @@ import { seedTemplate } from '@/dev/testing/seed-templates';
 import { expect, test } from '@/e2e/support/fixtures';
 import { expectPrepareScreen, getTemplateButton } from '@/e2e/support/import-steps';
 import { chooseMenuAction, getSignerRow, openPackage } from '@/e2e/support/library-steps';
-import { getButton, placeField, prepareSample } from '@/e2e/support/prepare-steps';
+import { placeField, prepareSample } from '@/e2e/support/prepare-steps';
 import type { Person } from '@/services/prepare/signer-editing';
+
+import { getButton } from './support/locators';
 
 const TEMPLATE_TITLE = 'Access request';
 

@@ -9,6 +9,7 @@ import { getStoredCertificate } from '@/services/trust/stored-certificate';
 import type { AppInstance } from './support/app-instance';
 import { expect, test } from './support/fixtures';
 import { chooseTrustFile } from './support/identity-steps';
+import { expectHeading } from './support/locators';
 
 async function listStoredNames(app: AppInstance): Promise<string[]> {
   const records = await app.withAccount(({ stores }) => stores.trustedCertificates.listRecords());
@@ -59,5 +60,5 @@ test('a root is removed after a confirmation', async ({ app, page }) => {
     .getByRole('button', { name: 'Remove' })
     .click();
 
-  await expect(page.getByRole('heading', { name: 'No trusted roots yet' })).toBeVisible();
+  await expectHeading(page, 'No trusted roots yet');
 });

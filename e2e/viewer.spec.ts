@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import type { Point } from '@/core/pdf/page-geometry';
 import { addFormPage, createFormDocument } from '@/dev/samples/form-drawing';
 import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
 import { expect, test } from '@/e2e/support/fixtures';
-import { dragPointer, getPointIn, type Point } from '@/e2e/support/pointer';
-import { getButton, getStableBox, getViewerPage, prepareSample } from '@/e2e/support/prepare-steps';
+import { dragPointer, getPointIn } from '@/e2e/support/pointer';
+import { prepareSample } from '@/e2e/support/prepare-steps';
+
+import { getButton, getStableBox, getViewerPage } from './support/locators';
 
 async function createLongDocument(): Promise<Uint8Array> {
   const form = await createFormDocument('900');

@@ -10,11 +10,12 @@ import { addTestCardIdentity } from '@/dev/testing/test-card';
 import type { AppInstance } from '@/e2e/support/app-instance';
 import { submitPin } from '@/e2e/support/card-steps';
 import { expect, test } from '@/e2e/support/fixtures';
-import { addSigner, closePhoneSheet, getButton, prepareSample } from '@/e2e/support/prepare-steps';
+import { getButton } from '@/e2e/support/locators';
+import { addSigner, closePhoneSheet, prepareSample } from '@/e2e/support/prepare-steps';
+import { exportFormat } from '@/e2e/support/send-steps';
 import {
   drawSignature,
   expectSigned,
-  exportSignedFile,
   finishFields,
   openFieldList,
   tapToSign,
@@ -165,7 +166,7 @@ for (const form of FORMS) {
     await assignSections(page, form);
     for (const [index, section] of form.sections.entries())
       await signSection(app, section, GUESTS[index - 1]);
-    const { bytes } = await exportSignedFile(app);
+    const { bytes } = await exportFormat(app, 'Signed PDF');
     await writeFile(testInfo.outputPath(form.fileName), bytes);
 
     const renderedText = extractText(bytes);

@@ -1,5 +1,6 @@
-import { expectHeading, typeOnKeypad } from '@/e2e/support/card-steps';
+import { typeOnKeypad } from '@/e2e/support/card-steps';
 import { expect, test } from '@/e2e/support/fixtures';
+import { expectHeading } from '@/e2e/support/locators';
 
 import { captureScreen } from './capture-screen';
 

@@ -1,5 +1,5 @@
 import { expect, test } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/prepare-steps';
+import { getButton } from '@/e2e/support/locators';
 import { drawStroke } from '@/e2e/support/sign-steps';
 
 import { captureScreen } from './capture-screen';

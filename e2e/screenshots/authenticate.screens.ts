@@ -2,8 +2,9 @@ import { WRONG_PIN } from '@/dev/fakes/card/card-profiles';
 import { seedSoftwareIdentity } from '@/dev/testing/seed-identities';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
 import { launchAtAuthentication } from '@/e2e/support/authentication-steps';
-import { expectHeading, removeCardAtNextCommand, submitPin, typeOnKeypad } from '@/e2e/support/card-steps';
+import { removeCardAtNextCommand, submitPin, typeOnKeypad } from '@/e2e/support/card-steps';
 import { expect, test } from '@/e2e/support/fixtures';
+import { expectHeading } from '@/e2e/support/locators';
 import { deleteEncryptedKey } from '@/services/identities/key-storage';
 
 import { captureScreen } from './capture-screen';

@@ -10,8 +10,9 @@ import {
   getImportRow,
   getTemplateButton,
 } from '@/e2e/support/import-steps';
+import { getButton } from '@/e2e/support/locators';
 import { choosePhotos } from '@/e2e/support/photo-steps';
-import { getButton, launchPrepare } from '@/e2e/support/prepare-steps';
+import { launchPrepare } from '@/e2e/support/prepare-steps';
 
 import { captureScreen } from './capture-screen';
 

@@ -8,7 +8,7 @@ import { buildSignedForm } from '@/dev/testing/signed-form';
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import { getSignatureCard } from '@/e2e/support/library-steps';
-import { getViewerPage } from '@/e2e/support/prepare-steps';
+import { getViewerPage } from '@/e2e/support/locators';
 import type { AccountContext } from '@/services/account-context';
 
 import { captureScreen } from './capture-screen';

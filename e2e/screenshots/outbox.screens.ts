@@ -1,9 +1,8 @@
 import { setApiFault } from '@/dev/fake-api/fault-client';
 import { REQUESTER, SECURITY_MANAGER } from '@/dev/testing/seed-signing';
-import { expectHeading } from '@/e2e/support/card-steps';
 import { test } from '@/e2e/support/fake-api-fixtures';
 import { expect } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/prepare-steps';
+import { expectHeading, getButton } from '@/e2e/support/locators';
 import { expectItemState, seedQueuedItem, seedSentItem } from '@/e2e/support/send-steps';
 import { updateItem } from '@/services/outbox/outbox-items';
 import { continueOffline } from '@/services/session/account';

@@ -11,7 +11,7 @@ import { buildReadOnlyForm } from '@/dev/testing/signed-form';
 import { receiveBytes } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
 import { getHistory } from '@/e2e/support/library-steps';
-import { getButton, getViewerPage } from '@/e2e/support/prepare-steps';
+import { getButton, getViewerPage } from '@/e2e/support/locators';
 import type { AccountContext } from '@/services/account-context';
 
 import { captureScreen } from './capture-screen';

@@ -2,11 +2,11 @@ import { SAMPLE_DOCUMENTS } from '@/dev/samples/sample-documents';
 import { seedSampleDraft } from '@/dev/testing/seed-drafts';
 import { signAsNextSigner, storeDraft } from '@/dev/testing/stored-packages';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import {
   addSigner,
   closePhoneSheet,
   failNextRecordWrite,
-  getButton,
   launchPrepare,
   prepareSample,
   selectSigner,

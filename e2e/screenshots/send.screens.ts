@@ -3,10 +3,9 @@ import { createLeaveRequest } from '@/dev/samples/leave-request';
 import { buildTamperedPackage } from '@/dev/testing/seed-library';
 import { SECURITY_MANAGER, seedAccessRequest, seedReceivedRequest } from '@/dev/testing/seed-signing';
 import { receiveBytes, signAsNextSigner } from '@/dev/testing/stored-packages';
-import { expectHeading } from '@/e2e/support/card-steps';
 import { test } from '@/e2e/support/fake-api-fixtures';
 import { expect } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/prepare-steps';
+import { expectHeading, getButton } from '@/e2e/support/locators';
 
 import { captureScreen } from './capture-screen';
 

@@ -4,12 +4,12 @@ import { seedTestRoot } from '@/dev/testing/seed-identities';
 import { SECURITY_MANAGER, seedAppearance, seedLeaveRequest } from '@/dev/testing/seed-signing';
 import {
   chooseAccountAction,
-  getDialogButton,
   getLockHeading,
   openCrashScreen,
   RENDER_FAULT_PATTERN,
 } from '@/e2e/support/account-steps';
 import { expect, test } from '@/e2e/support/fixtures';
+import { expectHeading, getDialogButton } from '@/e2e/support/locators';
 import { seedQueuedItem, seedSignedRequest } from '@/e2e/support/send-steps';
 
 import { captureScreen } from './capture-screen';
@@ -37,7 +37,7 @@ test('settings of a subscriber with a long name', async ({ installAppOnPage, pag
 
 test('account', async ({ app, page }) => {
   await app.launch('/settings/account');
-  await expect(page.getByRole('heading', { name: app.login.name })).toBeVisible();
+  await expectHeading(page, app.login.name);
   await captureScreen(page, 'account');
 
   for (const [action, name] of [

@@ -8,9 +8,9 @@ import {
   seedReceivedRequest,
 } from '@/dev/testing/seed-signing';
 import { addTestCardIdentity } from '@/dev/testing/test-card';
-import { expectHeading, submitPin } from '@/e2e/support/card-steps';
+import { submitPin } from '@/e2e/support/card-steps';
 import { expect, test } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/prepare-steps';
+import { expectHeading, getButton } from '@/e2e/support/locators';
 import { expectSigned, launchSign, openFieldList, tapToSign } from '@/e2e/support/sign-steps';
 
 import { captureScreen } from './capture-screen';

@@ -3,7 +3,7 @@ import { addDays } from 'date-fns';
 import { seedLibrary } from '@/dev/testing/seed-library';
 import { getPaywallHeading, placeOrder, setTrialAge } from '@/e2e/support/account-steps';
 import { expect, test } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/prepare-steps';
+import { expectHeading, getButton } from '@/e2e/support/locators';
 import { recordCheckAge } from '@/services/billing/entitlement';
 
 import { captureScreen } from './capture-screen';
@@ -58,7 +58,7 @@ test('a week offline', async ({ app, page }) => {
 
   await app.setTime(addDays(new Date(), 8));
   await app.launch('/batch');
-  await expect(page.getByRole('heading', { name: 'Connect to keep signing' })).toBeVisible();
+  await expectHeading(page, 'Connect to keep signing');
   await captureScreen(page, 'subscription-check-overdue');
 });
 

@@ -3,6 +3,7 @@ import { getTestAuthorities, issueTestAuthority, issueTestCredential } from '@/d
 import { encodePkcs7Bundle } from '@/dev/testing/certificate-files';
 import { expect, test } from '@/e2e/support/fixtures';
 import { chooseTrustFile } from '@/e2e/support/identity-steps';
+import { expectHeading } from '@/e2e/support/locators';
 
 import { captureScreen } from './capture-screen';
 
@@ -27,7 +28,7 @@ test('trusted roots', async ({ app, page }) => {
   await captureScreen(page, 'trusted-roots-review');
 
   await page.getByRole('button', { name: 'Trust 3 certificates' }).click();
-  await expect(page.getByRole('heading', { name: 'Individual signers' })).toBeVisible();
+  await expectHeading(page, 'Individual signers');
   await captureScreen(page, 'trusted-roots');
 
   await page.getByRole('button', { name: '1 intermediate certificate' }).click();

@@ -6,7 +6,7 @@ import type { Backend } from '@/dev/backend/start-backend';
 import type { FakeDeviceAuthenticator } from '@/dev/fakes/fake-device-authenticator';
 
 import type { AppInstance } from './app-instance';
-import { getButton } from './prepare-steps';
+import { expectHeading, getButton } from './locators';
 
 export const RENDER_FAULT_PATTERN = /Simulated clock failure/;
 
@@ -42,10 +42,6 @@ export function chooseAccountAction(
   return page.getByRole('button', { name: title }).click();
 }
 
-export function getDialogButton(page: Page, name: string): Locator {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
 /** Lasts until the next launch. */
 export function setAuthenticationOutcome(
   page: Page,
@@ -73,5 +69,5 @@ export async function openCrashScreen(app: AppInstance): Promise<void> {
   await expect(settingsTab).toBeVisible();
   await setRenderFault(app.page, true);
   await settingsTab.click();
-  await expect(app.page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await expectHeading(app.page, 'Something went wrong');
 }

@@ -3,9 +3,10 @@ import { expect, type Page } from '@playwright/test';
 import { TEST_PIN } from '@/dev/fakes/card/card-profiles';
 
 import type { AppInstance } from './app-instance';
+import { expectHeading, getButton } from './locators';
 
 export async function typeOnKeypad(page: Page, digits: string): Promise<void> {
-  for (const digit of digits) await page.getByRole('button', { name: digit, exact: true }).click();
+  for (const digit of digits) await getButton(page, digit).click();
 }
 
 export async function submitPin(page: Page, pin = TEST_PIN): Promise<void> {
@@ -32,10 +33,6 @@ export async function addInsertedCard(app: AppInstance): Promise<void> {
   await app.openDeepLink('/identities/add-card');
   await addButton.click();
   await expect(addButton).toBeHidden();
-}
-
-export async function expectHeading(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
 /** Returns the simulated card's own log of the PINs that it received since the app started. */

@@ -4,7 +4,7 @@ import type { NamedFile } from '@/dev/fakes/named-file.type';
 import type { SampleDocument } from '@/dev/samples/sample-documents';
 
 import type { AppInstance } from './app-instance';
-import { getButton, getViewerPage } from './prepare-steps';
+import { expectHeading, expectPageRendered, getButton } from './locators';
 
 export async function createSampleFile({ title, createPdf }: SampleDocument): Promise<NamedFile> {
   return { name: `${title}.pdf`, bytes: await createPdf() };
@@ -36,6 +36,6 @@ export function getImportRow(page: Page, fileName: string): Locator {
 }
 
 export async function expectPrepareScreen(page: Page): Promise<void> {
-  await expect(page.getByRole('heading', { name: /^Prepare/ })).toBeVisible();
-  await expect(getViewerPage(page)).toHaveAttribute('aria-busy', 'false');
+  await expectHeading(page, /^Prepare/);
+  await expectPageRendered(page);
 }

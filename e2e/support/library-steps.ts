@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './locators';
 import { dragPointer, getPointIn } from './pointer';
-import { getButton } from './prepare-steps';
 
 /** Returns every card in the Library. Each holds its title, status, updated time and signer progress. */
 export function getPackageCards(page: Page): Locator {

@@ -1,8 +1,9 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { NamedFile } from '@/dev/fakes/named-file.type';
 
 import type { AppInstance } from './app-instance';
+import { expectHeading } from './locators';
 
 const PHOTO_SIZES = { portrait: { width: 1500, height: 2000 }, landscape: { width: 2000, height: 1500 } };
 
@@ -43,5 +44,5 @@ export function getPhotoLibraryButton(page: Page): Locator {
 /** Starts on the Import screen, and ends where the pages are arranged. */
 export async function choosePhotos(app: AppInstance, orientations: Orientation[]): Promise<void> {
   await app.chooseFiles(getPhotoLibraryButton(app.page), await createPhotos(app.page, orientations));
-  await expect(app.page.getByRole('heading', { name: 'Photos to PDF' })).toBeVisible();
+  await expectHeading(app.page, 'Photos to PDF');
 }

@@ -1,16 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/core/pdf/page-geometry';
+
+import { getBoundingBox } from './locators';
 
 const DRAG_STEP_COUNT = 12;
 
 /** Returns the point at the given fractions of the element's width and height; by default, its center. */
 export async function getPointIn(locator: Locator, fraction: Point = { x: 0.5, y: 0.5 }): Promise<Point> {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator.toString()} is not visible`);
+  const box = await getBoundingBox(locator);
   return { x: box.x + box.width * fraction.x, y: box.y + box.height * fraction.y };
 }
 

@@ -1,8 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { SIZES } from '@/constants/sizes';
 import type { PageGeometry, PdfRect } from '@/core/pdf/document.type';
-import { getDisplaySize, toDisplayRect } from '@/core/pdf/page-geometry';
+import { getDisplaySize, type Point, toDisplayRect } from '@/core/pdf/page-geometry';
 import type { SampleDocument } from '@/dev/samples/sample-documents';
 import { LETTER_PAGE } from '@/dev/testing/layout-builders';
 import { importBytes } from '@/services/packages/import-document';
@@ -10,26 +9,11 @@ import type { Person } from '@/services/prepare/signer-editing';
 import { getRectCenter } from '@/services/viewer/rect-math';
 
 import type { AppInstance } from './app-instance';
-import { dragPointer, getPointIn, type Point } from './pointer';
+import { expectPageRendered, getButton, getStableBox, getViewerPage } from './locators';
+import { dragPointer, getPointIn } from './pointer';
+import { isTabletLayout } from './screen-sizes';
 
 type PaletteLabel = 'Signature' | 'Initials' | 'Date signed' | 'Text' | 'Checkbox';
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** The page that the document viewer shows. */
-export function getViewerPage(page: Page): Locator {
-  return page.getByRole('img', { name: /^Page \d+$/ });
-}
-
-/** Returns the element's box once it has stopped moving. */
-export async function getStableBox(locator: Locator) {
-  await (await locator.elementHandle()).waitForElementState('stable');
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator.toString()} is not visible`);
-  return box;
-}
 
 /** Returns where the center of `rect` is on the screen. */
 export async function getScreenPoint(page: Page, rect: PdfRect, geometry = LETTER_PAGE): Promise<Point> {
@@ -41,7 +25,7 @@ export async function getScreenPoint(page: Page, rect: PdfRect, geometry = LETTE
 
 export async function launchPrepare(app: AppInstance, packageId: string): Promise<void> {
   await app.launch(`/packages/${packageId}/prepare`);
-  await expect(getViewerPage(app.page)).toHaveAttribute('aria-busy', 'false');
+  await expectPageRendered(app.page);
 }
 
 /** Imports a sample document, opens it in Prepare and returns its package id. */
@@ -79,10 +63,6 @@ export async function addSigner(page: Page, { name, email }: Person): Promise<vo
 /** `order` starts at 1. On a form with its own fields, the following taps assign them to this signer. */
 export async function selectSigner(page: Page, order: number): Promise<void> {
   await page.getByRole('radio', { name: new RegExp(`^${order} `) }).click();
-}
-
-export function isTabletLayout(page: Page): boolean {
-  return (page.viewportSize()?.width ?? 0) >= SIZES.minTabletWidth;
 }
 
 /** Does nothing on a tablet, where the side panel takes the place of the sheet. */

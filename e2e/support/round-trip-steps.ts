@@ -7,7 +7,7 @@ import type { AccountContext } from '@/services/account-context';
 
 import type { AppInstance } from './app-instance';
 import { submitPin } from './card-steps';
-import { getButton } from './prepare-steps';
+import { getButton } from './locators';
 import { expectItemState, expectPackageOpen, queueOffline, waitForAttachment } from './send-steps';
 import { expectSigned, finishFields, launchSign, submitPassword, tapToSign } from './sign-steps';
 

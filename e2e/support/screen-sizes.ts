@@ -1,5 +1,7 @@
 import type { CDPSession, Page } from '@playwright/test';
 
+import { SIZES } from '@/constants/sizes';
+
 export interface ScreenSize {
   viewport: { width: number; height: number };
   /** The status bar and the home indicator, in points. */
@@ -20,4 +22,8 @@ export async function setScreenSize(page: Page, { viewport, insets }: ScreenSize
   sessionsByPage.set(page, session);
   await page.setViewportSize(viewport);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+export function isTabletLayout(page: Page): boolean {
+  return (page.viewportSize()?.width ?? 0) >= SIZES.minTabletWidth;
 }

@@ -21,7 +21,7 @@ import type { Person } from '@/services/prepare/signer-editing';
 import type { OutboxItem } from '@/types/outbox.type';
 
 import type { AppInstance } from './app-instance';
-import { getButton } from './prepare-steps';
+import { getButton } from './locators';
 
 export const PACKAGE_TITLE = 'System access request';
 

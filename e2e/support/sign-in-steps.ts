@@ -1,8 +1,7 @@
-import { expect } from '@playwright/test';
-
 import { getSignInCode, listMails, waitForMail } from '@/dev/mail-inbox/inbox-client';
 
 import type { AppInstance } from './app-instance';
+import { expectHeading } from './locators';
 
 export async function openSignIn(app: AppInstance): Promise<void> {
   await app.launch();
@@ -31,7 +30,7 @@ export async function requestCode(
   email = app.login.email,
 ): Promise<string> {
   const code = await receiveCode(inboxUrl, email, () => submitEmail(app, email));
-  await expect(app.page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await expectHeading(app.page, 'Check your email');
   return code;
 }
 

@@ -1,20 +1,20 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { NamedFile } from '@/dev/fakes/named-file.type';
 import { TEST_KEY_PASSWORD } from '@/dev/testing/seed-identities';
 import { SECURITY_MANAGER, seedReceivedRequest } from '@/dev/testing/seed-signing';
 import { loadPackageContent } from '@/services/packages/package-content';
 import type { PackageContent } from '@/types/package-content.type';
 
 import type { AppInstance } from './app-instance';
-import { getButton, getStableBox, getViewerPage, isTabletLayout } from './prepare-steps';
+import { expectHeading, expectPageRendered, getButton, getStableBox } from './locators';
+import { isTabletLayout } from './screen-sizes';
 
 const STROKE_SAMPLE_COUNT = 36;
 const STROKE_LOOP_COUNT = 4;
 
 export async function launchSign(app: AppInstance, packageId: string): Promise<void> {
   await app.launch(`/packages/${packageId}/sign`);
-  await expect(getViewerPage(app.page)).toHaveAttribute('aria-busy', 'false');
+  await expectPageRendered(app.page);
 }
 
 /** Receives a package that awaits `SECURITY_MANAGER`, and takes that turn through Package Detail. */
@@ -87,17 +87,10 @@ export async function submitPassword(page: Page, password = TEST_KEY_PASSWORD): 
 }
 
 export async function expectSigned(page: Page): Promise<void> {
-  await expect(page.getByRole('heading', { name: 'signed it' })).toBeVisible();
+  await expectHeading(page, 'signed it');
 }
 
 /** Stops the app. */
 export function readContent(app: AppInstance, packageId: string): Promise<PackageContent> {
   return app.withAccount((account) => loadPackageContent(account, packageId));
-}
-
-/** Starts on the result of a completed package. */
-export async function exportSignedFile(app: AppInstance): Promise<NamedFile> {
-  await getButton(app.page, 'Export').click();
-  await app.page.getByRole('button', { name: 'Signed PDF' }).click();
-  return app.waitForSharedFile();
 }
