@@ -6,7 +6,7 @@ import { buildSignedPackage, flattenBytes } from '@/dev/testing/package-builder'
 import { verifyBytes } from '@/dev/testing/pdf-edits';
 import { editPdfText, formatCatalog, formatStream, openBytes } from '@/dev/testing/raw-pdf';
 
-import { createFlattenedCopy, FLATTENED_COPY_NOTICE } from './flatten-package';
+import { FLATTENED_COPY_NOTICE } from './flatten-package';
 
 const APPEARANCE_OBJECTS = { 30: formatStream('0 0 m', '/BBox [0 0 15 50] /Matrix [0 1 -1 0 0 0]') };
 

@@ -29,7 +29,7 @@ interface AccessRequestOptions {
   ownSecondField?: Partial<FieldRecord>;
 }
 
-export async function createTypedSignature(account: AccountContext, name: string): Promise<Handwriting> {
+async function createTypedSignature(account: AccountContext, name: string): Promise<Handwriting> {
   const handwriting = await createTypedHandwriting(account, name, 'greatVibes');
   if (!handwriting) throw new Error(`name "${name}" has characters that the font lacks`);
   return handwriting;
