@@ -20,10 +20,10 @@ import type { errors } from '@/locales/en/errors';
 import { CardIllustration, type CardScene } from './CardIllustration';
 import { StepMessage } from './StepMessage';
 
-type Picture = CardScene | { icon: LucideIcon; tone: Tone };
+type Graphic = CardScene | { icon: LucideIcon; tone: Tone };
 
-const DEFAULT_PICTURE: Picture = { icon: CircleAlert, tone: 'error' };
-const PICTURE_BY_ERROR_CODE: Partial<Record<string, Picture>> = {
+const DEFAULT_GRAPHIC: Graphic = { icon: CircleAlert, tone: 'error' };
+const GRAPHICS_BY_ERROR_CODE: Partial<Record<string, Graphic>> = {
   readerMissing: 'unplugged',
   cardMissing: 'empty',
   contactReaderRequired: 'empty',
@@ -43,15 +43,15 @@ const PICTURE_BY_ERROR_CODE: Partial<Record<string, Picture>> = {
   certificateExpired: { icon: CalendarX, tone: 'error' },
   certificateNotYetValid: { icon: CalendarClock, tone: 'warning' },
   identityKeyMissing: { icon: KeyRound, tone: 'error' },
-} satisfies Partial<Record<keyof typeof errors, Picture>>;
+} satisfies Partial<Record<keyof typeof errors, Graphic>>;
 
 export function ProblemMessage({ error }: { error: unknown }) {
   const getErrorText = useErrorText();
-  const picture = (isCodedError(error) ? PICTURE_BY_ERROR_CODE[error.code] : undefined) ?? DEFAULT_PICTURE;
+  const graphic = (isCodedError(error) ? GRAPHICS_BY_ERROR_CODE[error.code] : undefined) ?? DEFAULT_GRAPHIC;
   return (
     <StepMessage
       illustration={
-        typeof picture === 'string' ? <CardIllustration scene={picture} /> : <StatusCircles {...picture} />
+        typeof graphic === 'string' ? <CardIllustration scene={graphic} /> : <StatusCircles {...graphic} />
       }
       {...getErrorText(error)}
     />

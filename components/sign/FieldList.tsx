@@ -1,14 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/spacing';
+import { useFieldListFocus } from '@/hooks/sign/use-field-list-focus';
 import { isRequiredField, searchFields } from '@/services/signing/signing-fields';
 import type { FieldRecord } from '@/types/package-content.type';
 
@@ -22,39 +23,10 @@ const MIN_SEARCHABLE_FIELD_COUNT = 7;
 /** Every fillable field with its label and input. The keyboard's Next key moves to the next text field. */
 export function FieldList(formProps: FormProps) {
   const { t } = useTranslation();
-  const { fields, activeField, selection, searchQuery, setSearchQuery } = formProps.form;
+  const { form } = formProps;
+  const { fields, activeField, searchQuery, setSearchQuery } = form;
   const matchingFields = useMemo(() => searchFields(fields, searchQuery), [fields, searchQuery]);
-  const listRef = useRef<FlashListRef<FieldRecord>>(null);
-  const inputsByName = useRef(new Map<string, TextInput>());
-
-  function registerInput({ name }: FieldRecord, input: TextInput | null) {
-    if (input) inputsByName.current.set(name, input);
-    else inputsByName.current.delete(name);
-  }
-
-  async function revealField(field: FieldRecord | undefined) {
-    if (field?.type !== 'text') Keyboard.dismiss();
-    if (!field || !matchingFields.includes(field)) return;
-    // A mounted input takes the focus at once, so that no keystroke goes to the previous field.
-    const mountedInput = inputsByName.current.get(field.name);
-    mountedInput?.focus();
-    await listRef.current?.scrollToIndex({
-      index: matchingFields.indexOf(field),
-      viewPosition: 0.5,
-      animated: true,
-    });
-    if (!mountedInput) inputsByName.current.get(field.name)?.focus();
-  }
-
-  const revealActiveField = useEffectEvent(() => revealField(activeField));
-  useEffect(() => {
-    if (selection.source === 'navigation') void revealActiveField();
-  }, [selection]);
-
-  // The keyboard shrinks the list after an input has taken the focus.
-  function revealFocusedField() {
-    if (activeField && inputsByName.current.get(activeField.name)?.isFocused()) void revealField(activeField);
-  }
+  const { listRef, registerInput, revealField, revealFocusedField } = useFieldListFocus(form, matchingFields);
 
   function changeSearchQuery(query: string) {
     setSearchQuery(query);
@@ -112,7 +84,7 @@ export function FieldList(formProps: FormProps) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        ListFooterComponent={searchQuery === '' ? <FieldListFooter form={formProps.form} /> : null}
+        ListFooterComponent={searchQuery === '' ? <FieldListFooter form={form} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

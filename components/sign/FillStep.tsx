@@ -41,7 +41,7 @@ export function FillStep(props: FillStepProps) {
   const [isListOpen, setIsListOpen] = useState(false);
   const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
   const markActions = useMarkActions(form);
-  const finishing = useFinishSigning(form, onFinish);
+  const finishTask = useFinishSigning(form, onFinish);
 
   const isListShown = isListOpen && !isWide;
   const leaveScreen = form.autosave.error === null ? onClose : () => setIsLeaveDialogOpen(true);
@@ -61,8 +61,8 @@ export function FillStep(props: FillStepProps) {
   const finishAction = {
     label: finishLabel,
     isDisabled: isFinishDisabled,
-    isLoading: finishing.isPending,
-    onPress: finishing.run,
+    isLoading: finishTask.isPending,
+    onPress: finishTask.run,
   };
   const layoutProps = { form, markActions, finishAction };
   return (
