@@ -20,7 +20,7 @@ async function acceptsSomeValue(editor: DocumentEditor, field: FieldNode): Promi
   return false;
 }
 
-/** A required field that takes no value, such as a list that a script fills, would block its signer for good. */
+/** A required field that takes no value, such as a list that a script fills, would permanently block its signer. */
 export async function assertRequiredFieldsAcceptValues(
   editor: DocumentEditor,
   manifestFields: readonly ManifestField[],

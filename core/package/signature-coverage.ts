@@ -40,7 +40,7 @@ function coversLockedValue(
 
 /**
  * A signature's appearance can be any drawing. Returns whether one at `placements` could replace a page
- * of the signed document, or for a value that a signer locked.
+ * of the signed document, or a value that a signer locked.
  */
 export function coversSignedContent(document: DocumentSnapshot, placements: readonly Placement[]): boolean {
   return coversPage(document, placements) || coversLockedValue(document, placements);

@@ -111,7 +111,7 @@ function readAlgorithms(digestIdentifier: OptionalElement, signatureIdentifier: 
     readSignatureAlgorithm(signatureIdentifier, digestAlgorithm),
     'signatureAlgorithm',
   );
-  // Callers evaluate strength by `digestAlgorithm`, so a weak signature must not be reported with a strong digest.
+  // Callers evaluate strength by `digestAlgorithm`, so the signature must use that digest too.
   if (isWeakDigestAlgorithm(signatureAlgorithm.digestAlgorithm) && !isWeakDigestAlgorithm(digestAlgorithm)) {
     throw new PkiError(
       'unsupportedAlgorithm',

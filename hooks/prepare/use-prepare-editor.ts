@@ -38,7 +38,7 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
     [layout.fields, viewport.pages, viewport.pageIndex],
   );
 
-  /** Shows the changed page, so that the change is visible. */
+  /** Navigates to the changed page, so that the user sees the change. */
   function restoreAndShow(step: typeof undoEdit) {
     editorStore.restoreLayout(step);
     const pageIndexes = findChangedPageIndexes(layout, editorStore.getLayout());

@@ -20,7 +20,7 @@ export interface SignatureReport {
   hasNotableFieldChanges: boolean;
 }
 
-/** Facts that leave `verifyResult` valid, but leave the signer or the signing time uncertain. */
+/** Facts that keep `verifyResult` valid, but leave the signer or the signing time uncertain. */
 const REVIEW_FACTS = new Set<SignatureFact>(['nameMismatch', 'timeOutOfOrder', 'invalidAtSigning']);
 
 export function needsReview({ verifyResult, facts }: ReportedSignature): boolean {

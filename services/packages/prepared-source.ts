@@ -11,7 +11,7 @@ import { LibraryError } from './library-error';
 import type { LoadedPackage, PackageDependencies } from './package-content';
 import { withPackageFile } from './package-file';
 
-/** Generous estimates: a signature with its certificates, handwriting and font subset, and a field's appearance. */
+/** Upper estimates: a signature with its certificates, handwriting and font subset, and a field's appearance. */
 const RESERVED_BYTES_PER_SIGNER = 128 * 1024;
 const RESERVED_BYTES_PER_FIELD = 2 * 1024;
 
@@ -49,7 +49,7 @@ function createPrepareRequest({ record, content }: LoadedPackage, preparedAt: Da
   };
 }
 
-/** A package that outgrows the limit cannot be received. That does not matter when only its owner signs. */
+/** A package that exceeds the limit cannot be received. That does not matter when only its owner signs. */
 function assertSignaturesFit(preparedSize: number, { owner, signers, fields }: PrepareRequest): void {
   if (signers.every(({ email }) => isSameEmail(email, owner.email))) return;
   const reservedSize = signers.length * RESERVED_BYTES_PER_SIGNER + fields.length * RESERVED_BYTES_PER_FIELD;
