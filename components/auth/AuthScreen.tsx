@@ -62,7 +62,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
         contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
       >
         <View style={isTablet ? styles.tabletHero : styles.hero}>
-          <View style={isTablet ? styles.tabletEmblem : styles.emblem}>
+          <View style={[styles.emblem, isTablet && styles.tabletEmblem]}>
             <Emblem />
           </View>
           {isTablet && (
@@ -106,7 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   tabletContent: {
     flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'space-evenly',
     paddingVertical: SPACING.lg,
     backgroundColor: colors.headerBottom,
@@ -118,9 +117,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: CARD_OVERLAP + SPACING.xl,
     backgroundColor: colors.headerBottom,
   },
-  tabletHero: { gap: SPACING.xxl, width: '36%' },
+  tabletHero: { justifyContent: 'center', gap: SPACING.xxl, width: '36%' },
   emblem: { flexGrow: 1, minHeight: 96, maxHeight: 280 },
-  tabletEmblem: { aspectRatio: 1 },
+  tabletEmblem: { maxHeight: 400 },
   column: { alignSelf: 'center', maxWidth: SIZES.maxNarrowContentWidth, paddingHorizontal: SPACING.lg },
   phoneColumn: { width: '100%', marginTop: -CARD_OVERLAP, paddingBottom: SPACING.sm },
   tabletColumn: { width: '54%' },

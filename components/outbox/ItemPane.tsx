@@ -15,6 +15,7 @@ export function ItemPane({ item, onCancel }: ItemActionsProps) {
     <Screen
       title={t('outbox.details.title')}
       leading="none"
+      columnWidth="narrow"
       actions={
         <HeaderButton
           label={t('outbox.openDocument')}

@@ -86,7 +86,7 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
             variant="strip"
             tone="error"
             title={t('prepare.save.failed')}
-            description={getErrorText(autosave.error).description}
+            description={getErrorText(autosave.error).title}
             action={{ label: t('common.retry'), onPress: autosave.retrySave }}
           />
         )

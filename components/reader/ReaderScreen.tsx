@@ -15,7 +15,7 @@ import { listPageWidgets, type PageWidget } from '@/services/viewer/page-widgets
 import type { FieldRecord } from '@/types/package-content.type';
 
 export interface ReaderScreenProps {
-  /** Without a title the screen has no header. */
+  /** Without a title only the viewer is shown. */
   title?: string;
   /** Shown beside another screen, without the Close button and the thumbnails. */
   isPane?: boolean;
@@ -47,7 +47,8 @@ export function ReaderScreen({
   banner,
 }: ReaderScreenProps) {
   const styles = useStyles();
-  const bottomInset = { paddingBottom: useSafeAreaInsets().bottom };
+  const insets = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: insets.bottom };
   const hasThumbnails = useIsTablet() && !isPane && pages.length > 1;
   const uri = useAppContext().fileSystem.getUri(path);
   const viewport = useViewport(pages, initialPageIndex);
@@ -56,7 +57,11 @@ export function ReaderScreen({
   const pageOverlay = listPageWidgets(fields, pages, pageIndex).map((pageWidget) =>
     renderWidget(pageWidget, targetTransform.scale),
   );
+  const viewer = <DocumentViewer uri={uri} viewport={viewport} pageOverlay={pageOverlay} />;
 
+  if (title === undefined) {
+    return <View style={[styles.viewer, bottomInset, { paddingTop: insets.top }]}>{viewer}</View>;
+  }
   return (
     <Screen title={title} leading={isPane ? 'none' : 'close'} banner={banner} isScrollable={false}>
       <View style={styles.body}>
@@ -70,9 +75,7 @@ export function ReaderScreen({
             />
           </View>
         )}
-        <View style={[styles.viewer, bottomInset]}>
-          <DocumentViewer uri={uri} viewport={viewport} pageOverlay={pageOverlay} />
-        </View>
+        <View style={[styles.viewer, bottomInset]}>{viewer}</View>
       </View>
     </Screen>
   );

@@ -97,7 +97,6 @@ export function ResultStep({ form, onNextTurn }: ResultStepProps) {
             <SignatureRows form={form} />
           )}
         </Card>
-        {!isOnline && <IconText icon={CloudOff} text={t('sign.result.offline')} isCentered />}
         {nextSigner && !isUserNext && (
           <Button
             variant="text"
@@ -107,6 +106,7 @@ export function ResultStep({ form, onNextTurn }: ResultStepProps) {
             onPress={() => onNextTurn(nextSigner.id)}
           />
         )}
+        {!isOnline && <IconText icon={CloudOff} text={t('sign.result.offline')} isCentered />}
       </View>
     </Screen>
   );

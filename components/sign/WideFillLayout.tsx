@@ -43,7 +43,7 @@ export function WideFillLayout({ finishAction, ...formProps }: FillLayoutProps) 
 
 const useStyles = createThemedStyles((colors) => ({
   columns: { flex: 1, flexDirection: 'row' },
-  thumbnails: { backgroundColor: colors.surface },
+  thumbnails: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.surface },
   canvas: { flex: 1, backgroundColor: colors.canvas },
-  sidePanel: { width: 372, maxWidth: '55%' },
+  sidePanel: { width: 372, maxWidth: '55%', borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   strip: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   text: { flex: 1 },
   action: { justifyContent: 'center' },
-  cardAction: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
+  cardAction: { alignSelf: 'flex-start', marginBottom: -SPACING.md, paddingVertical: SPACING.md },
   stripAction: { alignItems: 'flex-end', marginVertical: -SPACING.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -62,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
   outlined: { borderWidth: 2, paddingHorizontal: HORIZONTAL_PADDING - 1 },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
-  label: { maxWidth: 220 },
+  label: { maxWidth: 168 },
 }));

@@ -19,7 +19,7 @@ async function captureState(page: Page, name: string, expectedText: string): Pro
 
 test('introduction', async ({ signedOutApp: app, page }) => {
   await app.launch();
-  await captureState(page, 'introduction-card', 'Sign with your CAC or PIV card');
+  await captureState(page, 'introduction-card', 'Sign with your CAC or PIV');
   await page.getByRole('button', { name: 'Next' }).click();
   await captureState(page, 'introduction-prepare', 'Prepare any form by touch');
   await page.getByRole('button', { name: 'Next' }).click();

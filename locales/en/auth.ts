@@ -5,7 +5,7 @@ export const auth = {
     start: 'Get started',
     position: 'Page {{pageNumber}} of {{pageCount}}',
     card: {
-      title: 'Sign with your CAC or PIV card',
+      title: 'Sign with your CAC or PIV',
       description: 'Insert or tap your card, then enter your PIN. Your key never leaves the card.',
     },
     prepare: {
@@ -21,8 +21,7 @@ export const auth = {
     title: 'Sign in',
     description: 'We’ll email you a one-time link and code. There’s no password to remember.',
     expiredTitle: 'Your session has ended',
-    expiredDescription:
-      'Sign in again to send. Your documents are still on this device, and you can keep signing offline.',
+    expiredDescription: 'Sign in again to send. Your documents are still here, and you can keep signing.',
     emailLabel: 'Email address',
     emailPlaceholder: 'name@agency.gov',
     submit: 'Email me a code',
@@ -33,7 +32,7 @@ export const auth = {
   },
   verify: {
     title: 'Check your email',
-    description: 'Tap the link or type the code that we sent to {{email}}.',
+    description: 'Use the link or the code we sent to {{email}}.',
     codeLabel: 'Sign-in code',
     codePlaceholder: 'XXXX-XXXX-XXXX',
     codeHint: 'It works once, for 15 minutes.',

@@ -24,8 +24,7 @@ export const billing = {
     annualPeriod: 'per year',
     period_one: 'per month',
     period_other: 'per {{count}} months',
-    explanation:
-      'You pay by purchase order, never in the app. Nothing renews by itself, and ordering early loses no days.',
+    explanation: 'You pay by purchase order. Nothing renews by itself, and ordering early loses no days.',
     offline: 'Connect to the internet to see the plans and subscribe.',
     emptyTitle: 'No plans are on offer',
     emptyDescription: 'Ask whoever runs Cachet Sign for your organization.',
@@ -58,7 +57,7 @@ export const billing = {
     lastChecked: 'Last checked {{time}}',
     checking: 'Checking your subscription…',
     description:
-      'Cachet Sign needs to check your subscription once every {{dayCount}} days. Until then you can still view, verify and export.',
+      'Your subscription is checked online at least every {{dayCount}} days. Meanwhile, you can still view, verify and export.',
   },
   notices: {
     trialEnding_one: 'Your free trial ends within a day',

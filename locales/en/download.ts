@@ -1,8 +1,8 @@
 export const download = {
   title: 'Download',
   progressTitle: 'Downloading your document…',
-  progressDescription: 'Its signatures are checked as soon as it arrives.',
-  offlineDescription: 'The download starts when you reconnect.',
+  progressDescription: 'Its signatures are checked on arrival.',
+  offlineDescription: 'It downloads when you reconnect.',
   invalidLink: {
     title: 'This link is incomplete',
     description: 'Open it again from the email, or open the email’s attachment in Cachet Sign.',

@@ -12,7 +12,7 @@ export const exportTexts = {
     },
     prepared: {
       label: 'PDF for signing',
-      description: 'With your fields and signers, which become final.',
+      description: 'Makes your fields and signers final.',
     },
     original: { label: 'Original PDF', description: 'As you imported it, without your fields.' },
   },

@@ -41,7 +41,10 @@ export const library = {
       title: 'No documents yet – import a PDF or photo.',
       description: 'You can also open an attachment in Cachet Sign from your mail or files app.',
     },
-    draft: { title: 'No drafts', description: 'A document is a draft until you sign it or send it.' },
+    draft: {
+      title: 'No drafts',
+      description: 'A document that you import is a draft until you sign it or send it.',
+    },
     awaitingMe: { title: 'You’re all caught up', description: 'Nothing is waiting for your signature.' },
     sent: {
       title: 'Nothing is out for signature',

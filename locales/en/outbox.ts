@@ -1,7 +1,7 @@
 export const outbox = {
   empty: {
     title: 'Nothing waiting to send',
-    description: 'What you send while offline waits here, and goes out by itself when you reconnect.',
+    description: 'What you send offline waits here, and goes out when you reconnect.',
   },
   offline: 'Offline. Sending resumes when you reconnect.',
   sections: { failed: 'Needs attention', waiting: 'Waiting', sent: 'Recently sent' },

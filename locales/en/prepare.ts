@@ -10,7 +10,7 @@ export const prepare = {
     viewDocument: 'View document',
     final: {
       title: 'The fields are final',
-      description: 'This document has been signed or sent. To change its fields or signers, duplicate it.',
+      description: 'It has been signed or sent. To change its fields or signers, duplicate it.',
     },
     unsignable: {
       title: 'This document can’t be signed',
@@ -119,7 +119,7 @@ export const prepare = {
   signers: {
     title: 'Signers',
     manage: 'Signers and order',
-    orderHint: 'They sign in this order. Drag a handle to change it.',
+    orderHint: 'They sign in this order. Drag to change it.',
     me: '{{name}} (me)',
     add: 'Add signer',
     edit: 'Edit signer',

@@ -19,7 +19,7 @@ export const send = {
     outbox: 'It goes through the Cachet Sign server.',
     offline: 'You’re offline. It will go through the Cachet Sign server when you reconnect.',
   },
-  draftNotice: 'Once you send it, its fields and signers can’t be changed.',
+  draftNotice: 'Sending makes its fields and signers final.',
   modified: {
     title: 'Document changed',
     description: 'It was altered after it was signed. Recipients can inspect it, but nobody can sign it.',
