@@ -37,7 +37,7 @@ export async function addSelfSignedIdentity(page: Page): Promise<void> {
 
 /** Starts where the ways to add an identity are listed. */
 export async function chooseCertificateFile(app: AppInstance, file: NamedFile): Promise<void> {
-  await app.page.getByRole('button', { name: 'A .p12 or .pfx file' }).click();
+  await app.page.getByRole('button', { name: '.p12 or .pfx' }).click();
   await app.chooseFiles(app.page.getByRole('button', { name: 'Choose file' }), [file]);
 }
 
