@@ -66,7 +66,7 @@ export function AuthScreen({ title, description, error, onBack, actions, childre
             <Emblem />
           </View>
           {isTablet && (
-            <AppText variant="title" color="onHeader" align="center">
+            <AppText variant="heading" color="onHeader" align="center">
               {t('auth.tagline')}
             </AppText>
           )}

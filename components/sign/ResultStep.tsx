@@ -112,4 +112,4 @@ export function ResultStep({ form, onNextTurn }: ResultStepProps) {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm } });
