@@ -111,7 +111,7 @@ function readAlgorithms(digestIdentifier: OptionalElement, signatureIdentifier: 
     readSignatureAlgorithm(signatureIdentifier, digestAlgorithm),
     'signatureAlgorithm',
   );
-  // Callers evaluate strength by `digestAlgorithm`, so the signature must use that digest too.
+  // Callers evaluate strength by `digestAlgorithm`, so a strong one must not accompany a weak signature digest.
   if (isWeakDigestAlgorithm(signatureAlgorithm.digestAlgorithm) && !isWeakDigestAlgorithm(digestAlgorithm)) {
     throw new PkiError(
       'unsupportedAlgorithm',
