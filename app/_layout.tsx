@@ -3,7 +3,7 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { CrashScreen } from '@/components/shell/CrashScreen';
 import { useIncomingFileStorage } from '@/hooks/import/use-incoming-files';
-import { useDownloadLinkDeferral } from '@/hooks/use-deferred-download';
+import { useDownloadLinkDeferral } from '@/hooks/send/use-deferred-download';
 import { useSession } from '@/hooks/use-session';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { useIntroduction } from '@/hooks/use-introduction';
+import { useIntroduction } from '@/hooks/account/use-introduction';
 import { useSession } from '@/hooks/use-session';
 
 /** The group opens on the first screen whose guard passes. */

@@ -7,9 +7,9 @@ import { LoadingScreen } from '@/components/shell/LoadingScreen';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { useEntitlementMonitor } from '@/hooks/billing/use-entitlement-monitor';
 import { AccountReactContext } from '@/hooks/use-account-context';
-import { useDeferredDownloadOpener } from '@/hooks/use-deferred-download';
-import { useOpenedAccount } from '@/hooks/use-opened-account';
-import { useOutboxRunner } from '@/hooks/use-outbox-runner';
+import { useDeferredDownloadOpener } from '@/hooks/send/use-deferred-download';
+import { useOpenedAccount } from '@/hooks/account/use-opened-account';
+import { useOutboxRunner } from '@/hooks/send/use-outbox-runner';
 import { useSession } from '@/hooks/use-session';
 
 /** Keeps the tabs below a screen that a link opened. */

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useUser } from '@/hooks/use-session';
-import { useSignInAction } from '@/hooks/use-sign-in-action';
+import { useSignInAction } from '@/hooks/account/use-sign-in-action';
 
 import { ChangeNameRow } from './ChangeNameRow';
 import { DeleteAccountRow } from './DeleteAccountRow';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useUnsentWork } from '@/hooks/use-unsent-work';
+import { useUnsentWork } from '@/hooks/account/use-unsent-work';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { UnsentWorkSheet } from './UnsentWorkSheet';

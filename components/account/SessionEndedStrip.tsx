@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useSignInAction } from '@/hooks/use-sign-in-action';
+import { useSignInAction } from '@/hooks/account/use-sign-in-action';
 
 /** Shown after a 401. */
 export function SessionEndedStrip() {

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useUnsentWork } from '@/hooks/use-unsent-work';
+import { useUnsentWork } from '@/hooks/account/use-unsent-work';
 import { signOut } from '@/services/session/account';
 
 import { UnsentWorkSheet } from './UnsentWorkSheet';

@@ -12,7 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonAction } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePackageExport } from '@/hooks/use-package-export';
+import { usePackageExport } from '@/hooks/send/use-package-export';
 import type { UnsentWork } from '@/services/session/unsent-work';
 
 /** The sheet's list is not virtualized. */

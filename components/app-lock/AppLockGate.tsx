@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppLock } from '@/hooks/use-app-lock';
+import { useAppLock } from '@/hooks/account/use-app-lock';
 import { AppLockedReactContext } from '@/hooks/use-is-app-locked';
 
 import { LockScreen } from './LockScreen';

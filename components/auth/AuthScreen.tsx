@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { usePendingFiles } from '@/hooks/import/use-incoming-files';
-import { useDeferredDownload } from '@/hooks/use-deferred-download';
+import { useDeferredDownload } from '@/hooks/send/use-deferred-download';
 import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsTablet } from '@/hooks/use-is-tablet';

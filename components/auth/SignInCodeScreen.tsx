@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SPACING } from '@/constants/spacing';
 import { TEXT_STYLES } from '@/constants/typography';
-import { useSignInCodeForm } from '@/hooks/use-sign-in-code-form';
+import { useSignInCodeForm } from '@/hooks/account/use-sign-in-code-form';
 
 import { AuthScreen } from './AuthScreen';
 

@@ -6,7 +6,7 @@ import { ProblemMessage } from '@/components/cards/ProblemMessage';
 import { StepScreen } from '@/components/cards/StepScreen';
 import { TapStep } from '@/components/cards/TapStep';
 import { isCardError } from '@/core/card/card-error';
-import { useCardAuthentication } from '@/hooks/use-card-authentication';
+import { useCardAuthentication } from '@/hooks/authenticate/use-card-authentication';
 import type { IdentityRecord } from '@/types/identity.type';
 
 import type { AuthenticationProps } from './authentication-props.type';

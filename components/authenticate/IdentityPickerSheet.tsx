@@ -7,7 +7,7 @@ import { IdentityStatusBadge } from '@/components/identities/IdentityStatusBadge
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIdentities } from '@/hooks/use-identities';
+import { useIdentities } from '@/hooks/identities/use-identities';
 import type { IdentityChoice } from '@/types/identity.type';
 
 import { useIdentityRowProps } from './IdentitySummary';

@@ -8,7 +8,7 @@ import { StepScreen } from '@/components/cards/StepScreen';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/spacing';
 import { hasErrorCode } from '@/core/coded-error';
-import { useSessionSigning } from '@/hooks/use-session-signing';
+import { useSessionSigning } from '@/hooks/authenticate/use-session-signing';
 import type { IdentityRecord } from '@/types/identity.type';
 
 import type { AuthenticationProps } from './authentication-props.type';

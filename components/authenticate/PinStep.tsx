@@ -6,7 +6,7 @@ import { KeypadStep } from '@/components/cards/KeypadStep';
 import { Badge } from '@/components/ui/Badge';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '@/core/card/piv-pin';
-import type { CardAccessState } from '@/hooks/use-card-access';
+import type { CardAccessState } from '@/hooks/authenticate/use-card-access';
 import type { IdentityRecord } from '@/types/identity.type';
 
 import type { AuthenticationProps } from './authentication-props.type';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SignablePackageLoader } from '@/components/sign/SignablePackageLoader';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import type { IdentitySelection } from '@/hooks/sign/use-identity-choice';
-import { useAuthenticationSession } from '@/hooks/use-authentication-session';
+import { useAuthenticationSession } from '@/hooks/authenticate/use-authentication-session';
 
 import { BatchItem } from './BatchItem';
 

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useEntitlement } from '@/hooks/billing/use-entitlement';
 import { useEntitlementRefresh } from '@/hooks/billing/use-entitlement-refresh';
 import { useErrorText } from '@/hooks/use-error-text';
-import { useSignInAction } from '@/hooks/use-sign-in-action';
+import { useSignInAction } from '@/hooks/account/use-sign-in-action';
 import { formatDateTime } from '@/locales/format-date';
 import { MAX_CHECK_AGE_DAYS } from '@/services/billing/entitlement-rules';
 

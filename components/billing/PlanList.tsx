@@ -9,7 +9,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { SPACING } from '@/constants/spacing';
 import type { AsyncValue } from '@/hooks/use-async-value';
 import { useErrorText } from '@/hooks/use-error-text';
-import { useSignInAction } from '@/hooks/use-sign-in-action';
+import { useSignInAction } from '@/hooks/account/use-sign-in-action';
 import type { Plan } from '@/types/billing.type';
 
 import { PlanOption } from './PlanOption';

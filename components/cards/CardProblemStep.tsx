@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonAction } from '@/components/ui/Button';
 import { CardError, type CardErrorCode, isCardError } from '@/core/card/card-error';
-import type { CardAccessState } from '@/hooks/use-card-access';
+import type { CardAccessState } from '@/hooks/authenticate/use-card-access';
 
 import { FinalProblemStep } from './FinalProblemStep';
 import { PairingCodeStep } from './PairingCodeStep';

@@ -1,7 +1,7 @@
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useTranslation } from 'react-i18next';
 
-import { useCardReading } from '@/hooks/use-card-reading';
+import { useCardReading } from '@/hooks/authenticate/use-card-reading';
 import type { CardCandidate } from '@/services/cards/card-identity';
 
 import { CardIllustration } from './CardIllustration';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { CardAccessState } from '@/hooks/use-card-access';
+import type { CardAccessState } from '@/hooks/authenticate/use-card-access';
 
 const TRANSPORT_KINDS = ['wired', 'nfc'] as const;
 

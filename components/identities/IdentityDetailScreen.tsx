@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useIdentities } from '@/hooks/use-identities';
-import { useIdentityWarning } from '@/hooks/use-identity-warning';
+import { useIdentities } from '@/hooks/identities/use-identities';
+import { useIdentityWarning } from '@/hooks/identities/use-identity-warning';
 import { getStoredCertificate } from '@/services/trust/stored-certificate';
 import type { IdentityRecord } from '@/types/identity.type';
 

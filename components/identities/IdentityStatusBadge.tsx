@@ -1,5 +1,5 @@
 import { Badge } from '@/components/ui/Badge';
-import { useIdentityWarning } from '@/hooks/use-identity-warning';
+import { useIdentityWarning } from '@/hooks/identities/use-identity-warning';
 import type { IdentityRecord } from '@/types/identity.type';
 
 /** Shows nothing while the identity needs no attention. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CertificateReviewSheet } from '@/components/certificates/CertificateReviewSheet';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIdentityTrust } from '@/hooks/use-identity-trust';
+import { useIdentityTrust } from '@/hooks/identities/use-identity-trust';
 import type { IdentityRecord } from '@/types/identity.type';
 
 export function IdentityTrustCard({ identity }: { identity: IdentityRecord }) {

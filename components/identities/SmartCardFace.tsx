@@ -8,7 +8,7 @@ import { DIAGONAL_GRADIENT, GradientCard } from '@/components/ui/GradientCard';
 import { FIXED_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
-import { useExpiryFormatter } from '@/hooks/use-expiry-formatter';
+import { useExpiryFormatter } from '@/hooks/identities/use-expiry-formatter';
 import { getStoredCertificate } from '@/services/trust/stored-certificate';
 import type { IdentityRecord } from '@/types/identity.type';
 

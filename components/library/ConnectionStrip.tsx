@@ -5,7 +5,7 @@ import { SessionEndedStrip } from '@/components/account/SessionEndedStrip';
 import { Banner } from '@/components/ui/Banner';
 import { useEntitlement } from '@/hooks/billing/use-entitlement';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useUnsentItemCount } from '@/hooks/use-outbox-items';
+import { useUnsentItemCount } from '@/hooks/send/use-outbox-items';
 
 /** Says why nothing can be sent now. Without a network the session is not mentioned, as signing in needs one. */
 export function ConnectionStrip() {

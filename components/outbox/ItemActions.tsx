@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/spacing';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useOutboxItemStatus } from '@/hooks/use-outbox-item-status';
+import { useOutboxItemStatus } from '@/hooks/send/use-outbox-item-status';
 import { retryItem } from '@/services/outbox/queue-package';
 import type { OutboxItem } from '@/types/outbox.type';
 

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/spacing';
 import { useAccountContext } from '@/hooks/use-account-context';
-import { useOutboxItemStatus } from '@/hooks/use-outbox-item-status';
+import { useOutboxItemStatus } from '@/hooks/send/use-outbox-item-status';
 import { useRecord } from '@/hooks/use-records';
 import { formatRelativeTime } from '@/locales/format-date';
 import { isUnsentItem } from '@/services/outbox/outbox-items';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { LabelValueRow } from '@/components/ui/LabelValueRow';
-import { useOutboxItemStatus } from '@/hooks/use-outbox-item-status';
+import { useOutboxItemStatus } from '@/hooks/send/use-outbox-item-status';
 import { formatDateTime } from '@/locales/format-date';
 import type { OutboxItem } from '@/types/outbox.type';
 

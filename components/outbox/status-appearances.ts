@@ -8,7 +8,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import type { Tone } from '@/constants/colors';
-import type { ItemStatus } from '@/hooks/use-outbox-item-status';
+import type { ItemStatus } from '@/hooks/send/use-outbox-item-status';
 
 export const STATUS_APPEARANCES: Record<ItemStatus, { icon: LucideIcon; tone: Tone }> = {
   queued: { icon: Clock, tone: 'primary' },

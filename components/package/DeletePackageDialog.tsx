@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Dialog } from '@/components/ui/Dialog';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useOutboxItems } from '@/hooks/use-outbox-items';
+import { useOutboxItems } from '@/hooks/send/use-outbox-items';
 import { useToast } from '@/hooks/use-toast';
 import { isUnsentItem } from '@/services/outbox/outbox-items';
 import { deletePackage, hasUnsentSignature } from '@/services/packages/delete-package';

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { SPACING } from '@/constants/spacing';
 import { usePackageActions } from '@/hooks/library/use-package-actions';
-import { usePackageExport } from '@/hooks/use-package-export';
+import { usePackageExport } from '@/hooks/send/use-package-export';
 import { useUser } from '@/hooks/use-session';
 import {
   getPrimaryAction,

@@ -10,7 +10,7 @@ import { SHADOWS } from '@/constants/shadows';
 import type { PlaceableFieldType } from '@/core/package/manifest.schema';
 import type { FieldDrag } from '@/hooks/prepare/use-field-drag';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
-import type { Viewport } from '@/hooks/use-viewport';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 import { getInitialSize } from '@/services/prepare/field-sizes';
 import { toViewportRect } from '@/services/viewer/viewport-transform';
 

@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { DocumentViewer } from '@/components/viewer/DocumentViewer';
 import { type FieldDrag, usePageDragHandler } from '@/hooks/prepare/use-field-drag';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
-import type { PageTouch } from '@/hooks/use-viewer-gesture';
+import type { PageTouch } from '@/hooks/viewer/use-viewer-gesture';
 import { findNearestItem } from '@/services/viewer/rect-math';
 import type { FieldRecord } from '@/types/package-content.type';
 

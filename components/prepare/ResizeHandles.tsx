@@ -6,7 +6,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/sizes';
 import type { DisplayRect } from '@/core/pdf/page-geometry';
 import type { FieldDrag } from '@/hooks/prepare/use-field-drag';
-import type { Viewport } from '@/hooks/use-viewport';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 import { CORNERS, getHandleRect } from '@/services/prepare/rect-dragging';
 import { toViewportRect } from '@/services/viewer/viewport-transform';
 

@@ -10,7 +10,7 @@ import type { PageGeometry } from '@/core/pdf/document.type';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/viewer/use-viewport';
 import { listPageWidgets, type PageWidget } from '@/services/viewer/page-widgets';
 import type { FieldRecord } from '@/types/package-content.type';
 

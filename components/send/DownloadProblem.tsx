@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { isCodedError } from '@/core/coded-error';
 import { useUser } from '@/hooks/use-session';
-import { useSignInAction } from '@/hooks/use-sign-in-action';
+import { useSignInAction } from '@/hooks/account/use-sign-in-action';
 
 export function DownloadProblem({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();

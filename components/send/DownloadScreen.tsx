@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useImportNavigation } from '@/hooks/import/use-import-navigation';
 import { useGoBack } from '@/hooks/use-go-back';
-import { usePackageDownload } from '@/hooks/use-package-download';
+import { usePackageDownload } from '@/hooks/send/use-package-download';
 import type { PackageVersion } from '@/types/api.type';
 
 import { DownloadProblem } from './DownloadProblem';

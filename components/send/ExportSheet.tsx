@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
-import type { PackageExport } from '@/hooks/use-package-export';
+import type { PackageExport } from '@/hooks/send/use-package-export';
 
 const FORMAT_ICONS = { signed: ShieldCheck, flattened: Printer, prepared: FilePenLine, original: FileText };
 

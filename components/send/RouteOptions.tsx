@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import type { SendRouteSelection } from '@/hooks/use-send-route';
+import type { SendRouteSelection } from '@/hooks/send/use-send-route';
 
 export function RouteOptions({ route, mailAppState, selectRoute }: SendRouteSelection) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconText } from '@/components/ui/IconText';
 import type { AsyncAction } from '@/hooks/use-async-action';
-import type { SendRouteSelection } from '@/hooks/use-send-route';
+import type { SendRouteSelection } from '@/hooks/send/use-send-route';
 
 /** Repeats that the Outbox uses the server, because a small screen scrolls the choice out of view. */
 export function SendFooter({

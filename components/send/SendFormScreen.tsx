@@ -15,8 +15,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SPACING } from '@/constants/spacing';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { usePackageExport } from '@/hooks/use-package-export';
-import { type SendResult, useSendForm } from '@/hooks/use-send-form';
+import { usePackageExport } from '@/hooks/send/use-package-export';
+import { type SendResult, useSendForm } from '@/hooks/send/use-send-form';
 import type { PackageRecord } from '@/types/package.type';
 import { MAX_MESSAGE_LENGTH } from '@/validation/send.schema';
 

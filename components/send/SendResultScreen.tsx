@@ -7,8 +7,8 @@ import { DeliverySummary } from '@/components/outbox/DeliverySummary';
 import { ItemDetails } from '@/components/outbox/ItemDetails';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useOutboxItems } from '@/hooks/use-outbox-items';
-import type { SendResult } from '@/hooks/use-send-form';
+import { useOutboxItems } from '@/hooks/send/use-outbox-items';
+import type { SendResult } from '@/hooks/send/use-send-form';
 import { isUnsentItem } from '@/services/outbox/outbox-items';
 import type { PackageRecord } from '@/types/package.type';
 

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SplitPanes } from '@/components/ui/SplitPanes';
 import { usePackage } from '@/hooks/use-package';
-import type { SendResult } from '@/hooks/use-send-form';
+import type { SendResult } from '@/hooks/send/use-send-form';
 import { findSignersWithoutSignatureField } from '@/services/packages/draft-layout';
 import type { LoadedPackage } from '@/services/packages/package-content';
 

@@ -9,10 +9,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAppearance } from '@/hooks/appearance/use-appearance';
 import { useAccountContext } from '@/hooks/use-account-context';
-import { useIsAppLockEnabled } from '@/hooks/use-app-lock';
+import { useIsAppLockEnabled } from '@/hooks/account/use-app-lock';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useTheme } from '@/hooks/use-theme';
-import { useTrustedCertificates } from '@/hooks/use-trusted-certificates';
+import { useTrustedCertificates } from '@/hooks/identities/use-trusted-certificates';
 import { setAppLockEnabled } from '@/services/app-lock/app-lock';
 
 export function AppearanceRow({ onPress }: { onPress: () => void }) {

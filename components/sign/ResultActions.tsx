@@ -8,7 +8,7 @@ import { ExportSheet } from '@/components/send/ExportSheet';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/spacing';
 import { useGoBack } from '@/hooks/use-go-back';
-import { usePackageExport } from '@/hooks/use-package-export';
+import { usePackageExport } from '@/hooks/send/use-package-export';
 import { findNextSigner } from '@/services/packages/package-status';
 import { listParticipants } from '@/services/sending/recipients';
 import type { PackageRecord } from '@/types/package.type';

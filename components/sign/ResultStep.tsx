@@ -14,7 +14,7 @@ import { LabelValueRow } from '@/components/ui/LabelValueRow';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/spacing';
 import type { SigningForm } from '@/hooks/sign/use-signing-form';
-import { useIdentities } from '@/hooks/use-identities';
+import { useIdentities } from '@/hooks/identities/use-identities';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useUser } from '@/hooks/use-session';
 import { formatDateTime } from '@/locales/format-date';

@@ -5,7 +5,7 @@ import { DocumentViewer } from '@/components/viewer/DocumentViewer';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useStableCallback } from '@/hooks/use-stable-callback';
-import type { PageTouch } from '@/hooks/use-viewer-gesture';
+import type { PageTouch } from '@/hooks/viewer/use-viewer-gesture';
 import { getFieldValue, isFieldFilled } from '@/services/signing/signing-draft';
 import { formatDateSigned, isFillableField, isMarkType } from '@/services/signing/signing-fields';
 import { listPageWidgets, type PageWidget } from '@/services/viewer/page-widgets';

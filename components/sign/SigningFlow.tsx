@@ -5,7 +5,7 @@ import { PreviewPane } from '@/components/reader/PreviewPane';
 import { SplitPanes } from '@/components/ui/SplitPanes';
 import { useIdentityChoice } from '@/hooks/sign/use-identity-choice';
 import { type SignablePackage, useSigningForm } from '@/hooks/sign/use-signing-form';
-import { useAuthenticationSession } from '@/hooks/use-authentication-session';
+import { useAuthenticationSession } from '@/hooks/authenticate/use-authentication-session';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import type { SigningTurn } from '@/services/signing/signing-access';

@@ -4,7 +4,7 @@ import { CertificateDetails } from '@/components/certificates/CertificateDetails
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { useExpiryFormatter } from '@/hooks/use-expiry-formatter';
+import { useExpiryFormatter } from '@/hooks/identities/use-expiry-formatter';
 import { getStoredCertificate } from '@/services/trust/stored-certificate';
 import type { TrustedCertificateRecord } from '@/types/trusted-certificate.type';
 

@@ -11,7 +11,7 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/spacing';
 import type { AsyncAction } from '@/hooks/use-async-action';
-import { useExpiryFormatter } from '@/hooks/use-expiry-formatter';
+import { useExpiryFormatter } from '@/hooks/identities/use-expiry-formatter';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { isAnchorCandidate, type TrustCandidate } from '@/services/trust/trust-candidates';
 

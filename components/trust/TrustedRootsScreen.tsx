@@ -8,8 +8,8 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconText } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 import type { ScreenHeaderProps } from '@/components/ui/ScreenHeader';
-import { useTrustImport } from '@/hooks/use-trust-import';
-import { useTrustedCertificates } from '@/hooks/use-trusted-certificates';
+import { useTrustImport } from '@/hooks/identities/use-trust-import';
+import { useTrustedCertificates } from '@/hooks/identities/use-trusted-certificates';
 
 import { IntermediateSection } from './IntermediateSection';
 import { TrustAnchorSection } from './TrustAnchorSection';

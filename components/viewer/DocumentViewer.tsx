@@ -8,8 +8,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SHADOWS } from '@/constants/shadows';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { useViewerGesture, type ViewerGestureOptions } from '@/hooks/use-viewer-gesture';
-import type { Viewport } from '@/hooks/use-viewport';
+import { useViewerGesture, type ViewerGestureOptions } from '@/hooks/viewer/use-viewer-gesture';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 
 import { PageLayers } from './PageLayers';
 import { ScaledLayer } from './ScaledLayer';

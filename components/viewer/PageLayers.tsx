@@ -5,7 +5,7 @@ import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
 import { LIGHT_COLORS } from '@/constants/colors';
 import type { Size } from '@/core/pdf/page-geometry';
 import { useHasElapsed } from '@/hooks/use-has-elapsed';
-import type { Viewport } from '@/hooks/use-viewport';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 
 import { PageImage } from './PageImage';
 import { ScaledLayer } from './ScaledLayer';

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SHADOWS } from '@/constants/shadows';
 import { ICON_SIZES, SIZES } from '@/constants/sizes';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Viewport } from '@/hooks/use-viewport';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 import { clampTransform, isSameTransform, translateTransform } from '@/services/viewer/viewport-transform';
 
 /** The share of the viewer's size that one press scrolls. */

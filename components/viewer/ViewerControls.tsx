@@ -14,7 +14,7 @@ import { ICON_SIZES, RADII } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { Viewport } from '@/hooks/use-viewport';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 import { getRectCenter } from '@/services/viewer/rect-math';
 import { isSameTransform, type ViewportTransform, zoomTransform } from '@/services/viewer/viewport-transform';
 

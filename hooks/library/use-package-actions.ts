@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import type { PackageExport } from '@/hooks/use-package-export';
+import type { PackageExport } from '@/hooks/send/use-package-export';
 import { useToast } from '@/hooks/use-toast';
 import type { PackageAction } from '@/services/library/package-actions';
 import { requestMoreSignatures } from '@/services/packages/duplicate-package';

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { PlaceableFieldType } from '@/core/package/manifest.schema';
 import type { DisplayRect } from '@/core/pdf/page-geometry';
-import type { PageDragHandler } from '@/hooks/use-viewer-gesture';
+import type { PageDragHandler } from '@/hooks/viewer/use-viewer-gesture';
 import { getSizeLimits } from '@/services/prepare/field-sizes';
 import {
   type Corner,

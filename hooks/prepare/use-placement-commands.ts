@@ -4,7 +4,7 @@ import type { PlaceableFieldType } from '@/core/package/manifest.schema';
 import type { DisplayRect, Point } from '@/core/pdf/page-geometry';
 import { useAppContext } from '@/hooks/use-app-context';
 import { useToast } from '@/hooks/use-toast';
-import type { Viewport } from '@/hooks/use-viewport';
+import type { Viewport } from '@/hooks/viewer/use-viewport';
 import { canAddField, type DocumentFacts } from '@/services/prepare/document-restrictions';
 import { type EditorStore, getActiveSigner } from '@/services/prepare/editor-store';
 import { assignFieldAs, canServeAs } from '@/services/prepare/field-assignment';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAutosave } from '@/hooks/use-autosave';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/viewer/use-viewport';
 import { saveDraftLayout } from '@/services/packages/draft-layout';
 import { redoEdit, undoEdit } from '@/services/prepare/edit-history';
 import { createEditorStore, getActiveSigner } from '@/services/prepare/editor-store';

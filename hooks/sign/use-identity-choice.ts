@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useIdentities } from '@/hooks/use-identities';
+import { useIdentities } from '@/hooks/identities/use-identities';
 import { getIdentityStatus } from '@/services/identities/identity-status';
 import type { IdentityChoice } from '@/types/identity.type';
 

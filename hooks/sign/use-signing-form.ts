@@ -5,7 +5,7 @@ import type { FormWidget } from '@/core/pdf/document.type';
 import { useAppearance } from '@/hooks/appearance/use-appearance';
 import { useAccountContext } from '@/hooks/use-account-context';
 import { useAutosave } from '@/hooks/use-autosave';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/viewer/use-viewport';
 import type { LoadedPackage } from '@/services/packages/package-content';
 import { restoreSigningDraft, saveSigningDraft } from '@/services/signing/draft-storage';
 import type { SigningTurn } from '@/services/signing/signing-access';

@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { TabBar } from '@/components/shell/TabBar';
 import { TabSceneInsets } from '@/components/shell/TabSceneInsets';
 import { useIsTablet } from '@/hooks/use-is-tablet';
-import { useUnsentItemCount } from '@/hooks/use-outbox-items';
+import { useUnsentItemCount } from '@/hooks/send/use-outbox-items';
 
 export default function TabsLayout() {
   const isTablet = useIsTablet();

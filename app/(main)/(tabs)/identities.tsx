@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { IdentityDetailScreen } from '@/components/identities/IdentityDetailScreen';
 import { IdentityListScreen } from '@/components/identities/IdentityListScreen';
 import { SplitPanes } from '@/components/ui/SplitPanes';
-import { useIdentities } from '@/hooks/use-identities';
+import { useIdentities } from '@/hooks/identities/use-identities';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 
 export default function IdentitiesRoute() {

@@ -6,7 +6,7 @@ import { ItemPane } from '@/components/outbox/ItemPane';
 import { OutboxListScreen } from '@/components/outbox/OutboxListScreen';
 import { SplitPanes } from '@/components/ui/SplitPanes';
 import { useIsTablet } from '@/hooks/use-is-tablet';
-import { useOutboxItems } from '@/hooks/use-outbox-items';
+import { useOutboxItems } from '@/hooks/send/use-outbox-items';
 import { groupItems } from '@/services/outbox/outbox-items';
 
 export default function OutboxRoute() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CardReadingFlow } from '@/components/cards/CardReadingFlow';
 import { CertificateChoiceStep } from '@/components/cards/CertificateChoiceStep';
 import { IdentityGuideLayout } from '@/components/identities/IdentityGuideLayout';
-import { useAddCard } from '@/hooks/use-add-card';
+import { useAddCard } from '@/hooks/identities/use-add-card';
 import { useGoBack } from '@/hooks/use-go-back';
 
 function AddCardFlow() {

@@ -2,7 +2,7 @@ import { FilePasswordStep } from '@/components/identities/FilePasswordStep';
 import { FileSelectionStep } from '@/components/identities/FileSelectionStep';
 import { IdentityGuideLayout } from '@/components/identities/IdentityGuideLayout';
 import { NewPasswordStep } from '@/components/identities/NewPasswordStep';
-import { usePkcs12Import } from '@/hooks/use-pkcs12-import';
+import { usePkcs12Import } from '@/hooks/identities/use-pkcs12-import';
 import { useScreenCaptureGuard } from '@/hooks/use-screen-capture-guard';
 
 function AddFileFlow() {

@@ -13,7 +13,7 @@ import { IconText } from '@/components/ui/IconText';
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/ui/input-props';
 import { Screen } from '@/components/ui/Screen';
 import { useAccountContext } from '@/hooks/use-account-context';
-import { useIdentityAddedHandler } from '@/hooks/use-identity-added-handler';
+import { useIdentityAddedHandler } from '@/hooks/identities/use-identity-added-handler';
 import { useScreenCaptureGuard } from '@/hooks/use-screen-capture-guard';
 import { useUser } from '@/hooks/use-session';
 import { useSubmittableForm } from '@/hooks/use-submittable-form';

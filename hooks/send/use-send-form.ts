@@ -6,10 +6,10 @@ import { getDefaultRecipients, getMailPurpose } from '@/services/sending/recipie
 import type { PackageRecord } from '@/types/package.type';
 import { sendFormSchema, type SendFormValues } from '@/validation/send.schema';
 
-import { useAccountContext } from './use-account-context';
+import { useAccountContext } from '@/hooks/use-account-context';
 import { useSendRoute } from './use-send-route';
-import { useSubmittableForm } from './use-submittable-form';
-import { useToast } from './use-toast';
+import { useSubmittableForm } from '@/hooks/use-submittable-form';
+import { useToast } from '@/hooks/use-toast';
 
 export type SendResult =
   { kind: 'queued'; itemId: string } | { kind: 'sent' | 'opened'; recipients: string[] };

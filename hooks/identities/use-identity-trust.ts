@@ -6,9 +6,9 @@ import { getStoredCertificate, getStoredIssuerCertificates } from '@/services/tr
 import { createTrustStore } from '@/services/trust/trust-store';
 import type { IdentityRecord } from '@/types/identity.type';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncValue } from './use-async-value';
-import { useRecords } from './use-records';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncValue } from '@/hooks/use-async-value';
+import { useRecords } from '@/hooks/use-records';
 
 /** Returns the trust evaluation of the identity's certificate, or undefined while that is computed. */
 export function useIdentityTrust(identity: IdentityRecord): TrustEvaluation | undefined {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ATTEMPT_COUNT } from '@/services/outbox/retry-policy';
 import type { OutboxItem } from '@/types/outbox.type';
 
-import { useIsOnline } from './use-is-online';
-import { useSession } from './use-session';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSession } from '@/hooks/use-session';
 
 /** An Outbox item's state, with `queued` divided by what the item is waiting for. */
 export type ItemStatus = OutboxItem['state'] | 'signedOut' | 'offline' | 'retrying';

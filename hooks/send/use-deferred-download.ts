@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import { getSessionStatus } from '@/services/session/session-status';
 import { type PackageVersion, packageVersionSchema } from '@/types/api.type';
 
-import { useAppContext } from './use-app-context';
-import { useSession } from './use-session';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useSession } from '@/hooks/use-session';
 
 export function useDeferredDownload(): PackageVersion | null {
   return useStore(useAppContext().deviceStores.deferredDownload.store).version;

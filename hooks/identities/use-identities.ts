@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { sortIdentities } from '@/services/identities/identity-status';
 import type { IdentityRecord } from '@/types/identity.type';
 
-import { useAccountContext } from './use-account-context';
-import { useRecords } from './use-records';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useRecords } from '@/hooks/use-records';
 
 /** The first identity is the default. */
 export function useIdentities(): IdentityRecord[] {

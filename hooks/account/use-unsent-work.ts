@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { listUnsentWork, type UnsentWork } from '@/services/session/unsent-work';
 
-import { useAccountContext } from './use-account-context';
-import { useRecords } from './use-records';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useRecords } from '@/hooks/use-records';
 
 export function useUnsentWork(): UnsentWork[] {
   const { stores } = useAccountContext();

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useAppContext } from './use-app-context';
+import { useAppContext } from '@/hooks/use-app-context';
 
 export function useIntroduction() {
   const { introduction } = useAppContext().deviceStores;

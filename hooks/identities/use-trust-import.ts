@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { readTrustCandidates, type TrustCandidate } from '@/services/trust/trust-candidates';
 import { trustCertificates } from '@/services/trust/trusted-certificates';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncAction } from './use-async-action';
-import { useToast } from './use-toast';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
 
 /** `candidates` is not empty while a file awaits the user's review. */
 export function useTrustImport() {

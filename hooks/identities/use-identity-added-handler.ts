@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useAppContext } from './use-app-context';
-import { useGoBack } from './use-go-back';
-import { useToast } from './use-toast';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useToast } from '@/hooks/use-toast';
 
 /** Returns a function that confirms a new identity and returns to the screen that asked for one. */
 export function useIdentityAddedHandler(): () => void {

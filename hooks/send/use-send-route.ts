@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
-import { useAppContext } from './use-app-context';
-import { useAsyncValue } from './use-async-value';
-import { useIsOnline } from './use-is-online';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useAsyncValue } from '@/hooks/use-async-value';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 type SendRoute = 'mailApp' | 'outbox';
 

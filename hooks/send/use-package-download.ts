@@ -4,8 +4,8 @@ import { downloadPackage } from '@/services/sending/download-package';
 import type { PackageVersion } from '@/types/api.type';
 import type { ImportResult } from '@/types/import.type';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncValue } from './use-async-value';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncValue } from '@/hooks/use-async-value';
 
 /** Starts at once, is aborted on unmount, and starts again when the connection returns after a failure. */
 export function usePackageDownload(

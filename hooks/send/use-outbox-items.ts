@@ -1,8 +1,8 @@
 import { isUnsentItem } from '@/services/outbox/outbox-items';
 import type { OutboxItem } from '@/types/outbox.type';
 
-import { useAccountContext } from './use-account-context';
-import { useRecords } from './use-records';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useRecords } from '@/hooks/use-records';
 
 export function useOutboxItems(): OutboxItem[] {
   return useRecords(useAccountContext().stores.outboxItems);

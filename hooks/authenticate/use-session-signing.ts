@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { AuthenticationSession } from '@/services/signing-keys/authentication-session';
 
-import { useAsyncAction } from './use-async-action';
+import { useAsyncAction } from '@/hooks/use-async-action';
 
 interface SessionSigningOptions {
   session: AuthenticationSession;

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { returnToSignIn } from '@/services/session/account';
 
-import { useAppContext } from './use-app-context';
-import { useAsyncAction } from './use-async-action';
-import { useSession } from './use-session';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useSession } from '@/hooks/use-session';
 
 /** Returns the action that leads back to sign-in after a 401. Null while the session is valid. */
 export function useSignInAction(): { label: string; onPress: () => void } | null {

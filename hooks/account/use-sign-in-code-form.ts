@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 import { requestSignInLink, verifySignInToken } from '@/services/session/sign-in';
 import { signInCodeFormSchema } from '@/validation/sign-in.schema';
 
-import { useAppContext } from './use-app-context';
-import { useAsyncAction } from './use-async-action';
-import { useSubmittableForm } from './use-submittable-form';
-import { useToast } from './use-toast';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useSubmittableForm } from '@/hooks/use-submittable-form';
+import { useToast } from '@/hooks/use-toast';
 
 /** `linkToken` is the code from a sign-in link. It fills the form and is submitted on mount. */
 export function useSignInCodeForm(email: string, linkToken: string | undefined) {

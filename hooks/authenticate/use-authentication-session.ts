@@ -6,7 +6,7 @@ import {
   type SessionScope,
 } from '@/services/signing-keys/authentication-session';
 
-import { useAccountContext } from './use-account-context';
+import { useAccountContext } from '@/hooks/use-account-context';
 
 /** The session lives as long as the calling screen, and drops its secret when that unmounts. */
 export function useAuthenticationSession(scope: SessionScope): AuthenticationSession {

@@ -9,8 +9,8 @@ import {
   listExportFormats,
 } from '@/services/sending/export-package';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncAction } from './use-async-action';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
 
 interface FormatChoice {
   packageId: string;

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { AccountContext } from '@/services/account-context';
 import { getOrOpenAccount } from '@/services/open-account';
 
-import { useAppContext } from './use-app-context';
+import { useAppContext } from '@/hooks/use-app-context';
 
 /** Loads the local data of the signed-in account, whose id is `userId`. */
 export function useOpenedAccount(userId: string | undefined) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { isCardError } from '@/core/card/card-error';
 import { type CardCandidate, readCardCandidates } from '@/services/cards/card-identity';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncAction } from './use-async-action';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCardAccess } from './use-card-access';
 
 /** Reads a card when it is inserted, or over NFC on request. An error that `onRead` throws becomes `error`. */

@@ -6,9 +6,9 @@ import { loadCardCredential, savePairingCode } from '@/services/cards/card-ident
 import type { AuthenticationSession, SigningOperation } from '@/services/signing-keys/authentication-session';
 import type { IdentityRecord } from '@/types/identity.type';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncAction } from './use-async-action';
-import { useAsyncValue } from './use-async-value';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useAsyncValue } from '@/hooks/use-async-value';
 import { useCardAccess } from './use-card-access';
 import { useSessionSigning } from './use-session-signing';
 

@@ -4,8 +4,8 @@ import type { SoftwareCredential } from '@/core/pki/software-key';
 import { openPkcs12File, pickPkcs12File, type Pkcs12File } from '@/services/identities/pkcs12-file';
 import { saveSoftwareIdentity } from '@/services/identities/software-identity';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncAction } from './use-async-action';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIdentityAddedHandler } from './use-identity-added-handler';
 
 type ImportStep =

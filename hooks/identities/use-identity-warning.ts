@@ -6,9 +6,9 @@ import { getIdentityStatus } from '@/services/identities/identity-status';
 import { isIdentityKeyMissing } from '@/services/identities/software-identity';
 import type { IdentityRecord } from '@/types/identity.type';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncValue } from './use-async-value';
-import { useCurrentTime } from './use-current-time';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncValue } from '@/hooks/use-async-value';
+import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface IdentityWarning {
   tone: 'warning' | 'error';

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { getStoredCertificate } from '@/services/trust/stored-certificate';
 import type { TrustedCertificateRecord } from '@/types/trusted-certificate.type';
 
-import { useAccountContext } from './use-account-context';
-import { useRecords } from './use-records';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useRecords } from '@/hooks/use-records';
 
 function compareNames(first: TrustedCertificateRecord, second: TrustedCertificateRecord): number {
   return getStoredCertificate(first).displayName.localeCompare(getStoredCertificate(second).displayName);

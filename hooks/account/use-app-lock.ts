@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 
 import { AppLock } from '@/services/app-lock/app-lock';
 
-import { useAccountContext } from './use-account-context';
-import { type AsyncAction, useAsyncAction } from './use-async-action';
-import { useToast } from './use-toast';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { type AsyncAction, useAsyncAction } from '@/hooks/use-async-action';
+import { useToast } from '@/hooks/use-toast';
 
 export function useIsAppLockEnabled(): boolean {
   return useStore(useAccountContext().stores.settings.store, (settings) => settings.isAppLockEnabled);

@@ -4,8 +4,8 @@ import { type CardCandidate, refuseIfAlreadySaved } from '@/services/cards/card-
 import { saveIdentity } from '@/services/identities/save-identity';
 import type { IdentityRecord } from '@/types/identity.type';
 
-import { useAccountContext } from './use-account-context';
-import { useAsyncAction } from './use-async-action';
+import { useAccountContext } from '@/hooks/use-account-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIdentityAddedHandler } from './use-identity-added-handler';
 
 export function useAddCard() {

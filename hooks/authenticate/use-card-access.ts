@@ -10,8 +10,8 @@ import {
   type TransportState,
 } from '@/services/cards/transport-selection';
 
-import { useAppContext } from './use-app-context';
-import { useAsyncAction } from './use-async-action';
+import { useAppContext } from '@/hooks/use-app-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
 
 export interface CardAccessState {
   transportKind: CardTransportKind;
