@@ -16,7 +16,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.PREVIEW_URL,
-    launchOptions: { executablePath: findChromium() },
+    // With hinting, the headless shell spaces letters unevenly.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     viewport: SCREEN_SIZES.phone.viewport,
     locale: 'en-US',
     actionTimeout: 30_000,

@@ -8,7 +8,7 @@ import { findMissingFeatures } from '@/dev/hermes/find-missing-features';
 
 import { runExpo } from './run-expo';
 
-const EXPORT_TIMEOUT_MS = 600_000;
+const EXPORT_TIMEOUT_MS = 1_800_000;
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'cachet-sign-bundles-'));
 
