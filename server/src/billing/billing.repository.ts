@@ -60,18 +60,20 @@ export async function findPendingOrder(database: Database, userId: string): Prom
   return rows[0];
 }
 
-export async function findLatestActivatedOrder(
+/** Returns the user's pending order and the activated order that expires last. */
+export async function findCurrentOrders(
   database: Database,
   userId: string,
-): Promise<ActivatedOrder | undefined> {
-  const { rows } = await database.query<ActivatedOrder>(
-    `SELECT ${ORDER_COLUMNS} FROM orders
-     WHERE user_id = $1 AND state = 'activated'
-     ORDER BY expires_at DESC
-     LIMIT 1`,
-    [userId],
-  );
-  return rows[0];
+): Promise<{ pendingOrder: Order | undefined; activatedOrder: ActivatedOrder | undefined }> {
+  const { rows } = await database.query<Order>({
+    name: 'find-current-orders',
+    text: `SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = $1 AND state <> 'cancelled' ORDER BY expires_at DESC`,
+    values: [userId],
+  });
+  return {
+    pendingOrder: rows.find(({ state }) => state === 'pending'),
+    activatedOrder: rows.find((order): order is ActivatedOrder => order.state === 'activated'),
+  };
 }
 
 export async function listPendingOrders(database: Database): Promise<(Order & { email: string })[]> {

@@ -8,7 +8,7 @@ import { renderMail } from '../mail/render-mail.js';
 import { lockUser, type User } from '../users/user.repository.js';
 import { toMailSender } from '../users/user.service.js';
 import {
-  findLatestActivatedOrder,
+  findCurrentOrders,
   findPendingOrder,
   insertOrder,
   markOrderCancelled,
@@ -23,10 +23,7 @@ export async function getBillingStatus(
   user: User,
 ): Promise<ApiSchemas['BillingStatus']> {
   const checkedAt = new Date();
-  const [activatedOrder, pendingOrder] = await Promise.all([
-    findLatestActivatedOrder(pool, user.id),
-    findPendingOrder(pool, user.id),
-  ]);
+  const { activatedOrder, pendingOrder } = await findCurrentOrders(pool, user.id);
   return {
     entitlement: getEntitlement(user, checkedAt),
     checkedAt: checkedAt.toISOString(),
