@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Emblem } from '@/components/illustrations/Emblem';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import type { AsyncAction } from '@/hooks/use-async-action';
@@ -40,6 +41,7 @@ export function LockScreen({ unlock }: { unlock: AsyncAction }) {
             {t('settings.appLock.lockedDescription')}
           </AppText>
         </View>
+        <ErrorBanner error={unlock.error} />
         <Button
           variant="accent"
           icon={LockKeyholeOpen}
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
   column: {
     flexGrow: 1,
     alignSelf: 'center',
+    gap: SPACING.md,
     width: '100%',
     maxWidth: SIZES.maxDialogWidth,
     paddingHorizontal: SPACING.xxl,

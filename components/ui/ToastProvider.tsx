@@ -12,7 +12,7 @@ import { ICON_SIZES, RADII, SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-import { type Toast, ToastReactContext } from '@/hooks/use-toast';
+import { type Toast, ToastReactContext, ToastSuspensionReactContext } from '@/hooks/use-toast';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -26,20 +26,23 @@ const KIND_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 /** Shows one toast at a time: a new one replaces the current one. */
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [isSuspended, setIsSuspended] = useState(false);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isSuspended) return;
     // The keyboard would cover the toast, and a failure must be seen.
     if (toast.kind === 'error') Keyboard.dismiss();
     const durationMs = toast.description || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeoutId = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [toast, isSuspended]);
 
   return (
     <ToastReactContext value={setToast}>
-      {children}
-      {toast && <ToastMessage key={toast.title} toast={toast} onDismiss={() => setToast(null)} />}
+      <ToastSuspensionReactContext value={setIsSuspended}>{children}</ToastSuspensionReactContext>
+      {toast && !isSuspended && (
+        <ToastMessage key={toast.title} toast={toast} onDismiss={() => setToast(null)} />
+      )}
     </ToastReactContext>
   );
 }

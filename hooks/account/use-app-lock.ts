@@ -6,7 +6,7 @@ import { AppLock } from '@/services/app-lock/app-lock';
 
 import { useAccountContext } from '@/hooks/use-account-context';
 import { type AsyncAction, useAsyncAction } from '@/hooks/use-async-action';
-import { useToast } from '@/hooks/use-toast';
+import { useToast, useToastSuspension } from '@/hooks/use-toast';
 
 export function useIsAppLockEnabled(): boolean {
   return useStore(useAccountContext().stores.settings.store, (settings) => settings.isAppLockEnabled);
@@ -20,15 +20,21 @@ export function useAppLock(): { isLocked: boolean; unlock: AsyncAction } {
   const isEnabled = useIsAppLockEnabled();
   const [appLock] = useState(() => new AppLock(context));
   const lockState = useStore(appLock.store);
+  const isLocked = lockState !== 'unlocked';
+  // A toast is drawn above the lock screen, and can contain a document's title.
+  useToastSuspension(isLocked);
 
-  const unlock = useAsyncAction(async () => {
-    if ((await appLock.unlock(t('settings.appLock.unlockPrompt'))) !== 'disabled') return;
-    showToast({
-      kind: 'info',
-      title: t('settings.appLock.disabledTitle'),
-      description: t('settings.appLock.disabledDescription'),
-    });
-  });
+  const unlock = useAsyncAction(
+    async () => {
+      if ((await appLock.unlock(t('settings.appLock.unlockPrompt'))) !== 'disabled') return;
+      showToast({
+        kind: 'info',
+        title: t('settings.appLock.disabledTitle'),
+        description: t('settings.appLock.disabledDescription'),
+      });
+    },
+    { errorDisplay: 'inline' },
+  );
   const showPrompt = useEffectEvent(unlock.run);
 
   useEffect(() => appLock.start(), [appLock]);
@@ -40,5 +46,5 @@ export function useAppLock(): { isLocked: boolean; unlock: AsyncAction } {
     [context, isEnabled],
   );
 
-  return { isLocked: lockState !== 'unlocked', unlock };
+  return { isLocked, unlock };
 }
