@@ -16,7 +16,7 @@ import {
 import { loadPackageContent } from '@/services/packages/package-content';
 
 import { getButton, getStableBox, getViewerPage } from './support/locators';
-import { isTabletLayout } from './support/screen-sizes';
+import { isTabletLayout, SCREEN_SIZES } from './support/screen-sizes';
 
 const { requester, supervisor } = SYSTEM_ACCESS_REQUEST_BOXES;
 const SAM = { name: 'Sam Lee', email: 'sam.lee@example.gov' };
@@ -62,6 +62,19 @@ test.describe('on a document without fields', () => {
     await getButton(page, 'Save').click();
 
     await expect(page.getByRole('radio', { name: /^2 Samantha Lee/ })).toBeVisible();
+  });
+
+  test('the signer form keeps its text when the phone rotates', async ({ page }) => {
+    const { width, height } = SCREEN_SIZES.phone.viewport;
+    const nameInput = page.getByRole('textbox', { name: 'Name' });
+    const tabletHeading = page.getByText(/^Prepare.+System access request/);
+    await getButton(page, 'Add signer').click();
+    await nameInput.fill(SAM.name);
+
+    await page.setViewportSize({ width: height, height: width });
+
+    await expect(tabletHeading).toBeVisible();
+    await expect(nameInput).toHaveValue(SAM.name);
   });
 
   test('an email that is already on the list is refused', async ({ app, page }) => {

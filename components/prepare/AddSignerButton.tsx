@@ -1,5 +1,4 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -8,25 +7,17 @@ import { ICON_SIZES } from '@/constants/sizes';
 import { MAX_SIGNER_COUNT } from '@/core/package/manifest.schema';
 import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 
-import { SignerFormSheet } from './SignerFormSheet';
-
 export function AddSignerButton({ editor, isIconOnly }: { editor: PrepareEditor; isIconOnly?: boolean }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const buttonProps = {
     icon: UserPlus,
     label: t('prepare.signers.add'),
     isDisabled: editor.layout.signers.length >= MAX_SIGNER_COUNT,
-    onPress: () => setIsOpen(true),
+    onPress: editor.openAddSignerForm,
   };
-  return (
-    <>
-      {isIconOnly ? (
-        <IconButton {...buttonProps} color="primary" iconSize={ICON_SIZES.md} />
-      ) : (
-        <Button {...buttonProps} variant="text" size="medium" />
-      )}
-      <SignerFormSheet editor={editor} isOpen={isOpen} onClose={() => setIsOpen(false)} />
-    </>
+  return isIconOnly ? (
+    <IconButton {...buttonProps} color="primary" iconSize={ICON_SIZES.md} />
+  ) : (
+    <Button {...buttonProps} variant="text" size="medium" />
   );
 }

@@ -22,6 +22,7 @@ import { SELECT_MODE } from '@/services/prepare/editor-store';
 import { LayoutProblemDialog } from './LayoutProblemDialog';
 import { NoticeSheet } from './NoticeSheet';
 import { PhoneLayout } from './PhoneLayout';
+import { SignerFormSheet } from './SignerFormSheet';
 import { TabletLayout } from './TabletLayout';
 
 /** Each save replaces both records with what the editor already shows, which needs no further render. */
@@ -37,7 +38,7 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
   const isTablet = useIsTablet();
   const editor = usePrepareEditor(record, content);
   const drag = useFieldDrag(editor);
-  const { autosave, waitUntilSaved } = editor;
+  const { autosave, editedSigner, waitUntilSaved } = editor;
   const { finishPreparing, isPending, problem, dismissProblem } = useFinishPreparing(
     record.id,
     waitUntilSaved,
@@ -94,6 +95,8 @@ export const PrepareEditorScreen = memo(function PrepareEditorScreen({ record, c
     >
       <Layout uri={context.fileSystem.getUri(record.pdfPath)} editor={editor} drag={drag} />
       <NoticeSheet editor={editor} />
+      <SignerFormSheet editor={editor} />
+      {editedSigner && <SignerFormSheet key={editedSigner.id} editor={editor} signer={editedSigner} />}
       {problem && <LayoutProblemDialog editor={editor} problem={problem} onClose={dismissProblem} />}
       <UnsavedChangesDialog
         isOpen={isLeaveDialogOpen}

@@ -57,11 +57,10 @@ interface SignerFormSheetProps {
   editor: PrepareEditor;
   /** The signer to edit. Without one the sheet adds a signer, and keeps typed text if it is closed. */
   signer?: SignerRecord;
-  isOpen: boolean;
-  onClose: () => void;
 }
 
-export function SignerFormSheet({ editor, signer, isOpen, onClose }: SignerFormSheetProps) {
+/** Must be mounted outside `PhoneLayout` and `TabletLayout`, since rotation replaces one with the other. */
+export function SignerFormSheet({ editor, signer }: SignerFormSheetProps) {
   const { t } = useTranslation();
   const { generateId } = useAccountContext();
   const { signers } = editor.layout;
@@ -81,15 +80,15 @@ export function SignerFormSheet({ editor, signer, isOpen, onClose }: SignerFormS
       reset();
     }
     Keyboard.dismiss();
-    onClose();
+    editor.closeSignerForm();
   }
 
   const submission = useAsyncAction(() => handleSubmit(savePerson)());
 
   return (
     <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
+      isOpen={editor.activeSignerForm === (signer ? 'edit' : 'add')}
+      onClose={editor.closeSignerForm}
       title={t(signer ? 'prepare.signers.edit' : 'prepare.signers.add')}
       footer={<Button label={t(signer ? 'common.save' : 'prepare.signers.add')} onPress={submission.run} />}
     >

@@ -13,15 +13,12 @@ import type { PrepareEditor } from '@/hooks/prepare/use-prepare-editor';
 import { moveSigner, removeSigner } from '@/services/prepare/signer-editing';
 import type { SignerRecord } from '@/types/package.type';
 
-import { SignerFormSheet } from './SignerFormSheet';
-
 /** The button on a signer's row that edits, reorders or removes the signer. */
 export function SignerMenu({ editor, signer }: { editor: PrepareEditor; signer: SignerRecord }) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'form' | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
   const signerCount = editor.layout.signers.length;
   const index = signer.order - 1;
-  const closeSheet = () => setOpenSheet(null);
   const moveToIndex = (targetIndex: number) =>
     editor.applyEdit((layout) => moveSigner(layout, signer.id, targetIndex));
 
@@ -30,7 +27,7 @@ export function SignerMenu({ editor, signer }: { editor: PrepareEditor; signer: 
       icon: Pencil,
       label: t('prepare.signers.edit'),
       description: signer.email,
-      onPress: () => setOpenSheet('form'),
+      onPress: () => editor.openEditSignerForm(signer.id),
     },
     {
       icon: ArrowUp,
@@ -60,10 +57,9 @@ export function SignerMenu({ editor, signer }: { editor: PrepareEditor; signer: 
         icon={Ellipsis}
         iconSize={ICON_SIZES.md}
         label={t('prepare.signers.actions', { name: signer.name })}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsOpen(true)}
       />
-      <ActionMenu isOpen={openSheet === 'menu'} onClose={closeSheet} title={signer.name} actions={actions} />
-      <SignerFormSheet editor={editor} signer={signer} isOpen={openSheet === 'form'} onClose={closeSheet} />
+      <ActionMenu isOpen={isOpen} onClose={() => setIsOpen(false)} title={signer.name} actions={actions} />
     </>
   );
 }

@@ -54,6 +54,8 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
     signers,
     pageWidgets,
     mode: state.mode,
+    activeSignerForm: state.activeSignerForm,
+    editedSigner: layout.signers.find(({ id }) => id === state.editedSignerId),
     restoreCount: state.restoreCount,
     activeSigner: withShortName(getActiveSigner(state), layout.signers),
     /** Undefined when no field is selected, or the selected one is not on the page in view. */
@@ -70,6 +72,9 @@ export function usePrepareEditor(record: PackageRecord, content: PackageContent)
     setMode: editorStore.setMode,
     selectField: editorStore.selectField,
     selectSigner: editorStore.selectSigner,
+    openAddSignerForm: editorStore.openAddSignerForm,
+    openEditSignerForm: editorStore.openEditSignerForm,
+    closeSignerForm: editorStore.closeSignerForm,
   };
 }
 

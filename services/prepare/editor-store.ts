@@ -24,6 +24,9 @@ interface EditorState {
   activeSignerId: string | null;
   selectedFieldName: string | null;
   mode: EditorMode;
+  activeSignerForm: 'add' | 'edit' | null;
+  /** Outlasts the edit form, so that reopening the form for the same signer shows the typed text. */
+  editedSignerId: string | null;
 }
 
 /** Returns the signer who gets new fields. It is the first signer until one is chosen, or once removed. */
@@ -42,6 +45,8 @@ export function createEditorStore(initialLayout: DraftLayout) {
     activeSignerId: null,
     selectedFieldName: null,
     mode: SELECT_MODE,
+    activeSignerForm: null,
+    editedSignerId: null,
   }));
   const getLayout = () => store.getState().history.present;
 
@@ -57,6 +62,10 @@ export function createEditorStore(initialLayout: DraftLayout) {
         restoreCount: restoreCount + 1,
       })),
     setMode: (mode: EditorMode) => store.setState({ mode }),
+    openAddSignerForm: () => store.setState({ activeSignerForm: 'add' }),
+    openEditSignerForm: (editedSignerId: string) =>
+      store.setState({ activeSignerForm: 'edit', editedSignerId }),
+    closeSignerForm: () => store.setState({ activeSignerForm: null }),
     selectField: (selectedFieldName: string | null, mode = SELECT_MODE) =>
       store.setState({ selectedFieldName, mode }),
     /** On a form with fields of its own, the following taps assign fields to this signer. */
