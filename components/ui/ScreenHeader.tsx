@@ -22,7 +22,7 @@ export interface ScreenHeaderProps {
   leading?: 'back' | 'close' | 'none';
   /** Defaults to leaving the screen. */
   onLeadingPress?: () => void;
-  /** A `HeaderButton` beside the leading one, where one more in `actions` would crowd the title. */
+  /** A `HeaderButton` beside the leading one. The title is then centered between the two groups of buttons. */
   leadingAction?: ReactNode;
   /** `HeaderButton` elements. */
   actions?: ReactNode;
@@ -51,7 +51,7 @@ export function ScreenHeader({
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View style={styles.bar}>
-        <View style={[styles.leading, Boolean(leadingAction) && styles.wideLeading, { width: actionsWidth }]}>
+        <View style={[styles.leading, leadingAction ? styles.wideLeading : { width: actionsWidth }]}>
           {leading !== 'none' && (
             <HeaderButton
               icon={LEADING_ICONS[leading]}
