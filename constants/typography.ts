@@ -23,5 +23,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Limits font scaling in the header, the tab bar and avatars, which cannot wrap. Other text has no limit. */
+/** Limits font scaling where text cannot wrap, such as the header, the tab bar and avatars. */
 export const MAX_BAR_FONT_SCALE = 1.4;

@@ -65,6 +65,7 @@ export function UnsentWorkSheet({
               {...REASON_STYLES[reason]}
               title={title}
               subtitle={t(`account.unsentWork.reasons.${reason}`)}
+              hasTrailingText
               trailing={
                 <Button
                   variant="secondary"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SPACING } from '@/constants/spacing';
-import { TEXT_STYLES } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useSignInCodeForm } from '@/hooks/account/use-sign-in-code-form';
 
 import { AuthScreen } from './AuthScreen';
@@ -41,6 +41,7 @@ export function SignInCodeScreen({ email, linkToken, onChangeAddress }: SignInCo
         spellCheck={false}
         enterKeyHint="go"
         onSubmitEditing={submission.run}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.codeInput}
       />
       <View style={styles.links}>

@@ -38,7 +38,7 @@ export function IdentitySummary({ identity, badge }: { identity: IdentityRecord;
   }
   return (
     <Card variant="rows">
-      <ListRow {...getRowProps(identity)} trailing={badge} />
+      <ListRow {...getRowProps(identity)} hasTrailingText trailing={badge} />
     </Card>
   );
 }

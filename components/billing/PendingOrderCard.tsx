@@ -19,6 +19,7 @@ export function PendingOrderCard({ order: { reference, planName, createdAt } }: 
         icon={ReceiptText}
         tone="warning"
         title={t('billing.order.title', { reference })}
+        hasTrailingText
         trailing={<Badge tone="warning" label={t('billing.order.pending')} />}
       />
       <AppText variant="small" color="textSecondary" style={styles.nextStep}>

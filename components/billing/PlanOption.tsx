@@ -21,6 +21,7 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps) {
         leading={<ChoiceIndicator kind="radio" isChecked={isSelected} />}
         title={plan.name}
         subtitle={plan.description}
+        hasTrailingText
         trailing={
           <View style={styles.price}>
             <AppText variant="heading">{price}</AppText>

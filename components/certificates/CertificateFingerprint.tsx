@@ -9,6 +9,9 @@ import type { Certificate } from '@/core/pki/certificate.type';
 import { useAppContext } from '@/hooks/use-app-context';
 import { createThemedStyles } from '@/hooks/use-theme';
 
+/** Above this scale, four groups no longer fit one line on a phone. */
+const MAX_DIGIT_FONT_SCALE = 1.7;
+
 /** Two lines of eight groups. No-break spaces let a line wrap only at its middle, so that columns align. */
 function formatFingerprint(fingerprint: string): string {
   const quarters = (fingerprint.toUpperCase().match(/.{16}/g) ?? []).map((quarter) =>
@@ -26,7 +29,7 @@ export function CertificateFingerprint({ certificate }: { certificate: Certifica
       <AppText variant="caption" color="textSecondary">
         {t('certificates.fingerprint')}
       </AppText>
-      <AppText selectable variant="small" style={styles.digits}>
+      <AppText selectable variant="small" maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE} style={styles.digits}>
         {formatFingerprint(getCertificateFingerprint(crypto, certificate))}
       </AppText>
     </View>

@@ -45,6 +45,7 @@ export function FilePasswordStep({ fileName, onChangeFile, onSubmit }: FilePassw
         <ListRow
           icon={IDENTITY_ICONS.caIssued}
           title={fileName}
+          hasTrailingText
           trailing={
             <Button
               variant="text"

@@ -42,6 +42,7 @@ export function IdentityCard({ identity, isDefault, isSelected, onPress }: Ident
         tone="neutral"
         title={identity.label}
         subtitle={t(`identities.types.${identity.type}`)}
+        hasTrailingText
         trailing={
           <View style={styles.badges}>
             {isDefault && <Badge label={t('identities.default')} tone="primary" />}

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { SignerProgress } from '@/components/ui/SignerProgress';
 import { SPACING } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useUser } from '@/hooks/use-session';
 import { formatRelativeTime } from '@/locales/format-date';
 import { type DisplayStatus, getDisplayStatus } from '@/services/library/display-status';
@@ -56,6 +57,7 @@ export const PackageCard = memo(function PackageCard({
 }: PackageCardProps) {
   const { t } = useTranslation();
   const status = getDisplayStatus(record, useUser().email);
+  const hasLargeText = useHasLargeText();
   const requestDeletion = () => onOpenDialog(record, 'delete');
 
   return (
@@ -77,7 +79,7 @@ export const PackageCard = memo(function PackageCard({
             <AppText variant="bodyStrong" numberOfLines={2}>
               {record.title}
             </AppText>
-            <View style={styles.subtitle}>
+            <View style={[styles.subtitle, hasLargeText && styles.wrappedSubtitle]}>
               <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.description}>
                 {describePackage(t, record, status)}
               </AppText>
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   body: { flex: 1 },
   subtitle: { flexDirection: 'row', gap: SPACING.xs },
+  wrappedSubtitle: { flexWrap: 'wrap', rowGap: 0 },
   description: { flexShrink: 1 },
   time: { flexShrink: 0 },
   footer: {

@@ -24,6 +24,7 @@ export function ExternalSignatureSection({ record, content }: LoadedPackage) {
           role="listitem"
           title={certDer ? getStoredCertificate({ certDer }).displayName : t('inspector.unknownSigner')}
           subtitle={signedAt ? formatDateTime(signedAt) : undefined}
+          hasTrailingText
           trailing={<VerifyResultBadge result={verifyResult} />}
         />
       ))}

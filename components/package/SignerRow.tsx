@@ -61,6 +61,7 @@ export function SignerRow({ signer, state, content, currentTime }: SignerRowProp
       role="listitem"
       leading={<SignerAvatar order={signer.order} />}
       title={getSignerLabel(signer)}
+      hasTrailingText
       trailing={<Badge label={t(`detail.signers.states.${state}`)} {...getBadgeStyle()} />}
     >
       <AppText variant="small" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">

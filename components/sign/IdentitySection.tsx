@@ -47,6 +47,7 @@ export function IdentitySection({ identity, allowsGuestCard, chooseIdentity }: I
         <ListRow
           {...rowProps}
           onPress={() => setIsPickerOpen(true)}
+          hasTrailingText
           trailing={
             <AppText variant="smallStrong" color="primary">
               {t('sign.summary.change')}

@@ -32,7 +32,7 @@ export function SignAsScreen({ signer, onChoose }: SignAsScreenProps) {
         <AppText role="heading" variant="title" align="center">
           {t('sign.signAs.title', { signerName: signer.name })}
         </AppText>
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.description}>
           {t('sign.signAs.description', { email: signer.email })}
         </AppText>
       </View>
@@ -53,4 +53,5 @@ export function SignAsScreen({ signer, onChoose }: SignAsScreenProps) {
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl },
+  description: { alignSelf: 'stretch' },
 });

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ICON_SIZES, RADII } from '@/constants/sizes';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 /** Lets the Library's five filters fit a 390 pt window. */
 const HORIZONTAL_PADDING = 10;
+const MAX_LABEL_WIDTH = 168;
 
 interface ChipProps {
   label: string;
@@ -23,6 +24,7 @@ interface ChipProps {
 export function Chip({ label, onPress, isSelected, icon: Icon, dotColor }: ChipProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const labelStyle = { maxWidth: MAX_LABEL_WIDTH * useWindowDimensions().fontScale };
   const selectedStyle = dotColor ? [styles.outlined, { borderColor: dotColor }] : styles.filled;
   const selectedForeground = dotColor ? 'text' : 'onPrimary';
   const foreground = isSelected ? selectedForeground : 'textSecondary';
@@ -37,7 +39,12 @@ export function Chip({ label, onPress, isSelected, icon: Icon, dotColor }: ChipP
       <View style={[styles.chip, isSelected && selectedStyle]}>
         {dotColor ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
         {Icon && <Icon size={ICON_SIZES.sm} color={colors[foreground]} />}
-        <AppText variant="smallStrong" color={foreground} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="smallStrong"
+          color={foreground}
+          numberOfLines={1}
+          style={[styles.label, labelStyle]}
+        >
           {label}
         </AppText>
       </View>
@@ -46,7 +53,7 @@ export function Chip({ label, onPress, isSelected, icon: Icon, dotColor }: ChipP
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -62,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
   outlined: { borderWidth: 2, paddingHorizontal: HORIZONTAL_PADDING - 1 },
   dot: { width: 10, height: 10, borderRadius: RADII.pill },
-  label: { maxWidth: 168 },
+  label: { flexShrink: 1 },
 }));

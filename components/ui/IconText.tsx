@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { ICON_SIZES } from '@/constants/sizes';
@@ -30,9 +30,10 @@ export function IconText({
   style,
 }: IconTextProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role={role} style={[styles.row, isCentered && styles.centered, style]}>
-      <View style={[styles.centered, { height: TEXT_STYLES[variant].lineHeight }]}>
+      <View style={[styles.centered, { height: TEXT_STYLES[variant].lineHeight * fontScale }]}>
         <Icon size={ICON_SIZES.sm} color={colors[iconColor]} />
       </View>
       <AppText variant={variant} color={color} style={styles.text}>

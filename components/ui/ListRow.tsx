@@ -6,6 +6,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { ICON_SIZES } from '@/constants/sizes';
 import { SPACING } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './AppText';
@@ -22,6 +23,8 @@ export interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-checked' | 
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. Null shows nothing. */
   trailing?: ReactNode;
+  /** At a large font scale, moves `trailing` below the subtitle so that the title keeps its width. */
+  hasTrailingText?: boolean;
   onPress?: () => void;
   isDisabled?: boolean;
   /** Shown below the subtitle. */
@@ -35,12 +38,17 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  hasTrailingText,
   onPress,
   isDisabled,
   children,
   ...accessibilityProps
 }: ListRowProps) {
   const { colors } = useTheme();
+  const isStacked = useHasLargeText() && hasTrailingText;
+  const trailingView = trailing ? (
+    <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -55,8 +63,9 @@ export function ListRow({
           </AppText>
         ) : null}
         {children}
+        {isStacked && trailingView}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {!isStacked && trailingView}
     </>
   );
 
@@ -84,5 +93,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   text: { flex: 1 },
   trailing: { maxWidth: '55%' },
+  stackedTrailing: { alignItems: 'flex-start', marginTop: SPACING.xs },
   disabled: { opacity: 0.55 },
 });
