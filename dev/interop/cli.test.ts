@@ -35,7 +35,7 @@ describeWithCorpus('npm run cli', () => {
     expect(areUint8ArraysEqual(signedBytes.subarray(0, original.length), original)).toBe(true);
     expect(getPdfsigVerdicts(signedBytes)).toEqual([PDFSIG_VALID, PDFSIG_VALID]);
     expect(findQpdfProblems(signedBytes)).toEqual([]);
-    expect(extractText(signedBytes).match(/Digitally signedBytes by/g)).toHaveLength(2);
+    expect(extractText(signedBytes).match(/Digitally signed by/g)).toHaveLength(2);
   });
 
   it('prints only the error code of a refusal', async () => {
